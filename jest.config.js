@@ -1,0 +1,42 @@
+const moduleNameMapper = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  '^@assets/(.*)$': '<rootDir>/assets/$1',
+};
+const roots = ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'];
+
+function inNode(displayName, testMatch) {
+  return {
+    displayName,
+    testMatch,
+    roots,
+    moduleNameMapper,
+    setupFiles: ['<rootDir>/tests/support/seeded.ts'],
+  };
+}
+
+function onPhone(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots,
+    testMatch: ['**/tests/native/**/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.ts'],
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '\\.css$': '<rootDir>/tests/support/noStyles.js',
+    },
+  };
+}
+
+module.exports = {
+  testTimeout: 90_000,
+  projects: [
+    inNode('unit', ['<rootDir>/{src,dev}/**/*.test.ts']),
+    inNode('server', ['**/tests/server/**/*.test.ts']),
+    onPhone('ios'),
+    onPhone('android'),
+  ],
+};

@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOnPath } from './dev/stack/chromium';
+import { TEST_PORTS } from './dev/stack/ports';
+
+export default defineConfig({
+  testDir: 'e2e',
+  outputDir: `.local/${TEST_PORTS.api}/failures`,
+  reporter: 'list',
+  fullyParallel: true,
+  workers: '75%',
+  timeout: 120_000,
+  expect: { timeout: 25_000 },
+  use: {
+    baseURL: process.env.EXPO_PUBLIC_SITE_URL,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'America/Jamaica',
+    locale: 'en-JM',
+    actionTimeout: 25_000,
+    permissions: ['clipboard-read', 'clipboard-write'],
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromiumOnPath() },
+  },
+});
