@@ -1,0 +1,52 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Checklist } from '@/components/checklist/Checklist';
+import { GuestList } from '@/components/guests/GuestList';
+import { TabScreen } from '@/components/shell/TabScreen';
+import { WithWedding } from '@/components/shell/WithWedding';
+import { IconButton } from '@/components/ui/IconButton';
+import { Segments } from '@/components/ui/Segments';
+import { t } from '@/i18n';
+import { gate } from '@/store/gate';
+
+const TOOLS = [
+  { name: 'checklist', Tool: Checklist, addLabel: 'checklist.add', addRoute: '/task/new' },
+  { name: 'guests', Tool: GuestList, addLabel: 'guests.add', addRoute: '/guest/new' },
+] as const;
+
+export default function PlanRoute(): ReactNode {
+  const params = useLocalSearchParams<{ tool?: string }>();
+  const { name, Tool, addLabel, addRoute } =
+    TOOLS.find((tool) => tool.name === params.tool) ?? TOOLS[0];
+
+  return (
+    <TabScreen
+      title={t('shell.tabs.plan')}
+      offlineMessage={t('shell.offlinePlanning')}
+      right={
+        <IconButton
+          look="accent"
+          icon={Plus}
+          label={t(addLabel)}
+          onPress={() => gate('wedding', () => router.push(addRoute))}
+        />
+      }
+    >
+      <View className="w-full max-w-page self-center px-4 pt-3">
+        <Segments
+          role="tab"
+          label={t('shell.tools.label')}
+          options={TOOLS.map((tool) => ({
+            value: tool.name,
+            label: t(`shell.tools.${tool.name}`),
+          }))}
+          value={name}
+          onChange={(tool) => router.setParams({ tool })}
+        />
+      </View>
+      <WithWedding>{(wedding) => <Tool wedding={wedding} />}</WithWedding>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,25 @@
+import { Stack } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { MailingSheet } from '@/components/guests/MailingSheet';
+import { MissingSettingsScreen } from '@/components/shell/DeadEnds';
+import { RefusalDialog } from '@/components/shell/RefusalDialog';
+import { useLaunch } from '@/hooks/useLaunch';
+import { isConfigured } from '@/lib/settings';
+import { AppProviders } from '@/providers/AppProviders';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/DeadEnds';
+
+void preventAutoHideAsync();
+
+export default function RootLayout(): ReactNode {
+  const ready = useLaunch();
+  if (!ready) return null;
+  return (
+    <AppProviders>
+      {isConfigured ? <Stack screenOptions={{ headerShown: false }} /> : <MissingSettingsScreen />}
+      <MailingSheet />
+      <RefusalDialog />
+    </AppProviders>
+  );
+}

@@ -1,0 +1,114 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Send from 'lucide-react-native/icons/send';
+import { useCallback, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { NO_FILTER, useGuestFilter } from '@/hooks/guests/useGuestFilter';
+import { usePlanRows } from '@/hooks/usePlanRows';
+import { t } from '@/i18n';
+import { attempt } from '@/store/feedback';
+import { sendInvitations } from '@/store/mailing';
+import type { Guest, Wedding } from '@/types/plan';
+import { Button, TextButton } from '../ui/Button';
+import { CardSlice } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
+import { StickyBar } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { GuestFilters } from './GuestFilters';
+import { GuestRow } from './GuestRow';
+import { GuestTotals } from './GuestTotals';
+import { NoGuests } from './NoGuests';
+
+export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
+  const guests = usePlanRows('guests');
+  const { shown, filter, setFilter } = useGuestFilter(guests);
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const select = useCallback(
+    (id: string, ticked: boolean) => setTicks((others) => ({ ...others, [id]: ticked })),
+    [],
+  );
+  if (guests.length === 0) return <NoGuests />;
+
+  const selected = guests.filter(({ id }) => ticks[id]);
+  const failed = guests.filter((guest) => guest.needs_retry);
+  const invite = (invitees: Guest[]): void => {
+    setTicks({});
+    attempt(
+      sendInvitations(
+        invitees.map(({ id }) => id),
+        wedding.date,
+      ),
+    );
+  };
+
+  return (
+    <>
+      <List
+        data={shown}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <CardSlice first={index === 0} last={index === shown.length - 1}>
+            <GuestRow
+              guest={item}
+              wedding={wedding}
+              selected={ticks[item.id] ?? false}
+              onSelect={select}
+            />
+          </CardSlice>
+        )}
+        ListHeaderComponent={
+          <View className="-mt-1 gap-3">
+            <GuestTotals guests={guests} />
+            {failed.length > 0 && (
+              <Button
+                look="danger"
+                icon={RotateCw}
+                label={t('invitations.retryFailed')}
+                onPress={() => invite(failed)}
+              />
+            )}
+            <GuestFilters wedding={wedding} filter={filter} onChange={setFilter} />
+            <View className="-mt-4 flex-row items-center justify-between">
+              <Text variant="label" aria-live="polite">
+                {t('guests.shown', { count: shown.length })}
+              </Text>
+              <TextButton
+                label={t(selected.length ? 'guests.clearSelection' : 'guests.selectAll')}
+                onPress={() =>
+                  setTicks(
+                    selected.length ? {} : Object.fromEntries(shown.map(({ id }) => [id, true])),
+                  )
+                }
+              />
+            </View>
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            picture={SearchX}
+            title={t('guests.noMatch.title')}
+            message={t('guests.noMatch.message')}
+          >
+            <Button
+              look="secondary"
+              label={t('guests.noMatch.action')}
+              onPress={() => setFilter(NO_FILTER)}
+            />
+          </EmptyState>
+        }
+      />
+      {selected.length > 0 && (
+        <StickyBar className="flex-row items-center justify-between py-2">
+          <Text variant="strong">{t('guests.selected', { count: selected.length })}</Text>
+          <Button
+            icon={Send}
+            label={t('invitations.send')}
+            onPress={() => invite(selected)}
+            className="min-h-11 shrink"
+          />
+        </StickyBar>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useLocalSearchParams } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useState, type ReactNode } from 'react';
+import { t } from '@/i18n';
+import { checkForChanges } from '@/store/heartbeat';
+import { usePlan } from '@/store/plan';
+import type { PlanRows, TableName, Wedding } from '@/types/plan';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
+import { WithWedding } from './WithWedding';
+
+/** A notification can name a record that this device has yet to pull, so it looks before it says. */
+function MissingRecord(): ReactNode {
+  const [checked, setChecked] = useState(false);
+  useEffect(() => void checkForChanges().then(() => setChecked(true)), []);
+  return checked ? (
+    <EmptyState picture={SearchX} title={t('shell.gone.title')} message={t('shell.gone.message')} />
+  ) : (
+    <Skeleton />
+  );
+}
+
+interface Props<Name extends TableName> {
+  table: Name;
+  screenTitle: string;
+  children: (row: PlanRows[Name], wedding: Wedding) => ReactNode;
+}
+
+/** Draws a screen for the planning record that the route's `id` names. */
+export function WithRecord<Name extends TableName>({
+  table,
+  screenTitle,
+  children,
+}: Props<Name>): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const row = usePlan((plan) => plan.tables[table]?.[id]);
+  return (
+    <WithWedding screenTitle={screenTitle}>
+      {(wedding) =>
+        row?.id === id ? (
+          children(row, wedding)
+        ) : (
+          <Screen title={screenTitle}>
+            <MissingRecord />
+          </Screen>
+        )
+      }
+    </WithWedding>
+  );
+}

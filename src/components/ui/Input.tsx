@@ -1,0 +1,71 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { twJoin, twMerge } from 'tailwind-merge';
+import { usePalette, useScheme } from '@/theme/ThemeScope';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  /** On a sunken ground with no outline, as a search field is. */
+  filled?: boolean;
+  invalid?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function inputBox({
+  filled,
+  invalid,
+  focused,
+}: {
+  filled?: boolean;
+  invalid?: boolean;
+  focused?: boolean;
+}): string {
+  return twMerge(
+    'min-h-12 flex-row items-center gap-2 rounded-input border pl-3.5',
+    filled ? 'border-sunken bg-sunken' : 'border-outline bg-surface',
+    focused && 'border-accent',
+    invalid && 'border-danger',
+  );
+}
+
+export function Input({
+  label,
+  filled,
+  invalid,
+  leading,
+  trailing,
+  className,
+  onBlur,
+  ...rest
+}: InputProps): ReactNode {
+  const palette = usePalette();
+  const scheme = useScheme();
+  const [focused, setFocused] = useState(false);
+  return (
+    <View className={twJoin(inputBox({ filled, invalid, focused }), !trailing && 'pr-3.5')}>
+      {leading}
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        placeholderTextColor={palette.muted}
+        cursorColor={palette.accent}
+        keyboardAppearance={scheme}
+        maxFontSizeMultiplier={2}
+        textAlignVertical={rest.multiline ? 'top' : 'center'}
+        className={twMerge(
+          'min-w-0 flex-1 py-3 text-[16px] text-ink web:outline-none',
+          rest.multiline && 'min-h-24',
+          className,
+        )}
+        onFocus={() => setFocused(true)}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...rest}
+      />
+    </View>
+  );
+}

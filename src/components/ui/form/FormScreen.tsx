@@ -1,0 +1,60 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+import { isProblem } from '@/domain/problem';
+import type { Submission } from '@/hooks/useZodForm';
+import { t } from '@/i18n';
+import { confirm } from '@/store/feedback';
+import { Button } from '../Button';
+import { CloseButton } from '../Header';
+import { FailureNotice } from '../Notice';
+import { Page, Screen, StickyBar, type ScreenProps } from '../Screen';
+
+export interface FormScreenProps extends ScreenProps {
+  form: Submission;
+  submitLabel?: string;
+  /** For forms, such as sign-in, that hold nothing worth asking about. */
+  leaveFreely?: boolean;
+  /** Goes under the main action. */
+  footer?: ReactNode;
+}
+
+function mayDiscard(): Promise<boolean> {
+  return confirm({
+    title: t('common.discard.title'),
+    message: t('common.discard.message'),
+    confirmLabel: t('common.discard.confirm'),
+    cancelLabel: t('common.discard.cancel'),
+    destructive: true,
+  });
+}
+
+/** Fields over a sticky action. Leaving with unsaved changes, by any route, asks first. */
+export function FormScreen({
+  form,
+  submitLabel,
+  leaveFreely,
+  footer,
+  children,
+  ...screen
+}: FormScreenProps): ReactNode {
+  const navigation = useNavigation();
+  usePreventRemove(form.dirty && !leaveFreely, ({ data }) => {
+    if (form.isFinishing()) navigation.dispatch(data.action);
+    else void mayDiscard().then((yes) => yes && navigation.dispatch(data.action));
+  });
+
+  const label = isProblem(form.failure, 'timeout', 'unreachable')
+    ? t('common.tryAgain')
+    : (submitLabel ?? t('common.save'));
+  return (
+    <Screen left={leaveFreely ? undefined : <CloseButton />} {...screen}>
+      <Page className="gap-4">{children}</Page>
+      <StickyBar>
+        <FailureNotice error={form.failure} />
+        <Button label={label} busy={form.busy} onPress={form.submit} />
+        {footer}
+      </StickyBar>
+    </Screen>
+  );
+}

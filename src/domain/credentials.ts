@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { email } from './fields';
+
+const newPassword = z.string().min(8, 'password_short').max(72, 'too_long:72');
+const code = z
+  .string()
+  .overwrite((typed) => typed.replace(/\s/g, ''))
+  .regex(/^\d{6,10}$/, 'code_invalid');
+
+export const emailForm = z.object({ email });
+export const signInForm = z.object({ email, password: z.string().min(1, 'password_required') });
+export const signUpForm = z.object({ email, password: newPassword });
+export const codeForm = z.object({ code });
+export const recoveryForm = z.object({ code, password: newPassword });

@@ -1,0 +1,16 @@
+import { useMemo } from 'react';
+import { usePlan } from '@/store/plan';
+import type { PlanRows, Profile, TableName, Wedding } from '@/types/plan';
+
+export function usePlanRows<Name extends TableName>(table: Name): PlanRows[Name][] {
+  const rows = usePlan((plan) => plan.tables[table]);
+  return useMemo(() => Object.values<PlanRows[Name]>(rows ?? {}), [rows]);
+}
+
+export function useWedding(): Wedding | undefined {
+  return usePlanRows('weddings')[0];
+}
+
+export function useProfile(): Profile | undefined {
+  return usePlanRows('users')[0];
+}

@@ -1,0 +1,17 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { dayOf, type Day } from '@/domain/dates';
+
+function watchClock(onTick: () => void): () => void {
+  const timer = setInterval(onTick, 30_000);
+  const appState = AppState.addEventListener('change', onTick);
+  return () => {
+    clearInterval(timer);
+    appState.remove();
+  };
+}
+
+/** The device's date, which turns over while the app is open. */
+export function useToday(): Day {
+  return useSyncExternalStore(watchClock, () => dayOf(Date.now()));
+}

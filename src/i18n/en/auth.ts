@@ -1,0 +1,73 @@
+export const auth = {
+  slides: {
+    plan: {
+      title: 'Your Jamaican wedding, all in one place',
+      message: "Checklist, guests, budget and the island's vendors. Free to plan.",
+    },
+    vendors: {
+      title: 'The right people, in every parish',
+      message: 'Compare venues, caterers and bands, or ask our assistant to help.',
+    },
+    guests: {
+      title: 'Every yes, the moment it comes',
+      message: 'Invite by email or WhatsApp. Guests reply without an app.',
+    },
+  },
+  slide: 'Slide {{number}} of {{total}}',
+  signInWithEmail: 'Sign in with email',
+  continueBrowsing: 'Continue browsing',
+  email: 'Email',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least 8 characters.',
+  code: 'Code',
+  signIn: {
+    title: 'Sign in',
+    heading: 'Good to see you',
+    message: 'Your plans follow you to any phone.',
+    forgot: 'Forgot your password?',
+    useCode: 'Email me a code instead',
+    newHere: 'New to Irie Do?',
+    createAccount: 'Create an account',
+  },
+  signUp: {
+    title: 'Create account',
+    heading: "Let's get you married",
+    message: 'Planning is free, and it takes a minute to start.',
+  },
+  askCode: {
+    action: 'Email me a code',
+    signIn: {
+      title: 'Sign in with a code',
+      heading: 'No password needed',
+      message: "We'll email you a code to type in.",
+    },
+    recovery: {
+      title: 'Forgotten password',
+      heading: 'It happens',
+      message: "We'll email you a code, then you can choose a new password.",
+    },
+  },
+  enterCode: {
+    title: 'Enter your code',
+    heading: 'Check your email',
+    message: 'We sent a code to {{email}}. It can take a minute to arrive.',
+    action: 'Continue',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+  },
+  recover: { title: 'New password', action: 'Save and sign in' },
+  errors: {
+    password_required: 'Enter your password.',
+    password_short: 'Use at least 8 characters.',
+    code_invalid: 'Enter the digits from the email.',
+    invalid_credentials: "That email and password don't match.",
+    otp_expired: 'That code is wrong or has expired. Check it, or send a new one.',
+    user_already_exists: 'That email already has an account. Sign in instead.',
+    email_exists: 'That email already has an account. Sign in instead.',
+    email_address_invalid: "We can't send mail to that address. Try another.",
+    weak_password: 'That password is too easy to guess. Try a longer one.',
+    over_email_send_rate_limit: 'We have only just sent you a code. Wait a minute and try again.',
+    over_request_rate_limit: 'Too many tries. Wait a few minutes and try again.',
+  },
+} as const;

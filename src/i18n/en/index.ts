@@ -1,0 +1,10 @@
+export { auth } from './auth';
+export { checklist } from './checklist';
+export { common } from './common';
+export { guests } from './guests';
+export { home } from './home';
+export { invitations } from './invitations';
+export { profile } from './profile';
+export { rsvp } from './rsvp';
+export { shell } from './shell';
+export { wedding } from './wedding';

@@ -1,0 +1,21 @@
+export const wedding = {
+  firstRun: {
+    title: 'Your wedding',
+    heading: 'Congratulations!',
+    message: "Tell us a little, and we'll draw up your checklist. You can change any of it later.",
+    action: 'Start planning',
+    skip: "Skip, I'm just looking",
+  },
+  details: 'Wedding details',
+  partnerA: 'Your name',
+  partnerB: "Your partner's name",
+  date: 'Wedding date',
+  time: 'Time',
+  noTime: 'No time yet',
+  parish: 'Parish',
+  venue: 'Venue',
+  guestNote: 'Note to guests',
+  guestNoteHint: 'Shown on the invitation: dress code, parking, directions.',
+  budget: 'Estimated budget',
+  budgetHint: 'In Jamaican dollars. A rough figure is fine.',
+} as const;

@@ -1,0 +1,62 @@
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { FeedbackHost } from '@/components/ui/FeedbackHost';
+import { BehindOverlays } from '@/components/ui/Overlay';
+import { useScheme } from '@/theme/ThemeScope';
+import { palettes } from '@/theme/tokens';
+import { BaseProviders } from './BaseProviders';
+
+function ThemedLibraries({ children }: { children: ReactNode }): ReactNode {
+  const scheme = useScheme();
+  const { paper, navigator } = useMemo(() => {
+    const colours = palettes[scheme];
+    const dark = scheme === 'dark';
+    const shared = { primary: colours.accent, background: colours.background };
+    return {
+      // With no `animation` of ours, Paper follows the system's reduced-motion setting.
+      paper: {
+        dark,
+        colors: {
+          ...(dark ? MD3DarkTheme : MD3LightTheme).colors,
+          ...shared,
+          surface: colours.surface,
+          surfaceVariant: colours.line,
+          onSurface: colours.ink,
+          backdrop: colours.scrim,
+        },
+      },
+      navigator: {
+        ...DefaultTheme,
+        dark,
+        colors: {
+          ...shared,
+          card: colours.surface,
+          text: colours.ink,
+          border: colours.line,
+          notification: colours.accent,
+        },
+      },
+    };
+  }, [scheme]);
+
+  return (
+    <ThemeProvider value={navigator}>
+      <PaperProvider theme={paper}>{children}</PaperProvider>
+    </ThemeProvider>
+  );
+}
+
+export function AppProviders({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <BaseProviders>
+        <ThemedLibraries>
+          <BehindOverlays>{children}</BehindOverlays>
+          <FeedbackHost />
+        </ThemedLibraries>
+      </BaseProviders>
+    </GestureHandlerRootView>
+  );
+}

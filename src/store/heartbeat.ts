@@ -1,0 +1,50 @@
+import { queryClient } from '@/lib/queryClient';
+import { fetchRevisions } from '@/services/plan';
+import { serialised } from '@/sync/serialised';
+import { recheckConnection, useConnection } from './connection';
+import { flushLanes } from './lanes';
+import { syncPlan, usePlan } from './plan';
+
+const INTERVAL_MS = 10_000;
+
+/** The last revision seen of each topic. Null while nobody is signed in. */
+let seen: Map<string, number> | null = null;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+async function refreshChangedTopics(): Promise<void> {
+  const revisions = new Map(
+    (await fetchRevisions()).map(({ topic, revision }) => [topic, revision]),
+  );
+  for (const [topic, revision] of revisions) {
+    // A query joins a topic by starting its key with the topic's name.
+    if (seen?.get(topic) !== revision) void queryClient.invalidateQueries({ queryKey: [topic] });
+    seen?.set(topic, revision);
+  }
+  const plan = usePlan.getState();
+  if (plan.failure || revisions.get('plan') !== plan.revision) await syncPlan();
+}
+
+/** Sends what is waiting and asks, in one tiny call, what changed elsewhere. Never throws. */
+export const checkForChanges = serialised(async () => {
+  clearTimeout(timer);
+  const { online, foreground } = useConnection.getState();
+  if (!seen || !online || !foreground) return;
+  void flushLanes();
+  await refreshChangedTopics().catch(recheckConnection);
+  if (seen) timer = setTimeout(() => void checkForChanges(), INTERVAL_MS);
+});
+
+/** Gives the function that stops it. */
+export function startHeartbeat(): () => void {
+  seen = new Map();
+  void checkForChanges();
+  const unsubscribe = useConnection.subscribe((now, before) => {
+    if (now.online !== before.online || now.foreground !== before.foreground)
+      void checkForChanges();
+  });
+  return () => {
+    seen = null;
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}

@@ -1,0 +1,25 @@
+import type { UserDisk } from '@/lib/userDisk';
+import { closePlan, openPlan, syncPlan, usePlan } from './plan';
+
+/** Something with an outbox of its own. One lane never waits for another. */
+export interface Lane {
+  open: (disk: UserDisk) => Promise<void>;
+  close: () => void;
+  /** Sends what is waiting, and makes no request if nothing is. */
+  flush: () => Promise<void>;
+}
+
+export const lanes: Lane[] = [
+  {
+    open: openPlan,
+    close: closePlan,
+    flush: async () => {
+      if (usePlan.getState().waiting > 0) await syncPlan();
+    },
+  },
+];
+
+/** Never throws: what could not be sent goes on waiting. */
+export async function flushLanes(): Promise<void> {
+  await Promise.allSettled(lanes.map((lane) => lane.flush()));
+}

@@ -1,0 +1,76 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { daysBetween, jamaicaDayOf, type Day } from '@/domain/dates';
+import { LAST_REPLY_DAYS_BEFORE, MAX_INVITATIONS_PER_SEND } from '@/domain/invitation';
+import { t } from '@/i18n';
+import { mailInvitations, type MailResult } from '@/services/invitations';
+import { confirm } from './feedback';
+import { checkForChanges } from './heartbeat';
+import { syncPlan } from './plan';
+
+const PAUSE_BETWEEN_CALLS_MS = 1000;
+
+export interface Mailing {
+  sendId: string;
+  guestIds: string[];
+  results: MailResult[];
+  running: boolean;
+  failure: unknown;
+}
+
+/** The send of invitations that is under way, or whose report is still open. */
+export const useMailing = create<{ mailing: Mailing | null }>(() => ({ mailing: null }));
+
+function isSettled({ outcome }: MailResult): boolean {
+  return outcome !== 'queued' && outcome !== 'sending';
+}
+
+/** Safe to repeat: under one send id, the server mails each guest once. */
+export async function runMailing({
+  sendId,
+  guestIds,
+}: Pick<Mailing, 'sendId' | 'guestIds'>): Promise<void> {
+  const settled = new Map<string, MailResult>();
+  const report = (running: boolean, failure: unknown = null): void =>
+    useMailing.setState({
+      mailing: { sendId, guestIds, results: [...settled.values()], running, failure },
+    });
+
+  try {
+    report(true);
+    await syncPlan();
+    for (let start = 0; start < guestIds.length;) {
+      const results = await mailInvitations(
+        sendId,
+        guestIds.slice(start, start + MAX_INVITATIONS_PER_SEND),
+      );
+      for (const result of results.filter(isSettled)) settled.set(result.guest_id, result);
+      report(true);
+      if (results.every(isSettled)) start += MAX_INVITATIONS_PER_SEND;
+      else await new Promise((resume) => setTimeout(resume, PAUSE_BETWEEN_CALLS_MS));
+    }
+    report(false);
+  } catch (failure) {
+    report(false, failure);
+  }
+  await checkForChanges();
+}
+
+export async function sendInvitations(guestIds: string[], weddingDate: Day | null): Promise<void> {
+  const repliesClosed =
+    weddingDate !== null &&
+    daysBetween(jamaicaDayOf(Date.now()), weddingDate) < LAST_REPLY_DAYS_BEFORE;
+  const agreed =
+    !repliesClosed ||
+    (await confirm({
+      title: t('invitations.closed.title'),
+      message: t('invitations.closed.message'),
+      confirmLabel: t('invitations.closed.confirm'),
+    }));
+  if (agreed && !useMailing.getState().mailing?.running)
+    await runMailing({ sendId: randomUUID(), guestIds });
+}
+
+export function closeMailing(): void {
+  useMailing.setState({ mailing: null });
+}

@@ -1,0 +1,95 @@
+import { randomUUID } from 'expo-crypto';
+import { create } from 'zustand';
+import { Problem } from '@/domain/problem';
+import { t } from '@/i18n';
+import type { UserDisk } from '@/lib/userDisk';
+import { exchangePlan } from '@/services/plan';
+import type { Fields, KindName } from '@/sync/kinds';
+import { Replica, type PlanView } from '@/sync/replica';
+import { requireOnline } from './connection';
+import { attempt, offer } from './feedback';
+
+interface Plan extends PlanView {
+  /** Why the last sync failed, if it did. */
+  failure: unknown;
+}
+
+const NO_PLAN: Plan = { tables: {}, revision: 0, waiting: 0, refusals: [], failure: null };
+
+export const usePlan = create<Plan>(() => NO_PLAN);
+
+let replica: Replica | null = null;
+
+function openReplica(): Replica {
+  if (!replica) throw new Problem('signed_out');
+  return replica;
+}
+
+export async function openPlan(disk: UserDisk): Promise<void> {
+  const opened: Replica = new Replica({
+    disk,
+    exchange: exchangePlan,
+    now: () => Date.now(),
+    newId: randomUUID,
+    onView: (view) => replica === opened && usePlan.setState(view),
+  });
+  replica = opened;
+  await opened.load();
+}
+
+export function closePlan(): void {
+  replica = null;
+  usePlan.setState(NO_PLAN);
+}
+
+/** Resolves once the server has everything that was waiting. */
+export async function syncPlan(): Promise<void> {
+  const syncing = openReplica();
+  let failure: unknown = null;
+  try {
+    requireOnline();
+    await syncing.sync();
+  } catch (error) {
+    failure = error;
+    throw error;
+  } finally {
+    if (replica === syncing) usePlan.setState({ failure });
+  }
+}
+
+function syncInBackground(): void {
+  // The failure is in the store, and the heartbeat tries again.
+  syncPlan().catch(() => undefined);
+}
+
+export async function createRecords<Name extends KindName>(
+  kind: Name,
+  records: Fields<Name>[],
+): Promise<string[]> {
+  const ids = await openReplica().create(kind, records);
+  syncInBackground();
+  return ids;
+}
+
+export async function updateRecord<Name extends KindName>(
+  kind: Name,
+  id: string,
+  edits: Partial<Fields<Name>>,
+): Promise<void> {
+  await openReplica().update(kind, id, edits);
+  syncInBackground();
+}
+
+/** Hides the records at once, and deletes them when the offer to undo has gone. */
+export async function deleteRecords(kind: KindName, ids: string[], message: string): Promise<void> {
+  const settle = await openReplica().remove(kind, ids);
+  attempt(
+    offer(message, t('common.undo'))
+      .then((undone) => settle(undone ? 'undo' : 'send'))
+      .then(syncInBackground),
+  );
+}
+
+export function forgetRefusals(): void {
+  attempt(openReplica().forgetRefusals());
+}

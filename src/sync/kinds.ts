@@ -1,0 +1,76 @@
+import { MAX_TASKS } from '@/domain/checklist';
+import { MAX_GUESTS } from '@/domain/guests';
+import type { PlanRows, TableName } from '@/types/plan';
+
+type KindOf<Name extends TableName> = {
+  table: Name;
+  /** Written together: the latest edit of any of them wins for all. */
+  columns: readonly (keyof PlanRows[Name])[];
+  stamp: keyof PlanRows[Name];
+  /** On kinds that make records: the other columns' values until the server fills them. */
+  blank?: Partial<PlanRows[Name]>;
+  limit?: { rows: number; problem: string };
+};
+
+export type Kind = { [Name in TableName]: KindOf<Name> }[TableName];
+
+/** The device's side of `private.change_kinds`. */
+export const KINDS = {
+  profile: { table: 'users', columns: ['display_name'], stamp: 'edited_ms' },
+  wedding: {
+    table: 'weddings',
+    columns: [
+      'partner_names',
+      'date',
+      'time',
+      'parish',
+      'venue_text',
+      'guest_note',
+      'est_budget_jmd',
+    ],
+    stamp: 'edited_ms',
+  },
+  task: {
+    table: 'tasks',
+    columns: ['title', 'timeframe', 'due_date', 'days_before', 'done', 'order'],
+    stamp: 'edited_ms',
+    blank: { preset: false, tip: null, link: null },
+    limit: { rows: MAX_TASKS, problem: 'too_many_tasks' },
+  },
+  guest: {
+    table: 'guests',
+    columns: ['name', 'email', 'phone', 'side', 'allowance'],
+    stamp: 'edited_ms',
+    blank: {
+      attending: null,
+      party_count: 0,
+      dietary: null,
+      responded_at: null,
+      answer_edited_ms: 0,
+      link_key: '',
+      invited_at: null,
+      needs_retry: false,
+      shared_ms: 0,
+    },
+    limit: { rows: MAX_GUESTS, problem: 'too_many_guests' },
+  },
+  answer: {
+    table: 'guests',
+    columns: ['attending', 'party_count', 'dietary'],
+    stamp: 'answer_edited_ms',
+  },
+  linkShared: { table: 'guests', columns: [], stamp: 'shared_ms' },
+} as const satisfies Record<string, Kind>;
+
+export type KindName = keyof typeof KINDS;
+
+type RowOf<Name extends KindName> = PlanRows[(typeof KINDS)[Name]['table']];
+
+export type Fields<Name extends KindName> = Pick<
+  RowOf<Name>,
+  (typeof KINDS)[Name]['columns'][number] & keyof RowOf<Name>
+>;
+
+export function kindOf(name: string): Kind {
+  return KINDS[name as KindName];
+}

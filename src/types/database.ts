@@ -1,0 +1,501 @@
+// Made by `npm run generate:types`.
+export type Json = string | number | boolean | null | { [key: string]: Json | undefined } | Json[];
+
+export type Database = {
+  public: {
+    Tables: {
+      guests: {
+        Row: {
+          allowance: number;
+          answer_edited_ms: number;
+          attending: boolean | null;
+          dietary: string | null;
+          edited_ms: number;
+          email: string | null;
+          id: string;
+          invited_at: string | null;
+          link_key: string;
+          name: string;
+          needs_retry: boolean;
+          party_count: number;
+          phone: string | null;
+          responded_at: string | null;
+          revision: number;
+          shared_ms: number;
+          side: Database['public']['Enums']['guest_side'];
+          status: Database['public']['Enums']['guest_status'];
+          wedding_id: string;
+        };
+        Insert: {
+          allowance?: number;
+          answer_edited_ms?: number;
+          attending?: boolean | null;
+          dietary?: string | null;
+          edited_ms?: number;
+          email?: string | null;
+          id?: string;
+          invited_at?: string | null;
+          link_key?: string;
+          name: string;
+          needs_retry?: boolean;
+          party_count?: number;
+          phone?: string | null;
+          responded_at?: string | null;
+          revision?: number;
+          shared_ms?: number;
+          side?: Database['public']['Enums']['guest_side'];
+          status?: never;
+          wedding_id?: string;
+        };
+        Update: {
+          allowance?: number;
+          answer_edited_ms?: number;
+          attending?: boolean | null;
+          dietary?: string | null;
+          edited_ms?: number;
+          email?: string | null;
+          id?: string;
+          invited_at?: string | null;
+          link_key?: string;
+          name?: string;
+          needs_retry?: boolean;
+          party_count?: number;
+          phone?: string | null;
+          responded_at?: string | null;
+          revision?: number;
+          shared_ms?: number;
+          side?: Database['public']['Enums']['guest_side'];
+          status?: never;
+          wedding_id?: string;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'guests_wedding_id_fkey';
+            columns: ['wedding_id'];
+            referencedRelation: 'weddings';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
+      parishes: {
+        Row: {
+          name: string;
+        };
+        Insert: {
+          name: string;
+        };
+        Update: {
+          name?: string;
+        };
+        Relationships: [];
+      };
+      revisions: {
+        Row: {
+          owner_id: string;
+          revision: number;
+          topic: string;
+        };
+        Insert: {
+          owner_id: string;
+          revision?: number;
+          topic: string;
+        };
+        Update: {
+          owner_id?: string;
+          revision?: number;
+          topic?: string;
+        };
+        Relationships: [];
+      };
+      tasks: {
+        Row: {
+          days_before: number | null;
+          done: boolean;
+          due_date: string | null;
+          edited_ms: number;
+          id: string;
+          link: string | null;
+          order: number;
+          preset: boolean;
+          revision: number;
+          timeframe: Database['public']['Enums']['timeframe'];
+          tip: string | null;
+          title: string;
+          wedding_id: string;
+        };
+        Insert: {
+          days_before?: number | null;
+          done?: boolean;
+          due_date?: string | null;
+          edited_ms?: number;
+          id?: string;
+          link?: string | null;
+          order?: number;
+          preset?: boolean;
+          revision?: number;
+          timeframe: Database['public']['Enums']['timeframe'];
+          tip?: string | null;
+          title: string;
+          wedding_id?: string;
+        };
+        Update: {
+          days_before?: number | null;
+          done?: boolean;
+          due_date?: string | null;
+          edited_ms?: number;
+          id?: string;
+          link?: string | null;
+          order?: number;
+          preset?: boolean;
+          revision?: number;
+          timeframe?: Database['public']['Enums']['timeframe'];
+          tip?: string | null;
+          title?: string;
+          wedding_id?: string;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'tasks_wedding_id_fkey';
+            columns: ['wedding_id'];
+            referencedRelation: 'weddings';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
+      users: {
+        Row: {
+          created_at: string;
+          display_name: string | null;
+          edited_ms: number;
+          email: string;
+          id: string;
+          revision: number;
+          role: Database['public']['Enums']['user_role'];
+        };
+        Insert: {
+          created_at?: string;
+          display_name?: string | null;
+          edited_ms?: number;
+          email: string;
+          id: string;
+          revision?: number;
+          role?: Database['public']['Enums']['user_role'];
+        };
+        Update: {
+          created_at?: string;
+          display_name?: string | null;
+          edited_ms?: number;
+          email?: string;
+          id?: string;
+          revision?: number;
+          role?: Database['public']['Enums']['user_role'];
+        };
+        Relationships: [];
+      };
+      weddings: {
+        Row: {
+          date: string | null;
+          edited_ms: number;
+          est_budget_jmd: number;
+          guest_note: string | null;
+          id: string;
+          owner_id: string;
+          parish: string;
+          partner_names: string[];
+          revision: number;
+          rsvp_token: string;
+          started_on: string;
+          time: string | null;
+          venue_text: string | null;
+        };
+        Insert: {
+          date?: string | null;
+          edited_ms?: number;
+          est_budget_jmd: number;
+          guest_note?: string | null;
+          id?: string;
+          owner_id: string;
+          parish: string;
+          partner_names: string[];
+          revision?: number;
+          rsvp_token?: string;
+          started_on: string;
+          time?: string | null;
+          venue_text?: string | null;
+        };
+        Update: {
+          date?: string | null;
+          edited_ms?: number;
+          est_budget_jmd?: number;
+          guest_note?: string | null;
+          id?: string;
+          owner_id?: string;
+          parish?: string;
+          partner_names?: string[];
+          revision?: number;
+          rsvp_token?: string;
+          started_on?: string;
+          time?: string | null;
+          venue_text?: string | null;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'weddings_owner_id_fkey';
+            columns: ['owner_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+          {
+            foreignKeyName: 'weddings_parish_fkey';
+            columns: ['parish'];
+            referencedRelation: 'parishes';
+            referencedColumns: ['name'];
+          },
+        ];
+      };
+    };
+    Views: {
+      [_ in never]: never;
+    };
+    Functions: {
+      claim_invitation: {
+        Args: { send: string; wedding: string };
+        Returns: {
+          allowance: number;
+          answer_edited_ms: number;
+          attending: boolean | null;
+          dietary: string | null;
+          edited_ms: number;
+          email: string | null;
+          id: string;
+          invited_at: string | null;
+          link_key: string;
+          name: string;
+          needs_retry: boolean;
+          party_count: number;
+          phone: string | null;
+          responded_at: string | null;
+          revision: number;
+          shared_ms: number;
+          side: Database['public']['Enums']['guest_side'];
+          status: Database['public']['Enums']['guest_status'];
+          wedding_id: string;
+        }[];
+        SetofOptions: {
+          from: '*';
+          to: 'guests';
+          isOneToOne: false;
+          isSetofReturn: true;
+        };
+      };
+      create_wedding: {
+        Args: {
+          date?: string;
+          est_budget_jmd: number;
+          parish: string;
+          partner_names: string[];
+          started_on: string;
+        };
+        Returns: undefined;
+      };
+      invitation_report: {
+        Args: { send: string; wedding: string };
+        Returns: {
+          guest_id: string;
+          outcome: Database['public']['Enums']['mail_outcome'];
+        }[];
+      };
+      queue_invitations: {
+        Args: { guest_ids: string[]; owner: string; send: string };
+        Returns: {
+          date: string | null;
+          edited_ms: number;
+          est_budget_jmd: number;
+          guest_note: string | null;
+          id: string;
+          owner_id: string;
+          parish: string;
+          partner_names: string[];
+          revision: number;
+          rsvp_token: string;
+          started_on: string;
+          time: string | null;
+          venue_text: string | null;
+        }[];
+        SetofOptions: {
+          from: '*';
+          to: 'weddings';
+          isOneToOne: false;
+          isSetofReturn: true;
+        };
+      };
+      record_invitation: {
+        Args: { guest: string; send: string; sent: boolean; wedding: string };
+        Returns: undefined;
+      };
+      rsvp_get: { Args: { key: string; token: string }; Returns: Json };
+      rsvp_submit: {
+        Args: {
+          is_attending: boolean;
+          key: string;
+          note: string;
+          party: number;
+          token: string;
+        };
+        Returns: Json;
+      };
+      sync_plan: {
+        Args: { changes: Json; owner: string; since: number };
+        Returns: Json;
+      };
+    };
+    Enums: {
+      guest_side: 'partnerA' | 'partnerB' | 'shared';
+      guest_status: 'notInvited' | 'invited' | 'attending' | 'declined';
+      mail_outcome: 'queued' | 'sending' | 'sent' | 'skipped' | 'retry';
+      timeframe:
+        | 'months12Plus'
+        | 'months9to12'
+        | 'months6to9'
+        | 'months3to6'
+        | 'months1to3'
+        | 'finalMonth'
+        | 'weekOf';
+      user_role: 'couple' | 'staff';
+    };
+    CompositeTypes: {
+      [_ in never]: never;
+    };
+  };
+};
+
+type DatabaseWithoutInternals = Omit<Database, '__InternalSupabase'>;
+
+type DefaultSchema = DatabaseWithoutInternals[Extract<keyof Database, 'public'>];
+
+export type Tables<
+  DefaultSchemaTableNameOrOptions extends
+    | keyof (DefaultSchema['Tables'] & DefaultSchema['Views'])
+    | { schema: keyof DatabaseWithoutInternals },
+  TableName extends (DefaultSchemaTableNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals;
+  }
+    ? keyof (DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions['schema']]['Tables'] &
+        DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions['schema']]['Views'])
+    : never) = never,
+> = DefaultSchemaTableNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals;
+}
+  ? (DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions['schema']]['Tables'] &
+      DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions['schema']]['Views'])[TableName] extends {
+      Row: infer R;
+    }
+    ? R
+    : never
+  : DefaultSchemaTableNameOrOptions extends keyof (DefaultSchema['Tables'] & DefaultSchema['Views'])
+    ? (DefaultSchema['Tables'] & DefaultSchema['Views'])[DefaultSchemaTableNameOrOptions] extends {
+        Row: infer R;
+      }
+      ? R
+      : never
+    : never;
+
+export type TablesInsert<
+  DefaultSchemaTableNameOrOptions extends
+    keyof DefaultSchema['Tables'] | { schema: keyof DatabaseWithoutInternals },
+  TableName extends (DefaultSchemaTableNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals;
+  }
+    ? keyof DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions['schema']]['Tables']
+    : never) = never,
+> = DefaultSchemaTableNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals;
+}
+  ? DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions['schema']]['Tables'][TableName] extends {
+      Insert: infer I;
+    }
+    ? I
+    : never
+  : DefaultSchemaTableNameOrOptions extends keyof DefaultSchema['Tables']
+    ? DefaultSchema['Tables'][DefaultSchemaTableNameOrOptions] extends {
+        Insert: infer I;
+      }
+      ? I
+      : never
+    : never;
+
+export type TablesUpdate<
+  DefaultSchemaTableNameOrOptions extends
+    keyof DefaultSchema['Tables'] | { schema: keyof DatabaseWithoutInternals },
+  TableName extends (DefaultSchemaTableNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals;
+  }
+    ? keyof DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions['schema']]['Tables']
+    : never) = never,
+> = DefaultSchemaTableNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals;
+}
+  ? DatabaseWithoutInternals[DefaultSchemaTableNameOrOptions['schema']]['Tables'][TableName] extends {
+      Update: infer U;
+    }
+    ? U
+    : never
+  : DefaultSchemaTableNameOrOptions extends keyof DefaultSchema['Tables']
+    ? DefaultSchema['Tables'][DefaultSchemaTableNameOrOptions] extends {
+        Update: infer U;
+      }
+      ? U
+      : never
+    : never;
+
+export type Enums<
+  DefaultSchemaEnumNameOrOptions extends
+    keyof DefaultSchema['Enums'] | { schema: keyof DatabaseWithoutInternals },
+  EnumName extends (DefaultSchemaEnumNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals;
+  }
+    ? keyof DatabaseWithoutInternals[DefaultSchemaEnumNameOrOptions['schema']]['Enums']
+    : never) = never,
+> = DefaultSchemaEnumNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals;
+}
+  ? DatabaseWithoutInternals[DefaultSchemaEnumNameOrOptions['schema']]['Enums'][EnumName]
+  : DefaultSchemaEnumNameOrOptions extends keyof DefaultSchema['Enums']
+    ? DefaultSchema['Enums'][DefaultSchemaEnumNameOrOptions]
+    : never;
+
+export type CompositeTypes<
+  PublicCompositeTypeNameOrOptions extends
+    keyof DefaultSchema['CompositeTypes'] | { schema: keyof DatabaseWithoutInternals },
+  CompositeTypeName extends (PublicCompositeTypeNameOrOptions extends {
+    schema: keyof DatabaseWithoutInternals;
+  }
+    ? keyof DatabaseWithoutInternals[PublicCompositeTypeNameOrOptions['schema']]['CompositeTypes']
+    : never) = never,
+> = PublicCompositeTypeNameOrOptions extends {
+  schema: keyof DatabaseWithoutInternals;
+}
+  ? DatabaseWithoutInternals[PublicCompositeTypeNameOrOptions['schema']]['CompositeTypes'][CompositeTypeName]
+  : PublicCompositeTypeNameOrOptions extends keyof DefaultSchema['CompositeTypes']
+    ? DefaultSchema['CompositeTypes'][PublicCompositeTypeNameOrOptions]
+    : never;
+
+export const Constants = {
+  public: {
+    Enums: {
+      guest_side: ['partnerA', 'partnerB', 'shared'],
+      guest_status: ['notInvited', 'invited', 'attending', 'declined'],
+      mail_outcome: ['queued', 'sending', 'sent', 'skipped', 'retry'],
+      timeframe: [
+        'months12Plus',
+        'months9to12',
+        'months6to9',
+        'months3to6',
+        'months1to3',
+        'finalMonth',
+        'weekOf',
+      ],
+      user_role: ['couple', 'staff'],
+    },
+  },
+} as const;
