@@ -1,0 +1,42 @@
+import { existsSync } from 'node:fs';
+import { seedDemo } from './seed';
+import { networkHost, shareApiOnNetwork } from './stack/network';
+import { DEV_PORTS } from './stack/ports';
+import { run, runScript, type Settings } from './stack/script';
+import { startStack } from './stack/stack';
+
+async function startLocalBackend(): Promise<Settings> {
+  console.log('Starting the local Supabase…');
+  const host = networkHost();
+  const stack = await startStack(DEV_PORTS, 'keep', host);
+  await seedDemo(stack);
+  await shareApiOnNetwork(DEV_PORTS);
+  console.log(`
+  The app                  http://localhost:${DEV_PORTS.web}
+  Mail, codes and pushes   ${stack.outsideUrl}
+  Test logins              dev/README.md
+`);
+  return {
+    ...stack.appSettings,
+    EXPO_PUBLIC_SUPABASE_URL: `http://${host}:${DEV_PORTS.network}`,
+    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+  };
+}
+
+runScript(async () => {
+  for (const file of ['.env.local', '.env'].filter(existsSync)) process.loadEnvFile(file);
+  const { EXPO_PUBLIC_SUPABASE_URL: url, EXPO_PUBLIC_SUPABASE_ANON_KEY: key } = process.env;
+  if (!url !== !key) {
+    throw new Error(
+      'Set both EXPO_PUBLIC_SUPABASE_URL and EXPO_PUBLIC_SUPABASE_ANON_KEY, or neither for a local Supabase.',
+    );
+  }
+  const settings = url ? {} : await startLocalBackend();
+  const { ok } = await run(
+    'expo',
+    ['start', '--web', '--port', String(DEV_PORTS.web), ...process.argv.slice(2)],
+    settings,
+    'terminal',
+  );
+  process.exitCode = ok ? 0 : 1;
+});

@@ -1,0 +1,97 @@
+// `npm test` runs every part. `npm test -- unit,server guests` runs two, on files that match.
+import { readFileSync } from 'node:fs';
+import { stripVTControlCharacters } from 'node:util';
+import { seedDemo } from './seed';
+import { exportApp, serveWebApp } from './stack/bundles';
+import { chromiumOnPath } from './stack/chromium';
+import { schemaTypes, TYPES_FILE } from './stack/schemaTypes';
+import { run, runScript } from './stack/script';
+import { startTestStack, type Stack } from './stack/stack';
+
+interface Tally {
+  passed: number;
+  failed: number;
+}
+
+let started: Promise<Stack> | undefined;
+const stack = (): Promise<Stack> => (started ??= startTestStack());
+
+function oneCheck({ ok }: { ok: boolean }): Tally {
+  return { passed: Number(ok), failed: Number(!ok) };
+}
+
+/** Reads the counts that Jest or Playwright closed with. */
+function runnerTally({ ok, output }: { ok: boolean; output: string }): Tally {
+  const count = (word: string): number =>
+    Number(
+      [
+        ...stripVTControlCharacters(output).matchAll(
+          new RegExp(`^(?:Tests:.*?)? +(\\d+) ${word}`, 'gm'),
+        ),
+      ].at(-1)?.[1] ?? 0,
+    );
+  return { passed: count('passed'), failed: Math.max(count('failed'), Number(!ok)) };
+}
+
+async function jest(projects: string[], args: string[]): Promise<Tally> {
+  return runnerTally(await run('jest', [...args, '--selectProjects', ...projects]));
+}
+
+const PARTS: Record<string, (args: string[]) => Promise<Tally>> = {
+  format: async () => oneCheck(await run('prettier', ['--check', '.'])),
+  lint: async (paths) => oneCheck(await run('eslint', ['--max-warnings', '0', ...paths])),
+  types: async () => {
+    const app = await run('tsc', ['--noEmit']);
+    const functions = await run(
+      'deno',
+      ['check', '--quiet', '--config', 'supabase/functions/deno.json', 'supabase/functions'],
+      { DENO_TLS_CA_STORE: 'mozilla,system', DENO_NO_PACKAGE_JSON: '1' },
+    );
+    return oneCheck({ ok: app.ok && functions.ok });
+  },
+  unit: (args) => jest(['unit'], args),
+  schema: async () => {
+    const ok = (await schemaTypes(await stack())) === readFileSync(TYPES_FILE, 'utf8');
+    if (!ok) console.error(`${TYPES_FILE} is out of date. Run \`npm run generate:types\`.`);
+    return oneCheck({ ok });
+  },
+  database: async () => {
+    const report = await (await stack()).testDatabase();
+    console.log(report);
+    return { passed: Number(/Tests=(\d+)/.exec(report)?.[1]), failed: 0 };
+  },
+  server: (args) => stack().then(() => jest(['server'], args)),
+  native: (args) => stack().then(() => jest(['ios', 'android'], args)),
+  browser: async (args) => {
+    if (!chromiumOnPath()) await run('playwright', ['install', 'chromium']);
+    await Promise.all([seedDemo(await stack()), serveWebApp(await stack())]);
+    return runnerTally(await run('playwright', ['test', ...args]));
+  },
+  bundles: async () => {
+    console.log(`Exported to ${await exportApp(await stack(), ['ios', 'android'])}`);
+    return oneCheck({ ok: true });
+  },
+};
+
+runScript(async () => {
+  const [names = Object.keys(PARTS).join(), ...args] = process.argv.slice(2);
+  const results: Record<string, Tally & { seconds: number }> = {};
+  for (const name of names.split(',')) {
+    const part = PARTS[name];
+    if (!part)
+      throw new Error(`There is no part "${name}". Choose from: ${Object.keys(PARTS).join(', ')}.`);
+    console.log(`\n── ${name}`);
+    const start = Date.now();
+    const tally = await part(args).catch((error: Error) => {
+      console.error(error.message, error.cause ?? '');
+      return oneCheck({ ok: false });
+    });
+    results[name] = { ...tally, seconds: Math.round((Date.now() - start) / 1000) };
+  }
+
+  const total = (column: keyof Tally): number =>
+    Object.values(results).reduce((sum, tally) => sum + tally[column], 0);
+  console.table(results);
+  console.log(`${total('passed')} passed, ${total('failed')} failed`);
+  process.exitCode = total('failed') ? 1 : 0;
+});

@@ -1,0 +1,38 @@
+import 'react-native-gesture-handler/jestSetup';
+import { configure } from '@testing-library/react-native';
+import { NativeModules } from 'react-native';
+
+configure({ asyncUtilTimeout: 25_000 });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => {
+  const { randomUUID } = jest.requireActual('node:crypto');
+  return { randomUUID: () => randomUUID() };
+});
+
+globalThis.radio = { on: true };
+NativeModules.RNCNetInfo = {
+  configure() {},
+  addListener() {},
+  removeListeners() {},
+  getCurrentState: async () => ({
+    type: globalThis.radio.on ? 'cellular' : 'none',
+    isConnected: globalThis.radio.on,
+    details: {},
+  }),
+};
+
+Object.assign(globalThis, globalThis.nodeNetworking, {
+  fetch: (...request) =>
+    globalThis.radio.on
+      ? globalThis.nodeNetworking.fetch(...request)
+      : Promise.reject(new TypeError('Network request failed')),
+});
+globalThis.WebSocket ??= jest.requireActual('ws');
