@@ -8,6 +8,8 @@ module.exports = {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset colours placeholders with this one.
+      gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
     },
     extend: {

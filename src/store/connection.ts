@@ -24,6 +24,7 @@ export function watchConnection(): () => void {
     reachabilityUrl: `${settings.supabaseUrl}/auth/v1/health`,
     reachabilityMethod: 'GET',
     reachabilityHeaders: { apikey: settings.supabaseKey },
+    reachabilityTest: (response) => Promise.resolve(response.status < 500),
     reachabilityShortTimeout: 3000,
     useNativeReachability: false,
   });

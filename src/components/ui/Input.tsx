@@ -66,6 +66,7 @@ export function Input({
         }}
         {...rest}
       />
+      {trailing}
     </View>
   );
 }

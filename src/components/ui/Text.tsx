@@ -13,8 +13,8 @@ const VARIANTS = {
   caption: 'text-[13px] leading-[18px]',
   control: 'text-[13px] font-semibold leading-[18px]',
   label: 'text-[11px] font-bold uppercase leading-[16px] tracking-[1px]',
-  figure: 'font-mono text-[26px] leading-[34px] tracking-[-1px]',
-  mono: 'font-mono text-[14px] leading-[21px] tracking-[-0.4px]',
+  figure: 'font-mono font-normal text-[26px] leading-[34px] tracking-[-1px]',
+  mono: 'font-mono font-normal text-[14px] leading-[21px] tracking-[-0.4px]',
 };
 
 const TONES = {
