@@ -10,6 +10,7 @@ function inNode(displayName, testMatch) {
     testMatch,
     roots,
     moduleNameMapper,
+    transformIgnorePatterns: ['/node_modules/(?!expo/virtual/)'],
     setupFiles: ['<rootDir>/tests/support/seeded.ts'],
   };
 }
@@ -33,6 +34,8 @@ function onPhone(platform) {
 
 module.exports = {
   testTimeout: 90_000,
+  // NetInfo's reachability timer has no off switch.
+  forceExit: true,
   projects: [
     inNode('unit', ['<rootDir>/{src,dev}/**/*.test.ts']),
     inNode('server', ['**/tests/server/**/*.test.ts']),

@@ -25,7 +25,8 @@ async function startLocalBackend(): Promise<Settings> {
 
 runScript(async () => {
   for (const file of ['.env.local', '.env'].filter(existsSync)) process.loadEnvFile(file);
-  const { EXPO_PUBLIC_SUPABASE_URL: url, EXPO_PUBLIC_SUPABASE_ANON_KEY: key } = process.env;
+  const url = process.env.EXPO_PUBLIC_SUPABASE_URL;
+  const key = process.env.EXPO_PUBLIC_SUPABASE_ANON_KEY;
   if (!url !== !key) {
     throw new Error(
       'Set both EXPO_PUBLIC_SUPABASE_URL and EXPO_PUBLIC_SUPABASE_ANON_KEY, or neither for a local Supabase.',

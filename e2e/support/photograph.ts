@@ -20,7 +20,7 @@ export async function photograph(page, name) {
     await shoot(page, `${name}-${colorScheme}`);
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     const faults = violations.flatMap(({ id, nodes }) =>
-      nodes.map(({ html }) => `${id}: ${html.slice(0, 240)}`),
+      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html.slice(0, 240)}`),
     );
     expect.soft(faults, `${name}, ${colorScheme}`).toEqual([]);
   }

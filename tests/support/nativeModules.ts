@@ -18,7 +18,7 @@ jest.mock('expo-crypto', () => {
 });
 
 globalThis.radio = { on: true };
-NativeModules.RNCNetInfo = {
+Object.assign(NativeModules.RNCNetInfo, {
   configure() {},
   addListener() {},
   removeListeners() {},
@@ -27,7 +27,7 @@ NativeModules.RNCNetInfo = {
     isConnected: globalThis.radio.on,
     details: {},
   }),
-};
+});
 
 Object.assign(globalThis, globalThis.nodeNetworking, {
   fetch: (...request) =>

@@ -1,6 +1,6 @@
 import { dayOf, shiftDay } from '@/domain/dates';
 import { fold } from '@/domain/text';
-import type { Demo } from './accounts';
+import type { Demo } from '../accounts';
 
 /** Name, side, allowance, and how far their invitation has got: a number is the party coming. */
 const GUESTS = [
@@ -20,7 +20,7 @@ const GUESTS = [
 ] as const;
 
 /** A couple a hundred days from their wedding. */
-export async function seedPlan({ couple, sql }: Demo): Promise<void> {
+export async function seed({ couple, sql }: Demo): Promise<void> {
   const today = dayOf(Date.now());
   await couple.api
     .rpc('create_wedding', {

@@ -1,0 +1,129 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { PARISHES } from '@/domain/parishes';
+import { KINDS } from '@/sync/kinds';
+import { addGuest, invoke, newCouple, sql } from '../support/backend';
+import { startDevice } from '../support/device';
+
+const HOUR_MS = 3_600_000;
+const guestNamed = (name) => ({ name, email: null, phone: null, side: 'shared', allowance: 2 });
+
+async function syncedDevice(couple, options) {
+  const device = await startDevice(couple, options);
+  await device.replica.sync();
+  return device;
+}
+
+test('the device and the database agree on kinds of change and on parishes', async () => {
+  const kinds = Object.entries(KINDS).map(([name, kind]) => ({
+    name,
+    table_name: kind.table,
+    columns: kind.columns,
+    stamp_column: kind.stamp,
+    creates: 'blank' in kind,
+  }));
+  expect(
+    new Set(
+      await sql`select name, table_name, columns, stamp_column, creates from private.change_kinds`,
+    ),
+  ).toEqual(new Set(kinds));
+  expect(new Set((await sql`select name from parishes`).map(({ name }) => name))).toEqual(
+    new Set(PARISHES),
+  );
+});
+
+test('a change whose reply was lost is sent again after a restart, and changes nothing', async () => {
+  const couple = await newCouple();
+  const { storage } = await syncedDevice(couple);
+  const unlucky = await startDevice(couple, {
+    storage,
+    wire: (send) => send().then(() => Promise.reject(new Error('lost'))),
+  });
+  const [id] = await unlucky.replica.create('guest', [guestNamed('Miss Ivy')]);
+  await expect(unlucky.replica.sync()).rejects.toThrow('lost');
+  await couple.api.from('guests').update({ name: 'Ivy Brown' }).eq('id', id);
+
+  const restarted = await startDevice(couple, { storage });
+  expect(restarted.view.waiting).toBe(1);
+  await restarted.replica.sync();
+  expect(restarted.rows('guests')).toMatchObject([{ name: 'Ivy Brown' }]);
+  expect(restarted.view.waiting).toBe(0);
+});
+
+test('the later edit wins, whichever arrives first and however wrong the clocks', async () => {
+  const couple = await newCouple();
+  const { id } = await addGuest(couple);
+  const fast = await syncedDevice(couple, { skewMs: 5 * HOUR_MS });
+  const slow = await syncedDevice(couple, { skewMs: -5 * HOUR_MS });
+  await fast.replica.update('guest', id, { name: 'Earlier' });
+  await sleep(1500);
+  await slow.replica.update('guest', id, { name: 'Later' });
+  await slow.replica.sync();
+  await fast.replica.sync();
+  expect(fast.rows('guests')).toMatchObject([{ name: 'Later' }]);
+});
+
+test("a stale edit keeps a guest's answer, and a refused one rolls back without blocking the next", async () => {
+  const couple = await newCouple();
+  const { id, link } = await addGuest(couple);
+  const device = await syncedDevice(couple);
+  await invoke('rsvp-submit', { ...link, attending: true, partyCount: 2 });
+
+  await device.replica.update('guest', id, { name: 'Pearl Gordon' });
+  await device.replica.update('guest', id, { allowance: 1 });
+  const [ivy] = await device.replica.create('guest', [guestNamed('Miss Ivy')]);
+  await device.replica.sync();
+  expect(device.view).toMatchObject({
+    waiting: 0,
+    refusals: [{ label: 'Pearl Gordon', reason: 'party_over_allowance' }],
+    tables: {
+      guests: {
+        [id]: { name: 'Pearl Gordon', allowance: 2, party_count: 2 },
+        [ivy]: { name: 'Miss Ivy' },
+      },
+    },
+  });
+});
+
+test('a deletion can be undone until it is sent, and is then final', async () => {
+  const couple = await newCouple();
+  const { id } = await addGuest(couple);
+  const [first, second] = [await syncedDevice(couple), await syncedDevice(couple)];
+  const settleFirstTry = await first.replica.remove('guest', [id]);
+  await first.replica.sync();
+  await settleFirstTry('undo');
+  expect(first.rows('guests')).toHaveLength(1);
+
+  const settle = await first.replica.remove('guest', [id]);
+  await settle('send');
+  await first.replica.sync();
+  await second.replica.update('guest', id, { name: 'Back again' });
+  await second.replica.sync();
+  expect(second.rows('guests')).toEqual([]);
+});
+
+test("two tabs keep each other's changes", async () => {
+  const couple = await newCouple();
+  const first = await syncedDevice(couple);
+  const second = await startDevice(couple, { storage: first.storage });
+  await first.replica.create('guest', [guestNamed('From one tab')]);
+  await second.replica.create('guest', [guestNamed('From the other')]);
+  expect((await syncedDevice(couple, { storage: first.storage })).rows('guests')).toHaveLength(2);
+});
+
+test('a full list of 2,000 guests goes up and comes down whole, and one more is refused', async () => {
+  const couple = await newCouple();
+  const [first, stale] = [await syncedDevice(couple), await syncedDevice(couple)];
+  await first.replica.create(
+    'guest',
+    Array.from({ length: 2000 }, (_, index) => guestNamed(`Guest ${index}`)),
+  );
+  await first.replica.sync();
+  await expect(first.replica.create('guest', [guestNamed('One more')])).rejects.toThrow(
+    'too_many_guests',
+  );
+
+  await stale.replica.create('guest', [guestNamed('One more')]);
+  await stale.replica.sync();
+  expect(stale.rows('guests')).toHaveLength(2000);
+  expect(stale.view.refusals).toMatchObject([{ reason: 'too_many_guests' }]);
+});
