@@ -4,6 +4,67 @@ export type Json = string | number | boolean | null | { [key: string]: Json | un
 export type Database = {
   public: {
     Tables: {
+      dress_listings: {
+        Row: {
+          condition: Database['public']['Enums']['dress_condition'];
+          created_at: string;
+          description: string;
+          designer: string | null;
+          fee_payment_ref: string | null;
+          id: string;
+          parish: string;
+          photo_urls: string[];
+          price_jmd: number;
+          seller_id: string | null;
+          size: string;
+          status: Database['public']['Enums']['listing_status'];
+          title: string;
+        };
+        Insert: {
+          condition: Database['public']['Enums']['dress_condition'];
+          created_at?: string;
+          description?: string;
+          designer?: string | null;
+          fee_payment_ref?: string | null;
+          id?: string;
+          parish: string;
+          photo_urls: string[];
+          price_jmd: number;
+          seller_id?: string | null;
+          size: string;
+          status?: Database['public']['Enums']['listing_status'];
+          title: string;
+        };
+        Update: {
+          condition?: Database['public']['Enums']['dress_condition'];
+          created_at?: string;
+          description?: string;
+          designer?: string | null;
+          fee_payment_ref?: string | null;
+          id?: string;
+          parish?: string;
+          photo_urls?: string[];
+          price_jmd?: number;
+          seller_id?: string | null;
+          size?: string;
+          status?: Database['public']['Enums']['listing_status'];
+          title?: string;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'dress_listings_parish_fkey';
+            columns: ['parish'];
+            referencedRelation: 'parishes';
+            referencedColumns: ['name'];
+          },
+          {
+            foreignKeyName: 'dress_listings_seller_id_fkey';
+            columns: ['seller_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
       guests: {
         Row: {
           allowance: number;
@@ -192,6 +253,76 @@ export type Database = {
         };
         Relationships: [];
       };
+      vendors: {
+        Row: {
+          avg_rating: number;
+          category: Database['public']['Enums']['vendor_category'];
+          created_at: string;
+          description: string;
+          email: string | null;
+          id: string;
+          instagram: string | null;
+          name: string;
+          parish: string;
+          phone: string | null;
+          photo_urls: string[];
+          price_max_jmd: number | null;
+          price_min_jmd: number | null;
+          published: boolean;
+          review_count: number;
+          town: string | null;
+          website: string | null;
+          whatsapp: string | null;
+        };
+        Insert: {
+          avg_rating?: number;
+          category: Database['public']['Enums']['vendor_category'];
+          created_at?: string;
+          description?: string;
+          email?: string | null;
+          id?: string;
+          instagram?: string | null;
+          name: string;
+          parish: string;
+          phone?: string | null;
+          photo_urls?: string[];
+          price_max_jmd?: number | null;
+          price_min_jmd?: number | null;
+          published?: boolean;
+          review_count?: number;
+          town?: string | null;
+          website?: string | null;
+          whatsapp?: string | null;
+        };
+        Update: {
+          avg_rating?: number;
+          category?: Database['public']['Enums']['vendor_category'];
+          created_at?: string;
+          description?: string;
+          email?: string | null;
+          id?: string;
+          instagram?: string | null;
+          name?: string;
+          parish?: string;
+          phone?: string | null;
+          photo_urls?: string[];
+          price_max_jmd?: number | null;
+          price_min_jmd?: number | null;
+          published?: boolean;
+          review_count?: number;
+          town?: string | null;
+          website?: string | null;
+          whatsapp?: string | null;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'vendors_parish_fkey';
+            columns: ['parish'];
+            referencedRelation: 'parishes';
+            referencedColumns: ['name'];
+          },
+        ];
+      };
       weddings: {
         Row: {
           date: string | null;
@@ -344,14 +475,46 @@ export type Database = {
         };
         Returns: Json;
       };
+      search_vendors: {
+        Args: { typed: string };
+        Returns: {
+          avg_rating: number;
+          category: Database['public']['Enums']['vendor_category'];
+          created_at: string;
+          description: string;
+          email: string | null;
+          id: string;
+          instagram: string | null;
+          name: string;
+          parish: string;
+          phone: string | null;
+          photo_urls: string[];
+          price_max_jmd: number | null;
+          price_min_jmd: number | null;
+          published: boolean;
+          review_count: number;
+          town: string | null;
+          website: string | null;
+          whatsapp: string | null;
+        }[];
+        SetofOptions: {
+          from: '*';
+          to: 'vendors';
+          isOneToOne: false;
+          isSetofReturn: true;
+        };
+      };
+      seller_name: { Args: { listing_id: string }; Returns: string };
       sync_plan: {
         Args: { changes: Json; owner: string; since: number };
         Returns: Json;
       };
     };
     Enums: {
+      dress_condition: 'new' | 'likeNew' | 'good' | 'fair';
       guest_side: 'partnerA' | 'partnerB' | 'shared';
       guest_status: 'notInvited' | 'invited' | 'attending' | 'declined';
+      listing_status: 'awaitingFee' | 'pendingReview' | 'live' | 'sold' | 'rejected' | 'removed';
       mail_outcome: 'queued' | 'sending' | 'sent' | 'skipped' | 'retry';
       timeframe:
         | 'months12Plus'
@@ -362,6 +525,18 @@ export type Database = {
         | 'finalMonth'
         | 'weekOf';
       user_role: 'couple' | 'staff';
+      vendor_category:
+        | 'venue'
+        | 'catering'
+        | 'music'
+        | 'cake'
+        | 'decor'
+        | 'makeup'
+        | 'planner'
+        | 'minister'
+        | 'florist'
+        | 'photographer'
+        | 'other';
     };
     CompositeTypes: {
       [_ in never]: never;
@@ -483,8 +658,10 @@ export type CompositeTypes<
 export const Constants = {
   public: {
     Enums: {
+      dress_condition: ['new', 'likeNew', 'good', 'fair'],
       guest_side: ['partnerA', 'partnerB', 'shared'],
       guest_status: ['notInvited', 'invited', 'attending', 'declined'],
+      listing_status: ['awaitingFee', 'pendingReview', 'live', 'sold', 'rejected', 'removed'],
       mail_outcome: ['queued', 'sending', 'sent', 'skipped', 'retry'],
       timeframe: [
         'months12Plus',
@@ -496,6 +673,19 @@ export const Constants = {
         'weekOf',
       ],
       user_role: ['couple', 'staff'],
+      vendor_category: [
+        'venue',
+        'catering',
+        'music',
+        'cake',
+        'decor',
+        'makeup',
+        'planner',
+        'minister',
+        'florist',
+        'photographer',
+        'other',
+      ],
     },
   },
 } as const;
