@@ -17,6 +17,21 @@ export type Kind = { [Name in TableName]: KindOf<Name> }[TableName];
 /** The device's side of `private.change_kinds`. */
 export const KINDS = {
   profile: { table: 'users', columns: ['display_name'], stamp: 'edited_ms' },
+  notificationSettings: {
+    table: 'users',
+    columns: [
+      'push_enabled',
+      'notify_chat',
+      'notify_rsvp',
+      'notify_dress',
+      'notify_task',
+      'show_message_text',
+      'quiet_hours',
+      'quiet_from',
+      'quiet_until',
+    ],
+    stamp: 'settings_edited_ms',
+  },
   wedding: {
     table: 'weddings',
     columns: [

@@ -138,6 +138,55 @@ export type Database = {
           },
         ];
       };
+      notifications: {
+        Row: {
+          body: string;
+          created_at: string;
+          discreet_body: string | null;
+          discreet_title: string | null;
+          id: string;
+          kind: Database['public']['Enums']['notification_kind'];
+          position: number;
+          read_at: string | null;
+          target_id: string | null;
+          title: string;
+          user_id: string;
+        };
+        Insert: {
+          body: string;
+          created_at?: string;
+          discreet_body?: string | null;
+          discreet_title?: string | null;
+          id?: string;
+          kind: Database['public']['Enums']['notification_kind'];
+          position: number;
+          read_at?: string | null;
+          target_id?: string | null;
+          title: string;
+          user_id: string;
+        };
+        Update: {
+          body?: string;
+          created_at?: string;
+          discreet_body?: string | null;
+          discreet_title?: string | null;
+          id?: string;
+          kind?: Database['public']['Enums']['notification_kind'];
+          position?: number;
+          read_at?: string | null;
+          target_id?: string | null;
+          title?: string;
+          user_id?: string;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'notifications_user_id_fkey';
+            columns: ['user_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
       parishes: {
         Row: {
           name: string;
@@ -230,8 +279,19 @@ export type Database = {
           edited_ms: number;
           email: string;
           id: string;
+          notify_chat: boolean;
+          notify_dress: boolean;
+          notify_rsvp: boolean;
+          notify_task: boolean;
+          push_enabled: boolean;
+          push_tokens: NonNullable<Json>;
+          quiet_from: string;
+          quiet_hours: boolean;
+          quiet_until: string;
           revision: number;
           role: Database['public']['Enums']['user_role'];
+          settings_edited_ms: number;
+          show_message_text: boolean;
         };
         Insert: {
           created_at?: string;
@@ -239,8 +299,19 @@ export type Database = {
           edited_ms?: number;
           email: string;
           id: string;
+          notify_chat?: boolean;
+          notify_dress?: boolean;
+          notify_rsvp?: boolean;
+          notify_task?: boolean;
+          push_enabled?: boolean;
+          push_tokens?: NonNullable<Json>;
+          quiet_from?: string;
+          quiet_hours?: boolean;
+          quiet_until?: string;
           revision?: number;
           role?: Database['public']['Enums']['user_role'];
+          settings_edited_ms?: number;
+          show_message_text?: boolean;
         };
         Update: {
           created_at?: string;
@@ -248,8 +319,19 @@ export type Database = {
           edited_ms?: number;
           email?: string;
           id?: string;
+          notify_chat?: boolean;
+          notify_dress?: boolean;
+          notify_rsvp?: boolean;
+          notify_task?: boolean;
+          push_enabled?: boolean;
+          push_tokens?: NonNullable<Json>;
+          quiet_from?: string;
+          quiet_hours?: boolean;
+          quiet_until?: string;
           revision?: number;
           role?: Database['public']['Enums']['user_role'];
+          settings_edited_ms?: number;
+          show_message_text?: boolean;
         };
         Relationships: [];
       };
@@ -419,6 +501,23 @@ export type Database = {
           isSetofReturn: true;
         };
       };
+      claim_push_receipts: {
+        Args: Record<PropertyKey, never>;
+        Returns: {
+          attempt: number;
+          id: number;
+          ticket: string;
+        }[];
+      };
+      claim_pushes: { Args: Record<PropertyKey, never>; Returns: Json };
+      count_push_deliveries: {
+        Args: Record<PropertyKey, never>;
+        Returns: {
+          reason: string;
+          state: Database['public']['Enums']['delivery_state'];
+          total: number;
+        }[];
+      };
       create_wedding: {
         Args: {
           date?: string;
@@ -435,6 +534,31 @@ export type Database = {
           guest_id: string;
           outcome: Database['public']['Enums']['mail_outcome'];
         }[];
+      };
+      list_push_deliveries: {
+        Args: {
+          before?: number;
+          page_size: number;
+          states: Database['public']['Enums']['delivery_state'][];
+        };
+        Returns: {
+          attempts: number;
+          created_at: string;
+          id: number;
+          kind: Database['public']['Enums']['notification_kind'];
+          platform: string;
+          reason: string;
+          recipient: string;
+          state: Database['public']['Enums']['delivery_state'];
+        }[];
+      };
+      mark_notifications_read: {
+        Args: { event?: string; target?: string; up_to?: number };
+        Returns: undefined;
+      };
+      prune_notifications: {
+        Args: Record<PropertyKey, never>;
+        Returns: undefined;
       };
       queue_invitations: {
         Args: { guest_ids: string[]; owner: string; send: string };
@@ -460,8 +584,30 @@ export type Database = {
           isSetofReturn: true;
         };
       };
+      queue_test_push: { Args: { token: string }; Returns: string };
       record_invitation: {
         Args: { guest: string; send: string; sent: boolean; wedding: string };
+        Returns: undefined;
+      };
+      record_pushes: {
+        Args: {
+          results: Json;
+          stage: Database['public']['Enums']['delivery_state'];
+        };
+        Returns: undefined;
+      };
+      register_push_token: {
+        Args: {
+          platform: string;
+          project: string;
+          secret: string;
+          time_zone: string;
+          token: string;
+        };
+        Returns: undefined;
+      };
+      revoke_push_token: {
+        Args: { secret: string; token: string };
         Returns: undefined;
       };
       rsvp_get: { Args: { key: string; token: string }; Returns: Json };
@@ -509,13 +655,22 @@ export type Database = {
         Args: { changes: Json; owner: string; since: number };
         Returns: Json;
       };
+      test_push_outcome: {
+        Args: { event: string };
+        Returns: {
+          reason: string;
+          state: Database['public']['Enums']['delivery_state'];
+        }[];
+      };
     };
     Enums: {
+      delivery_state: 'queued' | 'sending' | 'sent' | 'delivered' | 'skipped' | 'dropped';
       dress_condition: 'new' | 'likeNew' | 'good' | 'fair';
       guest_side: 'partnerA' | 'partnerB' | 'shared';
       guest_status: 'notInvited' | 'invited' | 'attending' | 'declined';
       listing_status: 'awaitingFee' | 'pendingReview' | 'live' | 'sold' | 'rejected' | 'removed';
       mail_outcome: 'queued' | 'sending' | 'sent' | 'skipped' | 'retry';
+      notification_kind: 'chat' | 'rsvp' | 'dress' | 'test';
       timeframe:
         | 'months12Plus'
         | 'months9to12'
@@ -658,11 +813,13 @@ export type CompositeTypes<
 export const Constants = {
   public: {
     Enums: {
+      delivery_state: ['queued', 'sending', 'sent', 'delivered', 'skipped', 'dropped'],
       dress_condition: ['new', 'likeNew', 'good', 'fair'],
       guest_side: ['partnerA', 'partnerB', 'shared'],
       guest_status: ['notInvited', 'invited', 'attending', 'declined'],
       listing_status: ['awaitingFee', 'pendingReview', 'live', 'sold', 'rejected', 'removed'],
       mail_outcome: ['queued', 'sending', 'sent', 'skipped', 'retry'],
+      notification_kind: ['chat', 'rsvp', 'dress', 'test'],
       timeframe: [
         'months12Plus',
         'months9to12',

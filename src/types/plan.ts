@@ -2,7 +2,7 @@ import type { Json, Tables } from './database';
 
 type Synced<Row> = Omit<Row, 'revision' | 'wedding_id'>;
 
-export type Profile = Synced<Tables<'users'>>;
+export type Profile = Omit<Synced<Tables<'users'>>, 'push_tokens'>;
 export type Wedding = Synced<Tables<'weddings'>>;
 export type Task = Synced<Tables<'tasks'>>;
 export type Guest = Omit<Synced<Tables<'guests'>>, 'status'>;

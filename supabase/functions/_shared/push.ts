@@ -1,0 +1,1 @@
+../../../src/domain/push.ts

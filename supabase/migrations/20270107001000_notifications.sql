@@ -1,0 +1,155 @@
+-- A new kind is a value here, its rules in src/domain/push.ts, and a call to private.notify.
+create type public.notification_kind as enum ('chat', 'rsvp', 'dress', 'test');
+
+-- The inbox: one row for each event and person told.
+create table public.notifications (
+  id uuid primary key default gen_random_uuid(),
+  user_id uuid not null references public.users on delete cascade,
+  -- The user's inbox revision when it arrived. Unlike a time, it rises in commit order.
+  position bigint not null,
+  kind public.notification_kind not null,
+  target_id uuid,
+  title text not null,
+  body text not null,
+  -- What a push says instead while "Show message text" is off.
+  discreet_title text,
+  discreet_body text,
+  created_at timestamptz not null default now(),
+  read_at timestamptz,
+  unique (user_id, position)
+);
+create index on public.notifications (user_id, kind) where read_at is null;
+create index on public.notifications (target_id);
+create index on public.notifications (read_at) where read_at is not null;
+alter table public.notifications enable row level security;
+grant select on public.notifications to authenticated;
+create policy "Owners read" on public.notifications for select to authenticated
+  using (user_id = (select auth.uid()));
+
+-- `sent`: Expo took it. `delivered`: Apple or Google did. `skipped`: it was no longer wanted.
+create type public.delivery_state as enum ('queued', 'sending', 'sent', 'delivered', 'skipped', 'dropped');
+
+-- One row for each notification and device.
+create table private.push_deliveries (
+  id bigint primary key generated always as identity,
+  -- No foreign key: the outcome stays on record when the notification is withdrawn.
+  notification_id uuid not null,
+  user_id uuid not null references public.users on delete cascade,
+  kind public.notification_kind not null,
+  token text not null,
+  platform text not null,
+  state public.delivery_state not null default 'queued',
+  reason text,
+  attempts integer not null default 0,
+  -- When a run should next act: send it, take over its lapsed lease, or ask for its receipt.
+  due_at timestamptz not null default now(),
+  claimed_at timestamptz,
+  -- When the last attempt ended. While one is under way, when its lease does.
+  attempt_ends_at timestamptz,
+  ticket_id text,
+  created_at timestamptz not null default now(),
+  unique (notification_id, token)
+);
+create index on private.push_deliveries (id) where state in ('queued', 'sending');
+create index on private.push_deliveries (token, kind, due_at) where state in ('queued', 'sending');
+create index on private.push_deliveries (due_at) where state = 'sent';
+create index on private.push_deliveries (attempt_ends_at);
+create index on private.push_deliveries (user_id, kind, created_at);
+create index on private.push_deliveries (created_at);
+
+-- Tells each recipient, in the inbox and on their devices; those in `muted` get no push.
+-- Inboxes are locked in order of id, before their rows and after any other lock, so writers cannot deadlock.
+create function private.notify(
+  recipients uuid[], kind public.notification_kind, target uuid, title text, body text,
+  discreet_title text default null, discreet_body text default null, muted uuid[] default '{}')
+returns setof uuid
+language plpgsql security definer set search_path = '' as $$
+declare
+  recipient record;
+  event uuid;
+begin
+  for recipient in select id, push_tokens from public.users where id = any (recipients) order by id loop
+    insert into public.notifications (user_id, position, kind, target_id, title, body, discreet_title, discreet_body)
+    values (recipient.id, private.advance_revision(recipient.id, 'inbox'), kind, target, title, body,
+      discreet_title, discreet_body)
+    returning id into event;
+
+    insert into private.push_deliveries (notification_id, user_id, kind, token, platform)
+    select event, recipient.id, kind, key, value ->> 'platform' from jsonb_each(recipient.push_tokens)
+    where (recipient.id = any (muted)) is not true;
+    return next event;
+  end loop;
+end $$;
+
+-- Takes all that was said about something out of every inbox.
+create function private.withdraw_notifications(target uuid) returns void
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform private.advance_revision(user_id, 'inbox') from public.notifications
+  where target_id = target group by user_id order by user_id;
+  delete from public.notifications where target_id = target;
+end $$;
+
+-- Each argument narrows what is marked: to one event, one target, or positions up to one.
+create function public.mark_notifications_read(event uuid default null, target uuid default null, up_to bigint default null)
+returns void
+language plpgsql security definer set search_path = '' as $$
+begin
+  perform from public.revisions where owner_id = auth.uid() and topic = 'inbox' for update;
+  update public.notifications set read_at = now()
+  where user_id = auth.uid() and read_at is null
+    and (event is null or id = event) and (target is null or target_id = target)
+    and (up_to is null or position <= up_to);
+  if found then perform private.advance_revision(auth.uid(), 'inbox'); end if;
+end $$;
+grant execute on function public.mark_notifications_read to authenticated;
+
+create function private.notify_rsvp() returns trigger
+language plpgsql security definer set search_path = '' as $$
+declare
+  answer constant text :=
+    case when new.attending then 'attending, party of ' || new.party_count else 'can''t make it' end;
+  changed constant boolean := old.attending is not null;
+begin
+  perform private.notify(array[owner_id], 'rsvp', new.id,
+    new.name || case when changed then ' changed their reply' when new.attending then ' is ' || answer else ' ' || answer end,
+    concat_ws(' · ', case when changed then 'Now ' || answer end, case when new.attending then new.dietary end,
+      (select sum(party_count) from public.guests where wedding_id = new.wedding_id) || ' attending so far'))
+  from public.weddings where id = new.wedding_id;
+  return null;
+end $$;
+
+-- A guest answers with nobody signed in. A couple who record an answer need no telling.
+create trigger notify_rsvp after update of answer_edited_ms on public.guests for each row
+  when (auth.uid() is null and new.attending is not null
+    and (new.attending, new.party_count, new.dietary) is distinct from (old.attending, old.party_count, old.dietary))
+  execute function private.notify_rsvp();
+
+-- "Send a test", to the caller's own device. Gives the event's id.
+create function public.queue_test_push(token text) returns uuid
+language plpgsql security definer set search_path = '' as $$
+declare
+  device jsonb;
+  event uuid;
+begin
+  perform private.lock_plan(auth.uid());
+  select push_tokens -> token into device from public.users where id = auth.uid();
+  if device is null then raise exception 'push_token_unknown'; end if;
+  if (select count(*) from private.push_deliveries
+      where user_id = auth.uid() and kind = 'test' and created_at > now() - interval '1 minute') >= 5 then
+    raise exception 'too_many_test_pushes';
+  end if;
+
+  select private.notify(array[auth.uid()], 'test', null, 'Everything irie',
+    'This is your test notification.', muted => array[auth.uid()]) into event;
+  insert into private.push_deliveries (notification_id, user_id, kind, token, platform)
+  values (event, auth.uid(), 'test', token, device ->> 'platform');
+  return event;
+end $$;
+
+create function public.test_push_outcome(event uuid) returns table (state public.delivery_state, reason text)
+language sql stable security definer set search_path = '' as $$
+  select state, reason from private.push_deliveries
+  where notification_id = event and user_id = auth.uid() and kind = 'test'
+$$;
+grant execute on function public.queue_test_push, public.test_push_outcome to authenticated;
