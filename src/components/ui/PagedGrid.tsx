@@ -1,0 +1,94 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { describeError, t } from '@/i18n';
+import { usePalette } from '@/theme/ThemeScope';
+import { TextButton } from './Button';
+import { List } from './List';
+import { QueryView } from './QueryView';
+import { Page } from './Screen';
+import { Text } from './Text';
+
+const WIDEST_GRID = 1120;
+const ROOMY_TILE = 210;
+/** With each cell's own 6, this makes the screen's 16 at the edge. */
+const PADDING = { padding: 10 };
+
+function useColumns(): number {
+  const { width, fontScale } = useWindowDimensions();
+  const fewest = fontScale > 1.5 ? 1 : 2;
+  return Math.max(fewest, Math.floor(Math.min(width, WIDEST_GRID) / (ROOMY_TILE * fontScale)));
+}
+
+/** The foot of a list that has more to come. */
+function MoreToLoad({ query }: { query: PagedQuery<unknown> }): ReactNode {
+  const { accent } = usePalette();
+  if (!query.hasMore) return null;
+  if (!query.error && !query.isPaused)
+    return <ActivityIndicator aria-label={t('common.loading')} color={accent} className="p-4" />;
+  return (
+    <View role="status" className="items-center p-4">
+      <Text variant="caption" className="text-center">
+        {query.isPaused ? t('common.offlineAdvice') : describeError(query.error)}
+      </Text>
+      {!query.isPaused && <TextButton label={t('common.tryAgain')} onPress={query.loadMore} />}
+    </View>
+  );
+}
+
+interface Props<Item> {
+  query: PagedQuery<Item>;
+  renderTile: (item: Item) => ReactElement;
+  /** One tile's `Bone`s. */
+  tileSkeleton: ReactNode;
+  empty: ReactNode;
+}
+
+/** An endless grid, which gains columns on a wide window. */
+export function PagedGrid<Item extends { id: string }>({
+  query,
+  renderTile,
+  tileSkeleton,
+  empty,
+}: Props<Item>): ReactNode {
+  const columns = useColumns();
+  const [pulled, setPulled] = useState(false);
+  const refresh = (): void => {
+    setPulled(true);
+    void query.refetch().then(() => setPulled(false));
+  };
+  const skeleton = (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {Array.from({ length: columns * 2 }, (_, index) => (
+        <View key={index} className="p-1.5" style={{ width: `${100 / columns}%` }}>
+          {tileSkeleton}
+        </View>
+      ))}
+    </View>
+  );
+
+  return (
+    <QueryView query={query} skeleton={skeleton}>
+      {(items) =>
+        items.length === 0 ? (
+          <Page>{empty}</Page>
+        ) : (
+          <List
+            key={columns}
+            className="max-w-wide"
+            contentContainerStyle={PADDING}
+            data={items}
+            numColumns={columns}
+            keyExtractor={(item) => item.id}
+            renderItem={({ item }) => <View className="grow p-1.5">{renderTile(item)}</View>}
+            onEndReached={query.loadMore}
+            onEndReachedThreshold={1}
+            refreshing={pulled && !query.isPaused}
+            onRefresh={refresh}
+            ListFooterComponent={<MoreToLoad query={query} />}
+          />
+        )
+      }
+    </QueryView>
+  );
+}

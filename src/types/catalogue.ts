@@ -1,0 +1,32 @@
+import type { Enums, Tables } from './database';
+
+export type Vendor = Tables<'vendors'>;
+export type VendorCategory = Enums<'vendor_category'>;
+
+/** What a card or a row shows of a vendor. */
+export type VendorSummary = Pick<
+  Vendor,
+  | 'id'
+  | 'name'
+  | 'category'
+  | 'parish'
+  | 'photo_urls'
+  | 'avg_rating'
+  | 'review_count'
+  | 'price_min_jmd'
+>;
+
+export type Listing = Omit<Tables<'dress_listings'>, 'fee_payment_ref'> & {
+  seller_name: string | null;
+};
+export type ListingSummary = Pick<
+  Listing,
+  'id' | 'title' | 'size' | 'price_jmd' | 'parish' | 'photo_urls' | 'created_at'
+>;
+
+/** The next page of a list, by position or by the item that it follows. */
+export interface PageRequest<Item> {
+  size: number;
+  offset: number;
+  after?: Item;
+}
