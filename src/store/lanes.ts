@@ -1,4 +1,5 @@
 import type { UserDisk } from '@/lib/userDisk';
+import { messageLane } from './chat/outbox';
 import { closePlan, openPlan, syncPlan, usePlan } from './plan';
 
 /** Something with an outbox of its own. One lane never waits for another. */
@@ -17,6 +18,7 @@ export const lanes: Lane[] = [
       if (usePlan.getState().waiting > 0) await syncPlan();
     },
   },
+  messageLane,
 ];
 
 /** Never throws: what could not be sent goes on waiting. */

@@ -4,6 +4,34 @@ export type Json = string | number | boolean | null | { [key: string]: Json | un
 export type Database = {
   public: {
     Tables: {
+      blocks: {
+        Row: {
+          blocked_id: string;
+          blocker_id: string;
+        };
+        Insert: {
+          blocked_id: string;
+          blocker_id?: string;
+        };
+        Update: {
+          blocked_id?: string;
+          blocker_id?: string;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'blocks_blocked_id_fkey';
+            columns: ['blocked_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+          {
+            foreignKeyName: 'blocks_blocker_id_fkey';
+            columns: ['blocker_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
       dress_listings: {
         Row: {
           condition: Database['public']['Enums']['dress_condition'];
@@ -138,6 +166,55 @@ export type Database = {
           },
         ];
       };
+      messages: {
+        Row: {
+          id: string;
+          number: number;
+          sender_id: string | null;
+          sent_at: string;
+          text: string;
+          thread_id: string;
+          vendor_card_id: string | null;
+        };
+        Insert: {
+          id?: string;
+          number?: number;
+          sender_id?: string | null;
+          sent_at?: string;
+          text: string;
+          thread_id: string;
+          vendor_card_id?: string | null;
+        };
+        Update: {
+          id?: string;
+          number?: number;
+          sender_id?: string | null;
+          sent_at?: string;
+          text?: string;
+          thread_id?: string;
+          vendor_card_id?: string | null;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'messages_sender_id_fkey';
+            columns: ['sender_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+          {
+            foreignKeyName: 'messages_thread_id_fkey';
+            columns: ['thread_id'];
+            referencedRelation: 'threads';
+            referencedColumns: ['id'];
+          },
+          {
+            foreignKeyName: 'messages_vendor_card_id_fkey';
+            columns: ['vendor_card_id'];
+            referencedRelation: 'vendors';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
       notifications: {
         Row: {
           body: string;
@@ -198,6 +275,58 @@ export type Database = {
           name?: string;
         };
         Relationships: [];
+      };
+      reports: {
+        Row: {
+          author_id: string | null;
+          created_at: string;
+          evidence: NonNullable<Json>;
+          id: string;
+          kind: Database['public']['Enums']['report_kind'];
+          note: string | null;
+          reason: Database['public']['Enums']['report_reason'];
+          reporter_id: string | null;
+          status: Database['public']['Enums']['report_status'];
+          target_id: string;
+        };
+        Insert: {
+          author_id?: string | null;
+          created_at?: string;
+          evidence: NonNullable<Json>;
+          id: string;
+          kind: Database['public']['Enums']['report_kind'];
+          note?: string | null;
+          reason: Database['public']['Enums']['report_reason'];
+          reporter_id?: string | null;
+          status?: Database['public']['Enums']['report_status'];
+          target_id: string;
+        };
+        Update: {
+          author_id?: string | null;
+          created_at?: string;
+          evidence?: NonNullable<Json>;
+          id?: string;
+          kind?: Database['public']['Enums']['report_kind'];
+          note?: string | null;
+          reason?: Database['public']['Enums']['report_reason'];
+          reporter_id?: string | null;
+          status?: Database['public']['Enums']['report_status'];
+          target_id?: string;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'reports_author_id_fkey';
+            columns: ['author_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+          {
+            foreignKeyName: 'reports_reporter_id_fkey';
+            columns: ['reporter_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+        ];
       };
       revisions: {
         Row: {
@@ -272,6 +401,61 @@ export type Database = {
           },
         ];
       };
+      threads: {
+        Row: {
+          dress_id: string | null;
+          id: string;
+          kind: Database['public']['Enums']['thread_kind'];
+          last_message_at: string | null;
+          last_number: number;
+          participant_ids: string[];
+          seller_id: string | null;
+          starter_id: string;
+          waiting_since: string | null;
+        };
+        Insert: {
+          dress_id?: string | null;
+          id?: string;
+          kind: Database['public']['Enums']['thread_kind'];
+          last_message_at?: string | null;
+          last_number?: number;
+          participant_ids?: never;
+          seller_id?: string | null;
+          starter_id: string;
+          waiting_since?: string | null;
+        };
+        Update: {
+          dress_id?: string | null;
+          id?: string;
+          kind?: Database['public']['Enums']['thread_kind'];
+          last_message_at?: string | null;
+          last_number?: number;
+          participant_ids?: never;
+          seller_id?: string | null;
+          starter_id?: string;
+          waiting_since?: string | null;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'threads_dress_id_fkey';
+            columns: ['dress_id'];
+            referencedRelation: 'dress_listings';
+            referencedColumns: ['id'];
+          },
+          {
+            foreignKeyName: 'threads_seller_id_fkey';
+            columns: ['seller_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+          {
+            foreignKeyName: 'threads_starter_id_fkey';
+            columns: ['starter_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
       users: {
         Row: {
           created_at: string;
@@ -292,6 +476,7 @@ export type Database = {
           role: Database['public']['Enums']['user_role'];
           settings_edited_ms: number;
           show_message_text: boolean;
+          suspended: boolean;
         };
         Insert: {
           created_at?: string;
@@ -312,6 +497,7 @@ export type Database = {
           role?: Database['public']['Enums']['user_role'];
           settings_edited_ms?: number;
           show_message_text?: boolean;
+          suspended?: boolean;
         };
         Update: {
           created_at?: string;
@@ -332,6 +518,7 @@ export type Database = {
           role?: Database['public']['Enums']['user_role'];
           settings_edited_ms?: number;
           show_message_text?: boolean;
+          suspended?: boolean;
         };
         Relationships: [];
       };
@@ -510,6 +697,10 @@ export type Database = {
         }[];
       };
       claim_pushes: { Args: Record<PropertyKey, never>; Returns: Json };
+      conversation: {
+        Args: { after?: number; before?: number; thread: string };
+        Returns: Json;
+      };
       count_push_deliveries: {
         Args: Record<PropertyKey, never>;
         Returns: {
@@ -525,6 +716,16 @@ export type Database = {
           parish: string;
           partner_names: string[];
           started_on: string;
+        };
+        Returns: undefined;
+      };
+      file_report: {
+        Args: {
+          id: string;
+          kind: Database['public']['Enums']['report_kind'];
+          note?: string;
+          reason: Database['public']['Enums']['report_reason'];
+          target: string;
         };
         Returns: undefined;
       };
@@ -556,6 +757,12 @@ export type Database = {
         Args: { event?: string; target?: string; up_to?: number };
         Returns: undefined;
       };
+      mute_thread: {
+        Args: { muted: boolean; thread: string };
+        Returns: undefined;
+      };
+      my_threads: { Args: { skip: number; take: number }; Returns: Json[] };
+      open_dress_thread: { Args: { listing: string }; Returns: string };
       prune_notifications: {
         Args: Record<PropertyKey, never>;
         Returns: undefined;
@@ -585,6 +792,10 @@ export type Database = {
         };
       };
       queue_test_push: { Args: { token: string }; Returns: string };
+      read_thread: {
+        Args: { thread: string; through: number };
+        Returns: undefined;
+      };
       record_invitation: {
         Args: { guest: string; send: string; sent: boolean; wedding: string };
         Returns: undefined;
@@ -651,6 +862,18 @@ export type Database = {
         };
       };
       seller_name: { Args: { listing_id: string }; Returns: string };
+      send_message: {
+        Args: {
+          after?: number;
+          id: string;
+          sender?: string;
+          text: string;
+          thread: string;
+          vendor?: string;
+        };
+        Returns: Json;
+      };
+      staff_threads: { Args: { skip: number; take: number }; Returns: Json[] };
       sync_plan: {
         Args: { changes: Json; owner: string; since: number };
         Returns: Json;
@@ -662,6 +885,13 @@ export type Database = {
           state: Database['public']['Enums']['delivery_state'];
         }[];
       };
+      thread_counts: {
+        Args: Record<PropertyKey, never>;
+        Returns: {
+          unread: number;
+          waiting: number;
+        }[];
+      };
     };
     Enums: {
       delivery_state: 'queued' | 'sending' | 'sent' | 'delivered' | 'skipped' | 'dropped';
@@ -671,6 +901,10 @@ export type Database = {
       listing_status: 'awaitingFee' | 'pendingReview' | 'live' | 'sold' | 'rejected' | 'removed';
       mail_outcome: 'queued' | 'sending' | 'sent' | 'skipped' | 'retry';
       notification_kind: 'chat' | 'rsvp' | 'dress' | 'test';
+      report_kind: 'thread' | 'listing' | 'review';
+      report_reason: 'scam' | 'abuse' | 'spam' | 'other';
+      report_status: 'open' | 'dismissed' | 'upheld';
+      thread_kind: 'assistant' | 'dress';
       timeframe:
         | 'months12Plus'
         | 'months9to12'
@@ -820,6 +1054,10 @@ export const Constants = {
       listing_status: ['awaitingFee', 'pendingReview', 'live', 'sold', 'rejected', 'removed'],
       mail_outcome: ['queued', 'sending', 'sent', 'skipped', 'retry'],
       notification_kind: ['chat', 'rsvp', 'dress', 'test'],
+      report_kind: ['thread', 'listing', 'review'],
+      report_reason: ['scam', 'abuse', 'spam', 'other'],
+      report_status: ['open', 'dismissed', 'upheld'],
+      thread_kind: ['assistant', 'dress'],
       timeframe: [
         'months12Plus',
         'months9to12',

@@ -19,7 +19,7 @@ export interface FormScreenProps extends ScreenProps {
   footer?: ReactNode;
 }
 
-function mayDiscard(): Promise<boolean> {
+export function mayDiscard(): Promise<boolean> {
   return confirm({
     title: t('common.discard.title'),
     message: t('common.discard.message'),

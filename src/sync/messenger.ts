@@ -1,0 +1,126 @@
+import { mergeMessages, recentHistory, type Conversation, type UnsentMessage } from '@/domain/chat';
+import { Problem } from '@/domain/problem';
+import type { UserDisk } from '@/lib/userDisk';
+import { Outbox } from './outbox';
+import { serialised } from './serialised';
+
+const HISTORY_KEY = 'conversations';
+
+/** The answers that sending again would not change. Any other failure keeps the message waiting. */
+const REFUSALS = [
+  'thread_ended',
+  'thread_blocked',
+  'account_suspended',
+  'vendor_gone',
+  'message_empty',
+  'invalid_input',
+];
+
+export interface ChatView {
+  /** By thread id. Null is a thread that has ended. */
+  conversations: Record<string, Conversation | null>;
+  unsent: UnsentMessage[];
+}
+
+interface Surroundings {
+  disk: UserDisk;
+  fetch: (id: string, range: { after?: number; before?: number }) => Promise<Conversation | null>;
+  store: (sender: string, message: UnsentMessage, after: number) => Promise<Conversation>;
+  onView: (view: ChatView) => void;
+}
+
+/** One device's conversations, and the messages on their way into them. */
+export class Messenger {
+  private conversations: ChatView['conversations'] = {};
+  private readonly waiting: Outbox<UnsentMessage>;
+  private readonly refused: Outbox<UnsentMessage>;
+
+  constructor(private readonly world: Surroundings) {
+    this.waiting = new Outbox(world.disk, 'messages');
+    this.refused = new Outbox(world.disk, 'refused-messages');
+  }
+
+  get hasWaiting(): boolean {
+    return this.waiting.entries.length > 0;
+  }
+
+  /** Gives the number of unsent messages that were too damaged to read. */
+  async load(): Promise<number> {
+    const [history, damaged] = await Promise.all([
+      this.world.disk
+        .getItem(HISTORY_KEY)
+        .then((json) => JSON.parse(json ?? '[]') as Conversation[])
+        .catch(() => []),
+      this.waiting.load(),
+      this.refused.load(),
+    ]);
+    this.conversations = Object.fromEntries(history.map((kept) => [kept.thread.id, kept]));
+    this.publish();
+    return damaged;
+  }
+
+  async enqueue(message: UnsentMessage): Promise<void> {
+    await this.waiting.add([message]);
+    this.publish();
+  }
+
+  async discardRefused(id: string): Promise<void> {
+    await this.refused.remove([id]);
+    this.publish();
+  }
+
+  async fetchNewer(id: string): Promise<void> {
+    await this.accept(id, await this.world.fetch(id, { after: this.lastNumberIn(id) }));
+  }
+
+  async fetchOlder(id: string): Promise<void> {
+    const before = this.conversations[id]?.messages[0]?.number;
+    await this.accept(id, await this.world.fetch(id, { before }));
+  }
+
+  /** Sends one at a time, oldest first. If it throws, the rest are still waiting. */
+  readonly flush = serialised(async () => {
+    for (const message of this.waiting.entries) {
+      await this.deliver(message);
+      await this.waiting.remove([message.id]);
+      this.publish();
+    }
+  });
+
+  private async deliver(message: UnsentMessage): Promise<void> {
+    const { disk, store } = this.world;
+    const { threadId } = message;
+    try {
+      await this.accept(threadId, await store(disk.userId, message, this.lastNumberIn(threadId)));
+    } catch (error) {
+      if (!(error instanceof Problem && REFUSALS.includes(error.code))) throw error;
+      await this.refused.add([{ ...message, refusal: error.code }]);
+    }
+  }
+
+  private async accept(id: string, fetched: Conversation | null): Promise<void> {
+    const known = this.conversations[id];
+    const isSame = JSON.stringify(known?.thread) === JSON.stringify(fetched?.thread);
+    if (isSame && fetched?.messages.length === 0) return;
+
+    const merged = fetched && {
+      thread: fetched.thread,
+      messages: mergeMessages(known?.messages ?? [], fetched.messages),
+    };
+    this.conversations = { ...this.conversations, [id]: merged };
+    this.publish();
+    const history = recentHistory(Object.values(this.conversations).filter((open) => !!open));
+    // The server has all of it, so a full disk need not stop the conversation.
+    await this.world.disk.setItem(HISTORY_KEY, JSON.stringify(history)).catch(() => undefined);
+  }
+
+  private lastNumberIn(id: string): number {
+    return this.conversations[id]?.messages.at(-1)?.number ?? 0;
+  }
+
+  private publish(): void {
+    const refused = this.refused.entries;
+    const waiting = this.waiting.entries.filter(({ id }) => !refused.some((one) => one.id === id));
+    this.world.onView({ conversations: this.conversations, unsent: [...refused, ...waiting] });
+  }
+}
