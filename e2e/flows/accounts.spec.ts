@@ -127,3 +127,22 @@ test('an expired token offline is not a sign-out, and signing out asks about uns
   await button(page, 'Discard and sign out').click();
   await expect(button(page, 'Continue browsing')).toBeVisible();
 });
+
+test('a lost sign-in returns to Welcome, and unsent work goes when the user is back', async ({
+  page,
+}) => {
+  const couple = await newCouple();
+  await openAs(page, couple);
+  await expect(text(page, '100 days')).toBeVisible();
+  await goOffline(page);
+  await page.getByRole('checkbox', { name: 'Done: Book your marriage officer' }).click();
+  await page.evaluate(() => localStorage.removeItem('irie:session'));
+  await page.reload();
+  await goOnline(page);
+
+  await button(page, 'Sign in with email').click();
+  await signIn(page, couple.email);
+  await expect
+    .poll(async () => (await couple.api.from('tasks').select('title').eq('done', true)).data)
+    .toEqual([{ title: 'Book your marriage officer' }]);
+});

@@ -4,15 +4,22 @@ import type { Database } from '@/types/database';
 import { settings } from './settings';
 import { timedFetch } from './timedFetch';
 
+const SESSION_KEY = 'irie:session';
+
 let client: SupabaseClient<Database> | undefined;
 
 /** Made on first use, so that a build with no settings can still open and say so. */
 export function supabase(): SupabaseClient<Database> {
   client ??= createClient<Database>(settings.supabaseUrl, settings.supabaseKey, {
-    auth: { storage: AsyncStorage, storageKey: 'irie:session', detectSessionInUrl: false },
+    auth: { storage: AsyncStorage, storageKey: SESSION_KEY, detectSessionInUrl: false },
     // Queries and the outbox have their own retries.
     db: { retry: false },
     global: { fetch: timedFetch },
   });
   return client;
+}
+
+/** The client reports no session while it can't refresh one, so only storage can say. */
+export async function hasStoredSession(): Promise<boolean> {
+  return (await AsyncStorage.getItem(SESSION_KEY)) !== null;
 }

@@ -5,7 +5,7 @@ import {
   type User,
 } from '@supabase/supabase-js';
 import { isProblem, Problem } from '@/domain/problem';
-import { supabase } from '@/lib/supabase';
+import { hasStoredSession, supabase } from '@/lib/supabase';
 
 export interface Identity {
   id: string;
@@ -85,6 +85,7 @@ export function signOutHere(): void {
 
 /** Calls back when the sign-in is gone for good. A token that has only expired does not count. */
 export function onSignInLost(listener: () => void): () => void {
+  void hasStoredSession().then((stored) => stored || listener());
   const { data } = supabase().auth.onAuthStateChange((event) => {
     if (event === 'SIGNED_OUT') listener();
   });
