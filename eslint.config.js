@@ -75,6 +75,18 @@ module.exports = defineConfig(
       '@typescript-eslint/no-unsafe-return': 'error',
     },
   },
+  {
+    // Tests are not type-checked, so this is what catches a missing import.
+    files: TESTS,
+    languageOptions: {
+      globals: Object.fromEntries(
+        'jest test describe expect beforeAll beforeEach afterAll afterEach Buffer'
+          .split(' ')
+          .map((name) => [name, 'readonly']),
+      ),
+    },
+    rules: { 'no-undef': 'error' },
+  },
   Object.entries(FORBIDDEN).map(([folder, patterns]) => ({
     files: [`${folder}/**/*.{ts,tsx}`],
     ignores: TESTS,
