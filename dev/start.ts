@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { seedDemo } from './seed';
 import { networkHost, shareApiOnNetwork } from './stack/network';
 import { DEV_PORTS } from './stack/ports';
+import { startSchedule } from './stack/schedule';
 import { run, runScript, type Settings } from './stack/script';
 import { startStack } from './stack/stack';
 
@@ -10,6 +11,7 @@ async function startLocalBackend(): Promise<Settings> {
   const host = networkHost();
   const stack = await startStack(DEV_PORTS, 'keep', host);
   await seedDemo(stack);
+  startSchedule(stack.url);
   await shareApiOnNetwork(DEV_PORTS);
   console.log(`
   The app                  http://localhost:${DEV_PORTS.web}

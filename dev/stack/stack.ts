@@ -3,6 +3,7 @@ import { startOutside } from '../outside/server';
 import { watchSignInCodes } from '../outside/signInCodes';
 import { startEmulator, type Emulator } from './emulator';
 import { TEST_PORTS, type Ports } from './ports';
+import { SCHEDULE_SECRET } from './schedule';
 import type { Settings } from './script';
 
 export interface Stack extends Emulator {
@@ -37,6 +38,8 @@ export async function startStack(
     SITE_URL: siteUrl,
     SMTP_URL: `smtp://${computer}:${ports.smtp}`,
     MAIL_FROM: 'invitations@example.com',
+    EXPO_PUSH_URL: `http://${computer}:${ports.outside}/push`,
+    SCHEDULE_SECRET,
   }));
   watchSignInCodes(emulator.logFile, ports.authMail);
   await waitForFunctions(emulator);

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { inBackground } from '../_shared/background.ts';
 import { serve } from '../_shared/http.ts';
 import { MAX_DIETARY_LENGTH } from '../_shared/invitation.ts';
+import { sendDuePushes } from '../_shared/pushes/send.ts';
 import { rsvpLink } from '../_shared/rsvpLink.ts';
 import { dataOf, service } from '../_shared/supabase.ts';
 
@@ -10,8 +12,8 @@ const reply = rsvpLink.extend({
   dietary: z.string().max(MAX_DIETARY_LENGTH).nullish(),
 });
 
-serve(reply, ({ token, key, attending, partyCount, dietary }) =>
-  dataOf(
+serve(reply, async ({ token, key, attending, partyCount, dietary }) => {
+  const invitation = await dataOf(
     service.rpc('rsvp_submit', {
       token,
       key,
@@ -19,5 +21,7 @@ serve(reply, ({ token, key, attending, partyCount, dietary }) =>
       party: partyCount,
       note: dietary ?? '',
     }),
-  ),
-);
+  );
+  inBackground(sendDuePushes());
+  return invitation;
+});
