@@ -223,6 +223,7 @@ export type Database = {
           discreet_title: string | null;
           id: string;
           kind: Database['public']['Enums']['notification_kind'];
+          muted: boolean;
           position: number;
           read_at: string | null;
           target_id: string | null;
@@ -236,6 +237,7 @@ export type Database = {
           discreet_title?: string | null;
           id?: string;
           kind: Database['public']['Enums']['notification_kind'];
+          muted?: boolean;
           position: number;
           read_at?: string | null;
           target_id?: string | null;
@@ -249,6 +251,7 @@ export type Database = {
           discreet_title?: string | null;
           id?: string;
           kind?: Database['public']['Enums']['notification_kind'];
+          muted?: boolean;
           position?: number;
           read_at?: string | null;
           target_id?: string | null;

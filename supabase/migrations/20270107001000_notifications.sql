@@ -14,6 +14,8 @@ create table public.notifications (
   -- What a push says instead while "Show message text" is off.
   discreet_title text,
   discreet_body text,
+  -- For the inbox only: no push and no banner.
+  muted boolean not null default false,
   created_at timestamptz not null default now(),
   read_at timestamptz,
   unique (user_id, position)
@@ -68,15 +70,19 @@ declare
   recipient record;
   event uuid;
 begin
-  for recipient in select id, push_tokens from public.users where id = any (recipients) order by id loop
-    insert into public.notifications (user_id, position, kind, target_id, title, body, discreet_title, discreet_body)
+  for recipient in
+    select id, push_tokens, (id = any (muted)) is true as is_muted
+    from public.users where id = any (recipients) order by id
+  loop
+    insert into public.notifications
+      (user_id, position, kind, target_id, title, body, discreet_title, discreet_body, muted)
     values (recipient.id, private.advance_revision(recipient.id, 'inbox'), kind, target, title, body,
-      discreet_title, discreet_body)
+      discreet_title, discreet_body, recipient.is_muted)
     returning id into event;
 
     insert into private.push_deliveries (notification_id, user_id, kind, token, platform)
     select event, recipient.id, kind, key, value ->> 'platform' from jsonb_each(recipient.push_tokens)
-    where (recipient.id = any (muted)) is not true;
+    where not recipient.is_muted;
     return next event;
   end loop;
 end $$;
@@ -129,21 +135,20 @@ create trigger notify_rsvp after update of answer_edited_ms on public.guests for
 create function public.queue_test_push(token text) returns uuid
 language plpgsql security definer set search_path = '' as $$
 declare
-  device jsonb;
   event uuid;
 begin
   perform private.lock_plan(auth.uid());
-  select push_tokens -> token into device from public.users where id = auth.uid();
-  if device is null then raise exception 'push_token_unknown'; end if;
+  if not exists (select from public.users where id = auth.uid() and push_tokens ? token) then
+    raise exception 'push_token_unknown';
+  end if;
   if (select count(*) from private.push_deliveries
       where user_id = auth.uid() and kind = 'test' and created_at > now() - interval '1 minute') >= 5 then
     raise exception 'too_many_test_pushes';
   end if;
 
-  select private.notify(array[auth.uid()], 'test', null, 'Everything irie',
-    'This is your test notification.', muted => array[auth.uid()]) into event;
-  insert into private.push_deliveries (notification_id, user_id, kind, token, platform)
-  values (event, auth.uid(), 'test', token, device ->> 'platform');
+  select private.notify(array[auth.uid()], 'test', null, 'Everything irie', 'This is your test notification.')
+  into event;
+  delete from private.push_deliveries other where notification_id = event and other.token <> queue_test_push.token;
   return event;
 end $$;
 
