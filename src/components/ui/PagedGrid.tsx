@@ -21,7 +21,7 @@ function useColumns(): number {
 }
 
 /** The foot of a list that has more to come. */
-function MoreToLoad({ query }: { query: PagedQuery<unknown> }): ReactNode {
+export function MoreToLoad({ query }: { query: PagedQuery<unknown> }): ReactNode {
   const { accent } = usePalette();
   if (!query.hasMore) return null;
   if (!query.error && !query.isPaused)
