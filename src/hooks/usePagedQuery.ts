@@ -4,6 +4,7 @@ import {
   type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
+import type { keptOffline } from '@/lib/queryClient';
 import type { PageRequest } from '@/types/catalogue';
 
 export interface PagedQuery<Item> {
@@ -24,6 +25,7 @@ export function usePagedQuery<Item>(
   key: QueryKey,
   fetchPage: (request: PageRequest<Item>) => Promise<Item[]>,
   size = 24,
+  keeping?: typeof keptOffline,
 ): PagedQuery<Item> {
   const query = useInfiniteQuery<Item[], Error, Item[], QueryKey, PageRequest<Item>>({
     queryKey: [...key, size],
@@ -33,6 +35,7 @@ export function usePagedQuery<Item>(
       page.length < size ? null : { size, offset: pages.length * size, after: page.at(-1) },
     select: joinPages,
     placeholderData: keepPreviousData,
+    ...keeping,
   });
   return {
     // Offline, the old items would pass for the answer to the new question.

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { twJoin } from 'tailwind-merge';
 import { create } from 'zustand';
@@ -23,6 +23,7 @@ export function Overlay({ label, place, onClose, children }: Props): ReactNode {
     return () => useOpenOverlays.setState((open) => open - 1);
   }, []);
 
+  const { width } = useWindowDimensions();
   const atBottom = place === 'bottom';
   return (
     <Portal>
@@ -33,11 +34,15 @@ export function Overlay({ label, place, onClose, children }: Props): ReactNode {
             dismissable={!!onClose}
             onDismiss={onClose}
             overlayAccessibilityLabel={t('common.dismiss')}
-            style={atBottom ? { justifyContent: 'flex-end', marginBottom: 0 } : { padding: 24 }}
+            style={
+              atBottom
+                ? { justifyContent: 'flex-end', marginBottom: 0, paddingTop: 48 }
+                : { paddingVertical: 24 }
+            }
             contentContainerStyle={{
-              width: '100%',
-              maxWidth: atBottom ? 560 : 400,
-              maxHeight: '90%',
+              width: atBottom ? Math.min(width, 560) : Math.min(width - 48, 400),
+              // On iOS, Paper puts limits on an inner view, where they are relative to this one.
+              maxHeight: '100%',
               flexShrink: 1,
               alignSelf: 'center',
               borderRadius: 28,
