@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { MailingSheet } from '@/components/guests/MailingSheet';
+import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { MissingSettingsScreen } from '@/components/shell/DeadEnds';
 import { RefusalDialog } from '@/components/shell/RefusalDialog';
 import { useLaunch } from '@/hooks/useLaunch';
@@ -18,6 +19,7 @@ export default function RootLayout(): ReactNode {
   return (
     <AppProviders>
       {isConfigured ? <Stack screenOptions={{ headerShown: false }} /> : <MissingSettingsScreen />}
+      {isConfigured && <NotificationHost />}
       <MailingSheet />
       <RefusalDialog />
     </AppProviders>

@@ -2,7 +2,9 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { AccountRows } from '@/components/profile/AccountRows';
 import { AppearanceChoice } from '@/components/profile/AppearanceChoice';
+import { NotificationRows } from '@/components/profile/NotificationRows';
 import { ProfileHeader } from '@/components/profile/ProfileHeader';
+import { StaffRows } from '@/components/profile/StaffRows';
 import { WeddingRows } from '@/components/profile/WeddingRows';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Page } from '@/components/ui/Screen';
@@ -19,6 +21,8 @@ export default function ProfileRoute(): ReactNode {
       <Page>
         <ProfileHeader />
         {role === 'couple' && <WeddingRows />}
+        {role === 'staff' && <StaffRows />}
+        {signedIn && <NotificationRows />}
         <AppearanceChoice />
         {signedIn && <AccountRows />}
         <Text variant="caption" className="py-2 text-center">

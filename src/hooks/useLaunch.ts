@@ -1,6 +1,7 @@
 import { hide } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { isConfigured } from '@/lib/settings';
+import { usePushMemory } from '@/notifications/state';
 import { launch } from '@/store/session';
 import { useMonoFont } from './useMonoFont';
 
@@ -12,7 +13,7 @@ export function useLaunch(): boolean {
 
   useEffect(() => {
     if (!isConfigured) return;
-    const launching = launch().then((stop) => {
+    const launching = Promise.all([launch(), usePushMemory.persist.rehydrate()]).then(([stop]) => {
       setLaunched(true);
       return stop;
     }, setFailure);

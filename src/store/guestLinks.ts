@@ -8,6 +8,7 @@ import { isProblem, Problem } from '@/domain/problem';
 import { t } from '@/i18n';
 import { settings } from '@/lib/settings';
 import type { Guest, Wedding } from '@/types/plan';
+import { offerNotifications } from './attention';
 import { confirm, toast } from './feedback';
 import { syncPlan, updateRecord, usePlan } from './plan';
 
@@ -57,5 +58,7 @@ export async function shareLink(
     confirmLabel: t('invitations.markInvited.confirm'),
     cancelLabel: t('common.notNow'),
   });
-  if (agreed) await updateRecord('linkShared', guest.id, {});
+  if (!agreed) return;
+  await updateRecord('linkShared', guest.id, {});
+  offerNotifications();
 }

@@ -6,10 +6,17 @@ import { flushLanes } from './lanes';
 import { syncPlan, usePlan } from './plan';
 
 const INTERVAL_MS = 10_000;
+const INTERVAL_WITH_PUSH_MS = 30_000;
 
 /** The last revision seen of each topic. Null while nobody is signed in. */
 let seen: Map<string, number> | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
+let isPushWorking = (): boolean => false;
+
+/** Each push prompts a check of its own, so fewer routine ones are needed. */
+export function slowHeartbeatWhile(pushIsWorking: () => boolean): void {
+  isPushWorking = pushIsWorking;
+}
 
 async function refreshChangedTopics(): Promise<void> {
   const revisions = new Map(
@@ -31,7 +38,8 @@ export const checkForChanges = serialised(async () => {
   if (!seen || !online || !foreground) return;
   void flushLanes();
   await refreshChangedTopics().catch(recheckConnection);
-  if (seen) timer = setTimeout(() => void checkForChanges(), INTERVAL_MS);
+  const interval = isPushWorking() ? INTERVAL_WITH_PUSH_MS : INTERVAL_MS;
+  if (seen) timer = setTimeout(() => void checkForChanges(), interval);
 });
 
 /** Gives the function that stops it. */

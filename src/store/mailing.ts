@@ -4,6 +4,7 @@ import { daysBetween, jamaicaDayOf, type Day } from '@/domain/dates';
 import { LAST_REPLY_DAYS_BEFORE, MAX_INVITATIONS_PER_SEND } from '@/domain/invitation';
 import { t } from '@/i18n';
 import { mailInvitations, type MailResult } from '@/services/invitations';
+import { offerNotifications } from './attention';
 import { confirm } from './feedback';
 import { checkForChanges } from './heartbeat';
 import { syncPlan } from './plan';
@@ -50,6 +51,7 @@ export async function runMailing({
       else await new Promise((resume) => setTimeout(resume, PAUSE_BETWEEN_CALLS_MS));
     }
     report(false);
+    offerNotifications();
   } catch (failure) {
     report(false, failure);
   }

@@ -4,6 +4,7 @@ import type { WeddingDetails } from '@/domain/wedding';
 import { t } from '@/i18n';
 import { createWedding } from '@/services/plan';
 import type { Wedding } from '@/types/plan';
+import { offerNotifications } from './attention';
 import { requireOnline } from './connection';
 import { confirm } from './feedback';
 import { sendInvitations } from './mailing';
@@ -15,6 +16,7 @@ export async function startWedding(details: WeddingDetails): Promise<void> {
   requireOnline();
   await createWedding(details, dayOf(Date.now()));
   await syncPlan();
+  offerNotifications();
 }
 
 /** After a change to what the invitation says, offers to mail those who have had it. */

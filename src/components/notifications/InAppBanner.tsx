@@ -1,0 +1,51 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeInUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { dotted } from '@/domain/text';
+import { t } from '@/i18n';
+import { dismissBanner, type Banner } from '@/notifications/banner';
+import { openNotification } from '@/notifications/taps';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Row';
+import { KIND_ICONS } from './icons';
+
+const SHOWN_FOR_MS = 7000;
+const ENTRANCE = FadeInUp.duration(180);
+
+export const FLOATING = { boxShadow: '0 6px 20px rgba(7, 11, 10, 0.16)' };
+
+export function InAppBanner({ title, body, payload }: Banner): ReactNode {
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(dotted(title, body));
+    const timer = setTimeout(dismissBanner, SHOWN_FOR_MS);
+    return () => clearTimeout(timer);
+  }, [title, body]);
+
+  return (
+    <View className="absolute w-full max-w-[480px] self-center px-2" style={{ top: top + 6 }}>
+      <Animated.View entering={ENTRANCE}>
+        <View
+          role="alert"
+          aria-label={t('notifications.banner')}
+          className="flex-row items-center rounded-card border border-line bg-surface pr-1"
+          style={FLOATING}
+        >
+          <Row
+            icon={KIND_ICONS[payload.kind]}
+            tint={payload.kind === 'task' ? 'warning' : 'accent'}
+            title={title}
+            caption={body}
+            captionLines={2}
+            trailing={null}
+            onPress={() => openNotification(payload)}
+            className="flex-1 pr-0"
+          />
+          <IconButton look="bare" icon={X} label={t('common.dismiss')} onPress={dismissBanner} />
+        </View>
+      </Animated.View>
+    </View>
+  );
+}

@@ -1,0 +1,110 @@
+import Bell from 'lucide-react-native/icons/bell';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { dayOf, daysBetween, formatDay, type Day } from '@/domain/dates';
+import { useInbox, type InboxFilter } from '@/hooks/notifications/useInbox';
+import { useUnread, useUnreadCount } from '@/hooks/notifications/useUnread';
+import { useToday } from '@/hooks/useToday';
+import { t } from '@/i18n';
+import type { InboxEntry } from '@/services/notifications';
+import { markRead } from '@/store/readMarks';
+import type { Task } from '@/types/plan';
+import { Button, TextButton } from '../ui/Button';
+import { CardSlice } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { List } from '../ui/List';
+import { QueryView } from '../ui/QueryView';
+import { Page } from '../ui/Screen';
+import { GroupLabel } from '../ui/Section';
+import { EntryRow, ReminderRow } from './InboxRows';
+import { PermissionRow } from './PermissionRow';
+
+type Line = { id: string; day: Day } & ({ entry: InboxEntry } | { task: Task });
+
+function dayLabel(day: Day, today: Day): string {
+  const age = daysBetween(day, today);
+  if (age > 1) return formatDay(day);
+  return t(age === 1 ? 'notifications.inbox.yesterday' : 'notifications.inbox.today');
+}
+
+function MarkAllRead(): ReactNode {
+  const newest = useUnread().data?.newest[0];
+  if (useUnreadCount() === 0 || !newest) return null;
+  return (
+    <TextButton
+      label={t('notifications.inbox.markAllRead')}
+      onPress={() => markRead({ up_to: newest.position })}
+    />
+  );
+}
+
+export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
+  const { pages, entries, dueToday } = useInbox(filter);
+  const today = useToday();
+  const lines: Line[] = [
+    ...dueToday.map((task) => ({ id: task.id, day: today, task })),
+    ...(entries ?? []).map((entry) => ({
+      id: entry.id,
+      day: dayOf(Date.parse(entry.created_at)),
+      entry,
+    })),
+  ];
+
+  function showOlder(): void {
+    if (pages.hasNextPage && !pages.isFetching) void pages.fetchNextPage();
+  }
+
+  if (entries && lines.length === 0) {
+    return (
+      <Page>
+        <PermissionRow />
+        <EmptyState
+          picture={filter === 'all' ? 'posy' : Bell}
+          title={t(`notifications.inbox.empty.${filter}.title`)}
+          message={t(`notifications.inbox.empty.${filter}.message`)}
+        />
+      </Page>
+    );
+  }
+  return (
+    <List
+      data={lines}
+      keyExtractor={({ id }) => id}
+      getItemType={(line) => ('task' in line ? 'task' : 'entry')}
+      contentContainerStyle={{ padding: 16, paddingTop: 4 }}
+      onEndReached={showOlder}
+      ListHeaderComponent={<PermissionRow className="mt-2" />}
+      renderItem={({ item: line, index }) => {
+        const first = lines[index - 1]?.day !== line.day;
+        return (
+          <>
+            {first && (
+              <View className="min-h-12 justify-center">
+                <GroupLabel label={dayLabel(line.day, today)}>
+                  {index === 0 && filter === 'all' && <MarkAllRead />}
+                </GroupLabel>
+              </View>
+            )}
+            <CardSlice first={first} last={lines[index + 1]?.day !== line.day}>
+              {'task' in line ? <ReminderRow task={line.task} /> : <EntryRow entry={line.entry} />}
+            </CardSlice>
+          </>
+        );
+      }}
+      ListFooterComponent={
+        <QueryView query={{ ...pages, data: entries }}>
+          {() =>
+            pages.hasNextPage && (
+              <Button
+                look="quiet"
+                label={t('notifications.inbox.older')}
+                busy={pages.isFetchingNextPage}
+                onPress={showOlder}
+              />
+            )
+          }
+        </QueryView>
+      }
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Send from 'lucide-react-native/icons/send';
+import Shirt from 'lucide-react-native/icons/shirt';
+import type { Kind } from '@/notifications/kinds';
+import type { Glyph } from '../ui/Icon';
+
+export const KIND_ICONS: Record<Kind, Glyph> = {
+  chat: MessageCircle,
+  rsvp: MailOpen,
+  dress: Shirt,
+  task: AlarmClock,
+  test: Send,
+};

@@ -1,0 +1,52 @@
+import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import { PUSH_KINDS, type PushKind } from '@/domain/push';
+import { keptOffline } from '@/lib/queryClient';
+import { fetchInbox, INBOX_PAGE_SIZE, type InboxEntry } from '@/services/notifications';
+import { useSchedule, type ScheduledTask } from '../checklist/useSchedule';
+import { useToday } from '../useToday';
+
+export const INBOX_FILTERS = ['all', 'rsvps', 'messages', 'tasks'] as const;
+export type InboxFilter = (typeof INBOX_FILTERS)[number];
+
+const KINDS: Record<InboxFilter, PushKind[]> = {
+  all: Object.keys(PUSH_KINDS) as PushKind[],
+  rsvps: ['rsvp'],
+  messages: ['chat', 'dress'],
+  tasks: [],
+};
+
+type Pages = UseInfiniteQueryResult<InboxEntry[]>;
+
+function usePages(filter: InboxFilter): Pages {
+  return useInfiniteQuery({
+    queryKey: ['inbox', 'entries', filter],
+    queryFn: ({ pageParam }) => fetchInbox(KINDS[filter], pageParam),
+    initialPageParam: Number.MAX_SAFE_INTEGER,
+    getNextPageParam: (page) => page[INBOX_PAGE_SIZE - 1]?.position,
+    select: ({ pages }) => pages.flat(),
+    enabled: filter !== 'tasks',
+    ...(filter === 'all' && keptOffline),
+  });
+}
+
+interface Inbox {
+  pages: Pages;
+  /** Undefined until there is something to show. */
+  entries: InboxEntry[] | undefined;
+  dueToday: ScheduledTask[];
+}
+
+export function useInbox(filter: InboxFilter): Inbox {
+  const everything = usePages('all').data;
+  const pages = usePages(filter);
+  const schedule = useSchedule();
+  const today = useToday();
+  // A filter draws at once, and offline, from what is already here.
+  const atHand = everything?.filter(({ kind }) => KINDS[filter].includes(kind));
+  const showsTasks = filter === 'all' || filter === 'tasks';
+  return {
+    pages,
+    entries: filter === 'tasks' ? [] : (pages.data ?? (atHand?.length ? atHand : undefined)),
+    dueToday: showsTasks ? schedule.filter(({ due, done }) => due === today && !done) : [],
+  };
+}
