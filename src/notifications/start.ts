@@ -36,6 +36,11 @@ export function reconcileAll(): void {
   );
 }
 
+/** For whenever the server has said what is unread. */
+export function reflectUnread(count: number): void {
+  inBackground(Promise.all([adapter.setBadge(count), tidyTray()]));
+}
+
 function isEverythingPushed(): boolean {
   const [profile] = Object.values(usePlan.getState().tables.users ?? {});
   return (

@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
+import { answerAsExpo } from './notificationCentre';
 
 configure({ asyncUtilTimeout: 25_000 });
 
@@ -16,6 +17,9 @@ jest.mock('expo-crypto', () => {
   const { randomUUID } = jest.requireActual('node:crypto');
   return { randomUUID: () => randomUUID() };
 });
+jest.mock('expo-localization/mocks/ExpoLocalization', () => ({
+  getCalendars: () => [{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }],
+}));
 
 globalThis.radio = { on: true };
 Object.assign(NativeModules.RNCNetInfo, {
@@ -30,9 +34,10 @@ Object.assign(NativeModules.RNCNetInfo, {
 });
 
 Object.assign(globalThis, globalThis.nodeNetworking, {
-  fetch: (...request) =>
-    globalThis.radio.on
-      ? globalThis.nodeNetworking.fetch(...request)
-      : Promise.reject(new TypeError('Network request failed')),
+  fetch: async (url, options) => {
+    if (!globalThis.radio.on) throw new TypeError('Network request failed');
+    if (String(url).startsWith('https://exp.host/')) return answerAsExpo(options);
+    return globalThis.nodeNetworking.fetch(url, options);
+  },
 });
 globalThis.WebSocket ??= jest.requireActual('ws');

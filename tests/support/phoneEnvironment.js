@@ -14,5 +14,8 @@ module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
       AbortController,
       AbortSignal,
     };
+    // A test's own `process.env` is a copy, which the clock does not read.
+    const { timeZone: home } = Intl.DateTimeFormat().resolvedOptions();
+    this.global.setTimeZone = (zone = home) => (process.env.TZ = zone);
   }
 };

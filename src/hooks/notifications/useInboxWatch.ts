@@ -1,12 +1,11 @@
 import { useEffect, useRef } from 'react';
-import { adapter } from '@/notifications/adapter';
 import { announceEntry } from '@/notifications/banner';
+import { reflectUnread } from '@/notifications/start';
 import { useConnection } from '@/store/connection';
-import { attempt } from '@/store/feedback';
 import { useProfile } from '../usePlanRows';
 import { useUnread, useUnreadCount } from './useUnread';
 
-/** Raises banners and sets the badge from the inbox, so neither depends on a push arriving. */
+/** Drives banners, the badge and the tray from the inbox, so none depends on a push arriving. */
 export function useInboxWatch(): void {
   const { data, dataUpdatedAt, refetch } = useUnread();
   const count = useUnreadCount();
@@ -21,7 +20,7 @@ export function useInboxWatch(): void {
 
   useEffect(() => {
     if (!data || !visit.current || dataUpdatedAt < visit.current.sinceMs) return;
-    attempt(adapter.setBadge(count));
+    reflectUnread(count);
 
     // A visit's first answer is what came while the app was away, which is the bell's to tell.
     const { seenUpTo } = visit.current;

@@ -54,7 +54,8 @@ export const notifications = {
     empty: {
       all: {
         title: 'All quiet for now',
-        message: "Invite your guests or ask our assistant. Replies and the day's tasks gather here.",
+        message:
+          "Invite your guests or ask our assistant. Replies and the day's tasks gather here.",
       },
       rsvps: {
         title: 'No RSVPs yet',
@@ -84,7 +85,8 @@ export const notifications = {
   },
   quiet: {
     title: 'Quiet hours',
-    message: "Notifications still arrive on time, without a sound. The hours follow each phone's clock.",
+    message:
+      "Notifications still arrive on time, without a sound. The hours follow each phone's clock.",
     switch: 'Keep quiet every day',
     off: 'Off',
     span: '{{from}} to {{until}}, no sound',
