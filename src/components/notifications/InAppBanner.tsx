@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,11 +18,15 @@ export const FLOATING = { boxShadow: '0 6px 20px rgba(7, 11, 10, 0.16)' };
 
 export function InAppBanner({ title, body, payload }: Banner): ReactNode {
   const { top } = useSafeAreaInsets();
+  const [pointedAt, setPointedAt] = useState(false);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(dotted(title, body));
+  }, [title, body]);
+  useEffect(() => {
+    if (pointedAt) return;
     const timer = setTimeout(dismissBanner, SHOWN_FOR_MS);
     return () => clearTimeout(timer);
-  }, [title, body]);
+  }, [pointedAt]);
 
   return (
     <View className="absolute w-full max-w-[480px] self-center px-2" style={{ top: top + 6 }}>
@@ -32,6 +36,8 @@ export function InAppBanner({ title, body, payload }: Banner): ReactNode {
           aria-label={t('notifications.banner')}
           className="flex-row items-center rounded-card border border-line bg-surface pr-1"
           style={FLOATING}
+          onPointerEnter={() => setPointedAt(true)}
+          onPointerLeave={() => setPointedAt(false)}
         >
           <Row
             icon={KIND_ICONS[payload.kind]}

@@ -120,7 +120,7 @@ export async function tap({ notification, trayId }, buttonTitle, userText) {
 
 export async function rsvpFrom(couple, name = 'Aunt Pearl') {
   const guest = await addGuest(couple, { name });
-  const answer = { attending: true, party_count: 2, dietary: null };
+  const answer = { attending: true, partyCount: 2 };
   expect(await invoke('rsvp-submit', { ...guest.link, ...answer })).toMatchObject({ status: 200 });
 }
 

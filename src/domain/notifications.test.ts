@@ -1,0 +1,66 @@
+import fc from 'fast-check';
+import { dayOf, shiftDay } from './dates';
+import { isUnread } from './inbox';
+import { MAX_REMINDERS, wantedReminders } from './reminders';
+
+const NOW = new Date(2027, 2, 1, 10).getTime();
+const ON = {
+  push_enabled: true,
+  notify_task: true,
+  quiet_hours: false,
+  quiet_from: '22:00',
+  quiet_until: '07:00',
+};
+const cake = { id: 'cake', title: 'Cake', due: '2027-03-02', done: false };
+
+test('the soonest days with open tasks get one reminder each, at 9:00, naming just those tasks', () => {
+  const due = fc.integer({ min: -10, max: 300 }).map((days) => shiftDay(dayOf(NOW), days));
+  const task = fc.record({
+    id: fc.uuid(),
+    title: fc.string(),
+    due: fc.option(due),
+    done: fc.boolean(),
+  });
+  fc.assert(
+    fc.property(fc.array(task, { maxLength: 300, size: 'max' }), (tasks) => {
+      const open = tasks.filter(({ done, due }) => !done && due >= dayOf(NOW));
+      const days = [...new Set(open.map(({ due }) => due))].sort().slice(0, MAX_REMINDERS);
+      const reminders = wantedReminders(tasks, ON, NOW);
+      expect(reminders.map(({ atMs }) => [dayOf(atMs), new Date(atMs).getHours()])).toEqual(
+        days.map((day) => [day, 9]),
+      );
+      expect(reminders.map(({ tasks }) => tasks)).toEqual(
+        days.map((day) => open.filter(({ due }) => due === day)),
+      );
+    }),
+    { numRuns: 30 },
+  );
+});
+
+test.each(['push_enabled', 'notify_task'])('there are no reminders with %s off', (setting) => {
+  expect(wantedReminders([cake], { ...ON, [setting]: false }, NOW)).toEqual([]);
+});
+
+test.each([
+  ['22:00', '07:00', false],
+  ['22:00', '09:00', false],
+  ['22:00', '10:00', true],
+  ['09:00', '17:00', true],
+  ['10:00', '17:00', false],
+])('with quiet hours from %s to %s, a reminder is silent: %s', (quiet_from, quiet_until, quiet) => {
+  const settings = { ...ON, quiet_hours: true, quiet_from, quiet_until };
+  expect(wantedReminders([cake], settings, NOW)).toMatchObject([{ quiet }]);
+});
+
+test.each([
+  [{ event: 'this' }, false],
+  [{ event: 'another' }, true],
+  [{ up_to: 5 }, false],
+  [{ up_to: 4 }, true],
+  [{ target: 'pearl', up_to: 5 }, false],
+  [{ target: 'omar', up_to: 5 }, true],
+])('after the mark %j, an entry is unread: %s', (mark, unread) => {
+  expect(isUnread({ id: 'this', target_id: 'pearl', position: 5, read_at: null }, [mark])).toBe(
+    unread,
+  );
+});
