@@ -5,6 +5,11 @@ import { answerAsExpo } from './notificationCentre';
 
 configure({ asyncUtilTimeout: 25_000 });
 
+// Answers from a real network arrive when they will, not inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -140,4 +140,7 @@ for (const [name, methods] of Object.entries(MODULES)) {
   };
 }
 
+// The preset poses as Expo Go, which has no push on Android.
+delete jest.requireActual('expo-modules-core').NativeModulesProxy.ExpoGo;
+
 AppState.addEventListener = (name, listener) => addListener(`appState:${name}`, listener);
