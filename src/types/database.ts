@@ -699,7 +699,10 @@ export type Database = {
           ticket: string;
         }[];
       };
-      claim_pushes: { Args: Record<PropertyKey, never>; Returns: Json };
+      claim_pushes: {
+        Args: { grouped?: Database['public']['Enums']['notification_kind'][] };
+        Returns: Json;
+      };
       conversation: {
         Args: { after?: number; before?: number; thread: string };
         Returns: Json;

@@ -38,6 +38,7 @@ create table private.push_deliveries (
   notification_id uuid not null,
   user_id uuid not null references public.users on delete cascade,
   kind public.notification_kind not null,
+  target_id uuid,
   token text not null,
   platform text not null,
   state public.delivery_state not null default 'queued',
@@ -80,8 +81,8 @@ begin
       discreet_title, discreet_body, recipient.is_muted)
     returning id into event;
 
-    insert into private.push_deliveries (notification_id, user_id, kind, token, platform)
-    select event, recipient.id, kind, key, value ->> 'platform' from jsonb_each(recipient.push_tokens)
+    insert into private.push_deliveries (notification_id, user_id, kind, target_id, token, platform)
+    select event, recipient.id, kind, target, key, value ->> 'platform' from jsonb_each(recipient.push_tokens)
     where not recipient.is_muted;
     return next event;
   end loop;

@@ -11,37 +11,41 @@ language sql stable set search_path = '' as $$
 $$;
 
 -- All that push-send needs to word each push, by the recipient's settings at this moment.
-create function private.describe_pushes(ids bigint[]) returns jsonb
-language sql stable set search_path = '' as $$
-  select coalesce(jsonb_agg(jsonb_build_object(
-    'id', delivery.id, 'attempt', delivery.attempts, 'token', delivery.token, 'platform', delivery.platform,
-    'project', device ->> 'project', 'eventId', event.id, 'userId', event.user_id,
-    'kind', event.kind, 'targetId', event.target_id,
-    'title', coalesce(case when not recipient.show_message_text then event.discreet_title end, event.title),
-    'body', coalesce(case when not recipient.show_message_text then event.discreet_body end, event.body),
-    'inQuietHours', recipient.quiet_hours
-      and private.is_quiet_time(recipient.quiet_from::time, recipient.quiet_until::time, device ->> 'timeZone'),
-    'unread', unread.total, 'unreadTargets', unread.targets,
-    'inBurst', exists (
-      select from private.push_deliveries earlier
-      join public.notifications told on told.id = earlier.notification_id
-      where earlier.user_id = delivery.user_id and earlier.kind = delivery.kind and earlier.token = delivery.token
-        and earlier.created_at > delivery.created_at - interval '10 minutes'
-        and earlier.state in ('sent', 'delivered') and told.read_at is null)
-  ) order by delivery.id), '[]')
-  from private.push_deliveries delivery
-  join public.notifications event on event.id = delivery.notification_id
-  join public.users recipient on recipient.id = delivery.user_id
-  join jsonb_extract_path(recipient.push_tokens, delivery.token) device on device is not null
-  cross join lateral (
-    select count(*) as total,
-      count(distinct target_id) filter (where kind = event.kind and position <= event.position) as targets
-    from public.notifications where user_id = event.user_id and read_at is null) unread
-  where delivery.id = any (ids)
-$$;
+create function private.describe_pushes(ids bigint[], grouped public.notification_kind[]) returns jsonb
+language plpgsql stable set search_path = '' as $$
+begin
+  return (
+    with recipient as materialized (
+      select *, (select count(*) from public.notifications where user_id = users.id and read_at is null) as unread
+      from public.users where id in (select user_id from private.push_deliveries where id = any (ids)))
+    select jsonb_agg(jsonb_build_object(
+      'id', delivery.id, 'attempt', delivery.attempts, 'token', delivery.token, 'platform', delivery.platform,
+      'project', device ->> 'project', 'eventId', event.id, 'userId', event.user_id,
+      'kind', event.kind, 'targetId', event.target_id, 'unread', recipient.unread,
+      'title', coalesce(case when not recipient.show_message_text then event.discreet_title end, event.title),
+      'body', coalesce(case when not recipient.show_message_text then event.discreet_body end, event.body),
+      'inQuietHours', recipient.quiet_hours
+        and private.is_quiet_time(recipient.quiet_from::time, recipient.quiet_until::time, device ->> 'timeZone'),
+      'groupSize', case when event.kind <> all (grouped) then 1 else (
+        select count(distinct target_id) from public.notifications
+        where user_id = event.user_id and kind = event.kind and read_at is null and position <= event.position) end,
+      'inBurst', event.kind = any (grouped) and exists (
+        select from private.push_deliveries earlier
+        join public.notifications told on told.id = earlier.notification_id
+        where earlier.user_id = delivery.user_id and earlier.kind = delivery.kind and earlier.token = delivery.token
+          and earlier.created_at > delivery.created_at - interval '10 minutes'
+          and earlier.state in ('sent', 'delivered') and told.read_at is null)
+    ) order by delivery.id)
+    from private.push_deliveries delivery
+    join public.notifications event on event.id = delivery.notification_id
+    join recipient on recipient.id = delivery.user_id
+    join jsonb_extract_path(recipient.push_tokens, delivery.token) device on device is not null
+    where delivery.id = any (ids));
+end $$;
 
 -- Leases one request's worth of due deliveries. `more` says that the limit may have left some behind.
-create function public.claim_pushes() returns jsonb
+-- `grouped` names the kinds whose events share one tray entry.
+create function public.claim_pushes(grouped public.notification_kind[] default '{}') returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   per_request constant integer := 100;
@@ -66,6 +70,7 @@ begin
       and not exists (
         select from private.push_deliveries earlier
         where earlier.token = delivery.token and earlier.kind = delivery.kind and earlier.id < delivery.id
+          and (delivery.kind = any (grouped) or earlier.target_id = delivery.target_id)
           and earlier.state in ('queued', 'sending') and earlier.due_at > moment)
     order by id limit room for update skip locked
   ), judged as (
@@ -88,7 +93,7 @@ begin
   select (select count(*) from due), array(select id from leased) into taken, claimed;
 
   return jsonb_build_object('more', taken = room,
-    'deliveries', case when claimed = '{}' then '[]' else private.describe_pushes(claimed) end);
+    'deliveries', coalesce(case when claimed <> '{}' then private.describe_pushes(claimed, grouped) end, '[]'));
 end $$;
 
 -- What a ticket or a receipt said of one attempt.

@@ -1,43 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { twJoin } from 'tailwind-merge';
 import { countGuests } from '@/domain/guests';
 import { t } from '@/i18n';
 import type { Guest } from '@/types/plan';
-import { Card } from '../ui/Card';
-import { Text } from '../ui/Text';
-
-function Total({
-  label,
-  count,
-  unit,
-  leading,
-}: {
-  label: string;
-  count: number;
-  unit: string;
-  leading?: boolean;
-}): ReactNode {
-  const quiet = leading ? 'on-tile-muted' : 'muted';
-  return (
-    <Card
-      accessible
-      role="group"
-      aria-label={`${label}: ${count} ${unit}`}
-      className={twJoin('grow basis-20 px-3 py-2.5', leading && 'basis-24 border-tile bg-tile')}
-    >
-      <Text variant="label" tone={quiet} maxFontSizeMultiplier={1.2}>
-        {label}
-      </Text>
-      <Text variant="figure" tone={leading ? 'gold' : 'ink'} maxFontSizeMultiplier={1.2}>
-        {count}
-      </Text>
-      <Text variant="caption" tone={quiet} maxFontSizeMultiplier={1.2}>
-        {unit}
-      </Text>
-    </Card>
-  );
-}
+import { Total } from '../ui/Total';
 
 export const GuestTotals = memo(function GuestTotals({ guests }: { guests: Guest[] }): ReactNode {
   const { people, invited, declined } = countGuests(guests);

@@ -15,11 +15,11 @@ export interface Delivery extends PushData {
   title: string;
   body: string;
   inQuietHours: boolean;
-  /** The device was lately told of another event of this kind, which is still unread. */
-  inBurst: boolean;
   unread: number;
-  /** How many targets have unread events of this kind, up to this one. */
-  unreadTargets: number;
+  /** The device was lately told of another event in this group, which is still unread. */
+  inBurst: boolean;
+  /** How many targets have unread events in this group, up to this one. */
+  groupSize: number;
 }
 
 export interface Message {
@@ -65,13 +65,13 @@ function shortened(text: string, maxBytes: number): string {
 }
 
 function messageFor(delivery: Delivery): Message {
-  const { eventId, userId, kind, targetId, title, body, unreadTargets } = delivery;
+  const { eventId, userId, kind, targetId, title, body, groupSize } = delivery;
   const { channelId, categoryId, groupTitle } = PUSH_KINDS[kind];
   const said =
-    groupTitle && unreadTargets > 1
-      ? { title: groupTitle(unreadTargets), body: title, targetId: null }
+    groupTitle && groupSize > 1
+      ? { title: groupTitle(groupSize), body: title, targetId: null }
       : { title, body, targetId };
-  const silent = delivery.inQuietHours || (!!groupTitle && delivery.inBurst);
+  const silent = delivery.inQuietHours || delivery.inBurst;
   const key = trayKey(kind, targetId);
   return {
     to: delivery.token,

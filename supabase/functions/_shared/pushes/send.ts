@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { PUSH_KINDS, type PushKind } from '../push.ts';
 import { dataOf, service } from '../supabase.ts';
 import { sendMessages } from './expo.ts';
 import { composePushes, type Delivery } from './message.ts';
@@ -12,6 +13,13 @@ const RATE_LIMIT_WAIT_MS = 50;
 interface Claim {
   deliveries: Delivery[];
   more: boolean;
+}
+
+async function claim(): Promise<Claim> {
+  const kinds = Object.keys(PUSH_KINDS) as PushKind[];
+  const grouped = kinds.filter((kind) => PUSH_KINDS[kind].groupTitle);
+  const claimed: unknown = await dataOf(service.rpc('claim_pushes', { grouped }));
+  return claimed as Claim;
 }
 
 /** Ends when there may be more to claim: a retry, or a push that waited behind one of these. */
@@ -41,7 +49,7 @@ export async function sendDuePushes(): Promise<void> {
     while (Date.now() < deadline) {
       // One of these may end during the claim, too late for it to see what that freed.
       const earlier = [...underWay];
-      const { deliveries, more } = (await dataOf(service.rpc('claim_pushes'))) as unknown as Claim;
+      const { deliveries, more } = await claim();
       Map.groupBy(deliveries, ({ project }) => project).forEach(start);
 
       if (more) await sleep(deliveries.length ? 0 : RATE_LIMIT_WAIT_MS);

@@ -1,0 +1,16 @@
+import { supabase } from '@/lib/supabase';
+import type { PageRequest } from '@/types/catalogue';
+import type { Delivery, DeliveryCount, DeliveryState } from '@/types/deliveries';
+import { dataOf } from './api';
+
+export function fetchDeliveries(
+  states: readonly DeliveryState[],
+  { size, after }: PageRequest<Delivery>,
+): Promise<Delivery[]> {
+  const page = { states: [...states], page_size: size, before: after?.id };
+  return dataOf(supabase().rpc('list_push_deliveries', page));
+}
+
+export function fetchDeliveryCounts(): Promise<DeliveryCount[]> {
+  return dataOf(supabase().rpc('count_push_deliveries'));
+}
