@@ -71,6 +71,9 @@ declare
   recipient record;
   event uuid;
 begin
+  -- Phones download and keep the inbox, so it holds only the start of a long message.
+  if length(body) > 400 then body := regexp_replace(left(body, 400), '\s\S{0,40}$', '') || '…'; end if;
+
   for recipient in
     select id, push_tokens, (id = any (muted)) is true as is_muted
     from public.users where id = any (recipients) order by id
