@@ -47,7 +47,7 @@ export function DeliveryLog(): ReactNode {
   );
 
   return (
-    <QueryView query={counts}>
+    <QueryView query={{ ...counts, refetch: refreshDeliveries }}>
       {(totals) => (
         <List
           tabIndex={0}

@@ -21,7 +21,10 @@ export function Total({
       accessible
       role="group"
       aria-label={`${label}: ${count} ${unit}`}
-      className={twJoin('grow basis-20 px-3 py-2.5', leading && 'basis-24 border-tile bg-tile')}
+      className={twJoin(
+        'grow basis-20 py-2.5 pl-3 pr-1',
+        leading && 'basis-24 border-tile bg-tile',
+      )}
     >
       <Text variant="label" tone={quiet} maxFontSizeMultiplier={1.2}>
         {label}

@@ -4,8 +4,7 @@ export const deliveries = {
   lastWeek: 'Last 7 days',
   show: 'Show',
   totals: { delivered: 'confirmed', sent: 'to confirm', dropped: 'inbox only' },
-  explanation:
-    'About 15 minutes after a push is sent, Expo confirms that Apple or Google took it. A dropped or skipped push is not sent again.',
+  explanation: 'About 15 minutes after a push is sent, Expo confirms that Apple or Google took it.',
   states: {
     queued: 'Waiting',
     sending: 'Sending',

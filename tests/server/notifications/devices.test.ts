@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { newUser, visitor } from '../../support/backend';
 import { addDevice, pushesTo } from '../../support/pushes';
 import { coupleWithPhone, tell, tokensOf } from './support';
