@@ -11,6 +11,7 @@ import {
   expect,
   field,
   goOffline,
+  goOnline,
   openAs,
   openAsVisitor,
   tab,
