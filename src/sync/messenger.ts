@@ -27,6 +27,7 @@ interface Surroundings {
   fetch: (id: string, range: { after?: number; before?: number }) => Promise<Conversation | null>;
   store: (sender: string, message: UnsentMessage, after: number) => Promise<Conversation>;
   onView: (view: ChatView) => void;
+  onRefusal: (threadId: string) => void;
 }
 
 /** One device's conversations, and the messages on their way into them. */
@@ -64,6 +65,12 @@ export class Messenger {
     this.publish();
   }
 
+  async requeueRefused(id: string): Promise<void> {
+    const message = this.refused.entries.find((refused) => refused.id === id);
+    if (message) await this.waiting.add([{ ...message, refusal: undefined }]);
+    await this.discardRefused(id);
+  }
+
   async discardRefused(id: string): Promise<void> {
     await this.refused.remove([id]);
     this.publish();
@@ -95,6 +102,7 @@ export class Messenger {
     } catch (error) {
       if (!(error instanceof Problem && REFUSALS.includes(error.code))) throw error;
       await this.refused.add([{ ...message, refusal: error.code }]);
+      this.world.onRefusal(threadId);
     }
   }
 
@@ -119,8 +127,10 @@ export class Messenger {
   }
 
   private publish(): void {
-    const refused = this.refused.entries;
-    const waiting = this.waiting.entries.filter(({ id }) => !refused.some((one) => one.id === id));
-    this.world.onView({ conversations: this.conversations, unsent: [...refused, ...waiting] });
+    // A message joins one queue before it leaves the other.
+    const byId = new Map(
+      [...this.refused.entries, ...this.waiting.entries].map((message) => [message.id, message]),
+    );
+    this.world.onView({ conversations: this.conversations, unsent: [...byId.values()] });
   }
 }

@@ -69,10 +69,13 @@ begin
       order by number desc limit 40) page));
 end $$;
 
+-- The assistant's, then the rest by their latest message.
 create function public.my_threads(skip integer, take integer) returns setof jsonb
 language sql stable security definer set search_path = '' as $$
   select coalesce(ended, private.describe_thread(thread)) from (
-    select threads as thread, null::jsonb as ended, last_message_at as moment from public.threads
+    select threads as thread, null::jsonb as ended,
+      case kind when 'assistant' then 'infinity' else last_message_at end as moment
+    from public.threads
     where auth.uid() in (starter_id, seller_id) and last_number > 0
     union all
     select null, jsonb_build_object('id', thread_id, 'dressTitle', dress_title, 'endedAt', ended_at), ended_at

@@ -7,6 +7,7 @@ export interface InputProps extends TextInputProps {
   label: string;
   /** On a sunken ground with no outline, as a search field is. */
   filled?: boolean;
+  round?: boolean;
   invalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -33,6 +34,7 @@ export function inputBox({
 export function Input({
   label,
   filled,
+  round,
   invalid,
   leading,
   trailing,
@@ -44,7 +46,10 @@ export function Input({
   const scheme = useScheme();
   const [focused, setFocused] = useState(false);
   return (
-    <View className={twJoin(inputBox({ filled, invalid, focused }), !trailing && 'pr-3.5')}>
+    <View
+      className={twJoin(inputBox({ filled, invalid, focused }), !trailing && 'pr-3.5')}
+      style={round && { borderRadius: 24 }}
+    >
       {leading}
       <TextInput
         aria-label={label}

@@ -15,3 +15,7 @@ export function messageAssistant(vendorId?: string): void {
 export function messageSeller(listingId: string): void {
   gate('account', () => router.push(`/thread/dress/${listingId}`));
 }
+
+export function openThread(id: string): void {
+  router.push(`/thread/${id}`);
+}

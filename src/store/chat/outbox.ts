@@ -2,13 +2,15 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { messageText } from '@/domain/chat';
 import { Problem } from '@/domain/problem';
-import { describeError } from '@/i18n';
+import { describeError, t } from '@/i18n';
 import { queryClient } from '@/lib/queryClient';
 import { fetchConversation, storeMessage } from '@/services/chat';
 import { Messenger, type ChatView } from '@/sync/messenger';
+import { useAttention } from '../attention';
 import { requireOnline } from '../connection';
-import { toast } from '../feedback';
+import { confirm, offer, toast } from '../feedback';
 import type { Lane } from '../lanes';
+import { openThread } from './openThread';
 
 const NO_CHAT: ChatView = { conversations: {}, unsent: [] };
 
@@ -31,6 +33,11 @@ export async function flushMessages(): Promise<void> {
   void queryClient.invalidateQueries({ queryKey: THREAD_LISTS });
 }
 
+function flushInBackground(): void {
+  // What fails shows as "Sending…", and the heartbeat tries again.
+  flushMessages().catch(() => undefined);
+}
+
 /** Resolves once the message is on disk, from where it is sent as soon as it can be. */
 export async function sendMessage(
   threadId: string,
@@ -41,8 +48,22 @@ export async function sendMessage(
   if (error || !(text || vendorId)) throw new Problem(error?.issues[0]?.message ?? 'message_empty');
   const sentAt = new Date().toISOString();
   await messenger().enqueue({ id: randomUUID(), threadId, text: text ?? '', vendorId, sentAt });
-  // It shows as "Sending…", and the heartbeat tries again.
-  flushMessages().catch(() => undefined);
+  flushInBackground();
+}
+
+export async function resendRefused(id: string): Promise<void> {
+  await messenger().requeueRefused(id);
+  flushInBackground();
+}
+
+export async function discardRefused(id: string): Promise<void> {
+  const question = { title: t('chat.message.deleteTitle'), confirmLabel: t('common.delete') };
+  if (await confirm({ ...question, destructive: true })) await messenger().discardRefused(id);
+}
+
+async function pointToRefusal(threadId: string): Promise<void> {
+  if (useAttention.getState().readingThread === threadId) return;
+  if (await offer(t('chat.message.refused'), t('chat.message.see'))) openThread(threadId);
 }
 
 export const messageLane: Lane = {
@@ -52,6 +73,7 @@ export const messageLane: Lane = {
       fetch: fetchConversation,
       store: storeMessage,
       onView: (view) => current === opened && useChat.setState(view),
+      onRefusal: (threadId) => void pointToRefusal(threadId),
     });
     current = opened;
     if ((await opened.load()) > 0) toast(describeError('storage_damaged'));

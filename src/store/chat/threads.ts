@@ -3,16 +3,23 @@ import { t } from '@/i18n';
 import { queryClient } from '@/lib/queryClient';
 import { saveMute, saveReadMark } from '@/services/chat';
 import { saveBlock } from '@/services/safety';
-import { requireOnline } from '../connection';
+import { useAttention } from '../attention';
+import { requireOnline, useConnection } from '../connection';
 import { confirm, toast } from '../feedback';
 import { checkForChanges } from '../heartbeat';
+import { useChat } from './outbox';
 
 function refreshThreads(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['threads'] });
 }
 
-export async function markRead(threadId: string, through: number): Promise<void> {
-  await saveReadMark(threadId, through);
+/** Marks what this device has of a thread, if the user is looking at it. */
+export async function markRead(id: string): Promise<void> {
+  const { thread, messages } = useChat.getState().conversations[id] ?? {};
+  const isInSight =
+    useConnection.getState().foreground && useAttention.getState().readingThread === id;
+  if (!isInSight || !thread?.unread || thread.part === 'moderator') return;
+  await saveReadMark(id, messages?.at(-1)?.number ?? 0);
   // The bell and the badge change too.
   await checkForChanges();
 }

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { MyThreads } from '@/components/chat/MyThreads';
+import { WithAccount } from '@/components/chat/WithAccount';
+import { Screen } from '@/components/ui/Screen';
+import { t } from '@/i18n';
+
+export default function MessagesRoute(): ReactNode {
+  return (
+    <Screen title={t('chat.title')} offlineMessage={t('chat.offline')}>
+      <WithAccount>
+        <MyThreads />
+      </WithAccount>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import Shirt from 'lucide-react-native/icons/shirt';
+import type { ReactNode } from 'react';
+import { WithAccount } from '@/components/chat/WithAccount';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { isProblem } from '@/domain/problem';
+import { useDressThreadId } from '@/hooks/chat/useThreads';
+import { describeError, t } from '@/i18n';
+
+function ToThread({ listingId }: { listingId: string }): ReactNode {
+  const query = useDressThreadId(listingId);
+  if (isProblem(query.error, 'listing_gone', 'own_listing'))
+    return (
+      <EmptyState
+        picture={Shirt}
+        title={t('chat.dress.nobody')}
+        message={describeError(query.error)}
+      />
+    );
+  return <QueryView query={query}>{(id) => <Redirect href={`/thread/${id}`} />}</QueryView>;
+}
+
+/** Finds or starts this buyer's thread about a listing, then gives way to it. */
+export default function DressThreadRoute(): ReactNode {
+  const { listingId } = useLocalSearchParams<{ listingId: string }>();
+  return (
+    <Screen title={t('chat.conversation')}>
+      <WithAccount>
+        <ToThread listingId={listingId} />
+      </WithAccount>
+    </Screen>
+  );
+}
