@@ -2,6 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { isProblem } from '@/domain/problem';
+import { useBrowserExitGuard } from '@/hooks/useBrowserExitGuard';
 import type { Submission } from '@/hooks/useZodForm';
 import { t } from '@/i18n';
 import { confirm } from '@/store/feedback';
@@ -43,6 +44,7 @@ export function FormScreen({
     if (form.isFinishing()) navigation.dispatch(data.action);
     else void mayDiscard().then((yes) => yes && navigation.dispatch(data.action));
   });
+  useBrowserExitGuard(form.dirty && !leaveFreely, mayDiscard);
 
   const label = isProblem(form.failure, 'timeout', 'unreachable')
     ? t('common.tryAgain')
