@@ -25,7 +25,10 @@ test('lines mark days and runs, and a stored message is not also shown as unsent
   const nextDay = '2027-01-08T09:00:00';
   const lines = layOut(
     [message(1), message(2), message(3, { sentAt: nextDay })],
-    [{ id: 'm3', sentAt: nextDay }, { id: 'unsent', sentAt: '2027-01-07T23:00:00' }],
+    [
+      { id: 'm3', sentAt: nextDay },
+      { id: 'unsent', sentAt: '2027-01-07T23:00:00' },
+    ],
   );
   expect(lines.map(({ message: { id }, day, endsRun }) => [id, day, endsRun])).toEqual([
     ['m1', '2027-01-07', false],
@@ -36,9 +39,14 @@ test('lines mark days and runs, and a stored message is not also shown as unsent
 });
 
 test("the history kept on a device stays well inside Android's 2 MB a key", () => {
-  const messages = Array.from({ length: 200 }, (_, index) => message(index + 1, { text: '結'.repeat(4000) }));
+  const messages = Array.from({ length: 200 }, (_, index) =>
+    message(index + 1, { text: '結'.repeat(4000) }),
+  );
   const kept = recentHistory(
-    Array.from({ length: 50 }, (_, id) => ({ thread: { id, last: { sentAt: new Date(id * 1000).toISOString() } }, messages })),
+    Array.from({ length: 50 }, (_, id) => ({
+      thread: { id, last: { sentAt: new Date(id * 1000).toISOString() } },
+      messages,
+    })),
   );
   expect(Buffer.byteLength(JSON.stringify(kept))).toBeLessThan(700_000);
   expect([kept[0].thread.id, kept[0].messages.at(-1).number]).toEqual([49, 200]);

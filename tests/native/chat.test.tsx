@@ -19,9 +19,9 @@ test('a first message, written offline with a card, survives a restart and gets 
   await screen.findByText('Sending…');
   await setRadio(true);
   await waitFor(() => expect(screen.queryAllByText('Sending…').length).toBe(0));
-  expect([...(await sql`select text, vendor_card_id from messages where thread_id = ${couple.id}`)]).toEqual([
-    { text: 'Are they free in April?', vendor_card_id: vendor.id },
-  ]);
+  expect([
+    ...(await sql`select text, vendor_card_id from messages where thread_id = ${couple.id}`),
+  ]).toEqual([{ text: 'Are they free in April?', vendor_card_id: vendor.id }]);
 
   await say(staff, couple.id, 'They are!');
   await screen.findByText('They are!');

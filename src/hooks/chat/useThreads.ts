@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { EndedThread, Thread } from '@/domain/chat';
-import { keptOffline, queryClient } from '@/lib/queryClient';
+import { keptOffline } from '@/lib/queryClient';
 import {
   fetchThreadCounts,
   fetchThreads,
@@ -12,11 +12,14 @@ import { THREAD_LISTS } from '@/store/chat/outbox';
 import { useDevice } from '@/store/device';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
 
-queryClient.setQueryDefaults([...THREAD_LISTS, 'my_threads'], keptOffline);
+const PAGE_SIZE = 24;
 
 export function useThreads(list: ThreadListName): PagedQuery<Thread | EndedThread> {
-  const query = usePagedQuery<Thread | EndedThread>([...THREAD_LISTS, list], ({ offset, size }) =>
-    fetchThreads(list, { skip: offset, take: size }),
+  const query = usePagedQuery<Thread | EndedThread>(
+    [...THREAD_LISTS, list],
+    ({ offset, size }) => fetchThreads(list, { skip: offset, take: size }),
+    PAGE_SIZE,
+    list === 'my_threads' ? keptOffline : undefined,
   );
   // A thread that moves while the list is being paged can be on two pages.
   const byId = new Map(query.data?.map((thread) => [thread.id, thread]));
