@@ -1,6 +1,7 @@
 import type { UserDisk } from '@/lib/userDisk';
 import { messageLane } from './chat/outbox';
 import { closePlan, openPlan, syncPlan, usePlan } from './plan';
+import { readMarksLane } from './readMarks';
 
 /** Something with an outbox of its own. One lane never waits for another. */
 export interface Lane {
@@ -19,6 +20,7 @@ export const lanes: Lane[] = [
     },
   },
   messageLane,
+  readMarksLane,
 ];
 
 /** Never throws: what could not be sent goes on waiting. */
