@@ -83,6 +83,7 @@ export async function updateRecord<Name extends KindName>(
 /** Hides the records at once, and deletes them when the offer to undo has gone. */
 export async function deleteRecords(kind: KindName, ids: string[], message: string): Promise<void> {
   const settle = await openReplica().remove(kind, ids);
+  if (!settle) return;
   attempt(
     offer(message, t('common.undo'))
       .then((undone) => settle(undone ? 'undo' : 'send'))

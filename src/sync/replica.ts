@@ -14,6 +14,9 @@ import {
 import { rowsIn, withPending, withPulled, type Row } from './tables';
 
 const CHANGES_PER_CALL = 200;
+const LONGEST_ROUND_TRIP_MS = 30_000;
+
+type Settle = (choice: 'send' | 'undo') => Promise<void>;
 
 export interface PlanView {
   tables: PlanTables;
@@ -37,6 +40,7 @@ export class Replica {
   private shown: PlanTables = {};
   private readonly outbox: Outbox<Change>;
   private readonly held = new Set<string>();
+  private lastEdit: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly world: Surroundings) {
     this.outbox = new Outbox(world.disk, 'plan');
@@ -55,37 +59,49 @@ export class Replica {
   }
 
   /** Gives the new records' ids once they are on disk. */
-  async create<Name extends KindName>(kind: Name, records: Fields<Name>[]): Promise<string[]> {
-    const { table, limit } = kindOf(kind);
-    if (limit && Object.keys(rowsIn(this.shown, table)).length + records.length > limit.rows) {
-      throw new Problem(limit.problem);
-    }
-    const changes = records.map((fields) => this.change(kind, this.world.newId(), fields as Row));
-    await this.enqueue(changes);
-    return changes.map(({ recordId }) => recordId);
+  create<Name extends KindName>(kind: Name, records: Fields<Name>[]): Promise<string[]> {
+    return this.inTurn(async () => {
+      const { table, limit } = kindOf(kind);
+      if (limit && Object.keys(rowsIn(this.shown, table)).length + records.length > limit.rows) {
+        throw new Problem(limit.problem);
+      }
+      const changes = records.map((fields) => this.change(kind, this.world.newId(), fields as Row));
+      await this.enqueue(changes);
+      return changes.map(({ recordId }) => recordId);
+    });
   }
 
-  async update<Name extends KindName>(
+  update<Name extends KindName>(
     kind: Name,
     id: string,
     edits: Partial<Fields<Name>>,
   ): Promise<void> {
-    const row = this.rowOf(kind, id);
-    if (!row) throw new Problem('record_missing');
-    await this.enqueue([this.change(kind, id, { ...row, ...edits })]);
+    return this.inTurn(async () => {
+      const row = this.rowOf(kind, id);
+      if (!row) throw new Problem('record_missing');
+      await this.enqueue([this.change(kind, id, { ...row, ...edits })]);
+    });
   }
 
-  /** Deletion is final, so it is held back until the function that this gives settles it. */
-  async remove(kind: KindName, ids: string[]): Promise<(choice: 'send' | 'undo') => Promise<void>> {
-    const changes = ids.map((id) => this.change(kind, id, null));
-    for (const { id } of changes) this.held.add(id);
-    await this.enqueue(changes);
-    return async (choice) => {
-      const stillHeld = changes.map(({ id }) => id).filter((id) => this.held.delete(id));
-      if (choice === 'send') return;
-      await this.outbox.remove(stillHeld);
-      this.publish();
-    };
+  /**
+   * Deletion is final, so it is held back until the function that this gives settles it.
+   * Gives null if the records had already gone.
+   */
+  remove(kind: KindName, ids: string[]): Promise<Settle | null> {
+    return this.inTurn(async (): Promise<Settle | null> => {
+      const changes = ids
+        .filter((id) => this.rowOf(kind, id))
+        .map((id) => this.change(kind, id, null));
+      if (changes.length === 0) return null;
+      for (const { id } of changes) this.held.add(id);
+      await this.enqueue(changes);
+      return async (choice) => {
+        const stillHeld = changes.map(({ id }) => id).filter((id) => this.held.delete(id));
+        if (choice === 'send') return;
+        await this.outbox.remove(stillHeld);
+        this.publish();
+      };
+    });
   }
 
   async forgetRefusals(): Promise<void> {
@@ -99,8 +115,12 @@ export class Replica {
     do {
       const { disk, exchange, now } = this.world;
       const changes = this.sendable().slice(0, CHANGES_PER_CALL);
+      const askedMs = now();
       const reply = await exchange({ owner: disk.userId, since: this.snapshot.revision, changes });
-      await this.accept(changes, reply, reply.serverMs - now());
+      // A reply that waited while the app was suspended no longer tells the time.
+      const isStale = now() - askedMs > LONGEST_ROUND_TRIP_MS;
+      const clockOffsetMs = isStale ? this.snapshot.clockOffsetMs : reply.serverMs - now();
+      await this.accept(changes, reply, clockOffsetMs);
     } while (this.sendable().length > 0);
   });
 
@@ -143,6 +163,13 @@ export class Replica {
       // An edit always comes after the version that it was made from, whatever the clocks say.
       editedMs: Math.max(this.world.now() + this.snapshot.clockOffsetMs, seenMs + 1),
     };
+  }
+
+  /** A change holds its whole record, so it must start from the result of the one before. */
+  private inTurn<Result>(edit: () => Promise<Result>): Promise<Result> {
+    const result = this.lastEdit.then(edit);
+    this.lastEdit = result.catch(() => undefined);
+    return result;
   }
 
   private async enqueue(changes: Change[]): Promise<void> {

@@ -33,6 +33,18 @@ call private.add_plan_table('weddings', 'owner_id');
 insert into private.change_kinds (name, table_name, columns)
 values ('wedding', 'weddings', '{partner_names,date,time,parish,venue_text,guest_note,est_budget_jmd}');
 
+-- A display name made from the partners' names follows them, so a corrected name is right everywhere.
+create function private.rename_couple() returns trigger
+language plpgsql set search_path = '' as $$
+begin
+  update public.users set display_name = array_to_string(new.partner_names, ' & ')
+  where id = new.owner_id and display_name = array_to_string(old.partner_names, ' & ');
+  return null;
+end $$;
+
+create trigger rename_couple after update of partner_names on public.weddings
+  for each row when (new.partner_names <> old.partner_names) execute function private.rename_couple();
+
 create function private.my_wedding_id() returns uuid
 language sql stable set search_path = '' as $$
   select id from public.weddings where owner_id = auth.uid()

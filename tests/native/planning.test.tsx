@@ -1,6 +1,8 @@
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Share } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { CrashScreen } from '@/components/shell/DeadEnds';
+import { toast } from '@/store/feedback';
 import { addGuest, newCouple, sql } from '../support/backend';
 import { openApp, press, rememberSignIn, setRadio, type } from '../support/phone';
 
@@ -39,6 +41,29 @@ test("the share sheet gets a guest's link, and the app offers to mark them invit
 
   expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(guest.path) });
   await waitFor(async () => expect(await guestsOf(couple)).toMatchObject([{ status: 'invited' }]));
+});
+
+test('a double tap opens a screen once', async () => {
+  const couple = await newCouple();
+  await addGuest(couple);
+  await rememberSignIn(couple);
+  await openApp('/plan?tool=guests');
+  const row = await screen.findByText('Aunt Pearl');
+  fireEvent.press(row);
+  fireEvent.press(row);
+  expect(await screen.findAllByText('Delete guest', { includeHiddenElements: true })).toHaveLength(
+    1,
+  );
+});
+
+test('a message shows above a keyboard that is already open', async () => {
+  await openApp('/sign-in');
+  const distanceFromBottom = () => screen.UNSAFE_getByType(Snackbar).props.wrapperStyle.bottom;
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }));
+  act(() => toast('We sent a new code'));
+  expect(distanceFromBottom()).toBeGreaterThan(300);
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates: { height: 0 } }));
+  expect(distanceFromBottom()).toBeLessThan(100);
 });
 
 test('an RSVP link opens in the app with no account', async () => {

@@ -127,3 +127,61 @@ test('a full list of 2,000 guests goes up and comes down whole, and one more is 
   expect(stale.rows('guests')).toHaveLength(2000);
   expect(stale.view.refusals).toMatchObject([{ reason: 'too_many_guests' }]);
 });
+
+test('an edit made while the last is still being written keeps both', async () => {
+  const couple = await newCouple();
+  const { id } = await addGuest(couple);
+  const { replica } = await syncedDevice(couple);
+  await Promise.all([
+    replica.update('guest', id, { name: 'Pearl Gordon' }),
+    replica.update('guest', id, { allowance: 4 }),
+  ]);
+  await replica.sync();
+  expect((await couple.api.from('guests').select('name, allowance')).data).toEqual([
+    { name: 'Pearl Gordon', allowance: 4 },
+  ]);
+});
+
+test('a record deleted twice comes back with one Undo', async () => {
+  const couple = await newCouple();
+  const { id } = await addGuest(couple);
+  const { replica, rows } = await syncedDevice(couple);
+  const [settle, again] = await Promise.all([
+    replica.remove('guest', [id]),
+    replica.remove('guest', [id]),
+  ]);
+  expect(again).toBeNull();
+  await settle('undo');
+  await replica.sync();
+  expect(rows('guests')).toMatchObject([{ id }]);
+});
+
+test('a reply read after an hour in the background does not backdate the next edit', async () => {
+  const couple = await newCouple();
+  const { id } = await addGuest(couple);
+  const now = jest.spyOn(Date, 'now');
+  const sleeper = await startDevice(couple, {
+    wire: (send) => send().then((reply) => ({ ...reply, serverMs: reply.serverMs - HOUR_MS })),
+  });
+  now.mockReturnValueOnce(Date.now() - HOUR_MS);
+  await sleeper.replica.sync();
+  now.mockRestore();
+  await sql`update guests set name = 'Earlier', edited_ms = ${Date.now() - 60_000} where id = ${id}`;
+
+  await sleeper.replica.update('guest', id, { name: 'Later' });
+  await sleeper.replica.sync();
+  expect(sleeper.rows('guests')).toMatchObject([{ name: 'Later' }]);
+});
+
+test("the display name follows the partners' names, unless it was chosen", async () => {
+  const couple = await newCouple();
+  const { replica, rows } = await syncedDevice(couple);
+  const rename = async (partner_names) => {
+    await replica.update('wedding', couple.wedding.id, { partner_names });
+    await replica.sync();
+    return rows('users')[0].display_name;
+  };
+  expect(await rename(['Tania', 'André'])).toBe('Tania & André');
+  await replica.update('profile', couple.id, { display_name: 'The Gordons' });
+  expect(await rename(['Tanya', 'André'])).toBe('The Gordons');
+});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { t } from '@/i18n';
 import { useFeedback } from '@/store/feedback';
 import { usePalette } from '@/theme/ThemeScope';
@@ -10,12 +11,13 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 
 // Clear of the tab bar, or of a screen's main action.
-const ABOVE_BARS = { bottom: 76, maxWidth: 560, alignSelf: 'center' } as const;
+const ABOVE_BARS = 76;
 
 /** Draws whatever `confirm`, `offer` and `toast` ask for. */
 export function FeedbackHost(): ReactNode {
   const { question, toast } = useFeedback();
   const palette = usePalette();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <>
       {question && (
@@ -42,7 +44,11 @@ export function FeedbackHost(): ReactNode {
             visible
             duration={toast.actionLabel ? 6000 : 4000}
             onDismiss={() => toast.close(false)}
-            wrapperStyle={ABOVE_BARS}
+            wrapperStyle={{
+              bottom: keyboardHeight + ABOVE_BARS,
+              maxWidth: 560,
+              alignSelf: 'center',
+            }}
             style={{ backgroundColor: palette.tile, borderRadius: 24, marginHorizontal: 16 }}
           >
             <View className="flex-row items-center gap-3">

@@ -1,9 +1,18 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { useCallback, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 import { Header, type HeaderProps } from './Header';
 import { OfflineBanner } from './OfflineBanner';
+import { TakesTaps } from './Tap';
+
+/** On a slow phone, the second tap of two lands on the screen that the first has just left. */
+export function TapsWhileInFront({ children }: { children: ReactNode }): ReactNode {
+  const navigation = useNavigation();
+  const isInFront = useCallback(() => navigation.isFocused(), [navigation]);
+  return <TakesTaps value={isInFront}>{children}</TakesTaps>;
+}
 
 export interface ScreenProps extends HeaderProps {
   children: ReactNode;
@@ -18,9 +27,11 @@ export function Screen({ children, offlineMessage, inTabs, ...header }: ScreenPr
   return (
     <View className="flex-1 bg-surface" style={{ paddingBottom: inTabs ? 0 : bottom }}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <Header {...header} />
-        <OfflineBanner message={offlineMessage} />
-        <View className="flex-1 bg-background">{children}</View>
+        <TapsWhileInFront>
+          <Header {...header} />
+          <OfflineBanner message={offlineMessage} />
+          <View className="flex-1 bg-background">{children}</View>
+        </TapsWhileInFront>
       </KeyboardAvoidingView>
     </View>
   );
