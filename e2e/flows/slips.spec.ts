@@ -1,0 +1,46 @@
+import { addGuest, newCouple } from '../../tests/support/backend';
+import { button, expect, field, openAs, test, text } from '../support/app';
+
+/** Both taps land on the same control, as they do on a phone that is slow to draw. */
+const tapTwice = (control) =>
+  control.evaluate(async (element) => {
+    element.click();
+    await new Promise((resume) => setTimeout(resume));
+    element.click();
+  });
+
+test('double taps open a guest once and delete them once, so Undo works', async ({ page }) => {
+  const couple = await newCouple();
+  await addGuest(couple);
+  await openAs(page, couple);
+  await button(page, /^RSVPs/).click();
+  await tapTwice(button(page, /^Aunt Pearl/));
+  await tapTwice(button(page, 'Delete guest'));
+  await expect(text(page, "Who's coming?")).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(button(page, /^Aunt Pearl/)).toBeVisible();
+});
+
+test("the browser's Back and reload ask before dropping what was typed", async ({ page }) => {
+  await openAs(page, await newCouple(), '/plan');
+  await button(page, 'Add a task').click();
+  await field(page, 'Task').fill('Order ice');
+  // Playwright's own `goBack` would wait for the navigation that the form stops.
+  const browser = await page.context().newCDPSession(page);
+  const pressBack = async () => {
+    const { entries, currentIndex } = await browser.send('Page.getNavigationHistory');
+    await browser.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  };
+
+  await pressBack();
+  await button(page, 'Keep editing').click();
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await page.evaluate(() => location.reload());
+  await asked;
+  await expect(field(page, 'Task')).toHaveValue('Order ice');
+
+  await pressBack();
+  await button(page, 'Discard').click();
+  await expect(text(page, '0 of 40 done')).toBeVisible();
+  await expect(page).toHaveURL('/plan');
+});
