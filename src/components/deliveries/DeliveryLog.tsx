@@ -2,6 +2,7 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
+  refreshDeliveries,
   useDeliveries,
   useDeliveryCounts,
   type DeliveryFilter,
