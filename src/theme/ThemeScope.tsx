@@ -9,14 +9,16 @@ const variables = { light: vars(palettes.light), dark: vars(palettes.dark) };
 
 export function ThemeScope({
   scheme,
+  role = 'main',
   children,
 }: {
   scheme: Scheme;
+  role?: 'main' | 'none';
   children: ReactNode;
 }): ReactNode {
   return (
     <SchemeContext value={scheme}>
-      <View role="main" className="flex-1" style={variables[scheme]}>
+      <View role={role} className="flex-1" style={variables[scheme]}>
         {children}
       </View>
     </SchemeContext>

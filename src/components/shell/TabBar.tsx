@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -14,6 +15,7 @@ import { Text } from '../ui/Text';
 const TABS = [
   { route: 'index', label: 'shell.tabs.home', glyph: House },
   { route: 'plan', label: 'shell.tabs.plan', glyph: ListChecks },
+  { route: 'discover', label: 'discover.title', glyph: Compass },
   { route: 'profile', label: 'shell.tabs.profile', glyph: UserRound },
 ] as const;
 

@@ -1,1 +1,7 @@
-export const discover = {} as const;
+export const discover = {
+  title: 'Discover',
+  assistant: {
+    title: 'Find the right vendors',
+    caption: 'Tell your free wedding assistant what you have in mind.',
+  },
+} as const;

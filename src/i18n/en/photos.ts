@@ -1,1 +1,6 @@
-export const photos = {} as const;
+export const photos = {
+  counter: '{{number}} / {{total}}',
+  enlarge: 'Enlarge photo {{number}} of {{total}}',
+  previous: 'Previous photo',
+  next: 'Next photo',
+} as const;
