@@ -32,6 +32,10 @@ test('staff answer a waiting couple with a vendor card, which arrives by itself'
   await expect(button(desk, /^Odette & Winston.*unread/)).toHaveCount(0);
 
   await expect(text(page, 'Try this one')).toBeVisible();
+  await write(page, 'Bless up!');
+  await expect(text(desk, /^Odette & Winston · /)).toHaveCount(2);
+  await chooseOption(desk, /^Mark as answered/);
+  await expect(text(desk, 'Marked as answered')).toBeVisible();
   await button(page, new RegExp(`^${vendor.name}`)).click();
   await expect(page).toHaveURL(`/vendor/${vendor.id}`);
 });

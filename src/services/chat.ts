@@ -49,6 +49,10 @@ export async function saveReadMark(thread: string, through: number): Promise<voi
   await dataOf(supabase().rpc('read_thread', { thread, through }));
 }
 
+export async function saveSettled(thread: string, through: number): Promise<void> {
+  await dataOf(supabase().rpc('settle_thread', { thread, through }));
+}
+
 export async function saveMute(thread: string, muted: boolean): Promise<void> {
   await dataOf(supabase().rpc('mute_thread', { thread, muted }));
 }

@@ -45,6 +45,10 @@ export class Messenger {
     return this.waiting.entries.length > 0;
   }
 
+  lastNumberIn(id: string): number {
+    return this.conversations[id]?.messages.at(-1)?.number ?? 0;
+  }
+
   /** Gives the number of unsent messages that were too damaged to read. */
   async load(): Promise<number> {
     const [history, damaged] = await Promise.all([
@@ -120,10 +124,6 @@ export class Messenger {
     const history = recentHistory(Object.values(this.conversations).filter((open) => !!open));
     // The server has all of it, so a full disk need not stop the conversation.
     await this.world.disk.setItem(HISTORY_KEY, JSON.stringify(history)).catch(() => undefined);
-  }
-
-  private lastNumberIn(id: string): number {
-    return this.conversations[id]?.messages.at(-1)?.number ?? 0;
   }
 
   private publish(): void {

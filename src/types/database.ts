@@ -879,6 +879,10 @@ export type Database = {
         };
         Returns: Json;
       };
+      settle_thread: {
+        Args: { thread: string; through: number };
+        Returns: undefined;
+      };
       staff_threads: { Args: { skip: number; take: number }; Returns: Json[] };
       sync_plan: {
         Args: { changes: Json; owner: string; since: number };

@@ -71,7 +71,9 @@ alter table public.threads enable row level security;
 alter table public.messages enable row level security;
 grant select on public.threads, public.messages to authenticated;
 create policy "Participants read" on public.threads for select to authenticated
-  using (private.may_read(threads));
+  using ((select auth.uid()) in (starter_id, seller_id));
+create policy "Staff read theirs, and the reported" on public.threads for select to authenticated
+  using ((select private.is_staff()) and private.may_read(threads));
 create policy "Participants read" on public.messages for select to authenticated
   using (exists (select from public.threads where id = thread_id));
 
@@ -184,4 +186,16 @@ begin
   if through >= locked.last_number then perform public.mark_notifications_read(target => thread); end if;
 end $$;
 
-grant execute on function public.open_dress_thread, public.mute_thread, public.read_thread to authenticated;
+-- For a last word, such as "Thanks!", that needs no answer. A later message keeps the couple waiting.
+create function public.settle_thread(thread uuid, through integer) returns void
+language plpgsql security definer set search_path = '' as $$
+declare
+  locked constant public.threads := private.lock_thread(thread);
+begin
+  if not private.is_staff() then raise exception 'not_allowed'; end if;
+  update public.threads set waiting_since = null where id = thread and last_number = through;
+  perform private.advance_revision(person, 'threads') from private.thread_audience(locked) person;
+end $$;
+
+grant execute on function public.open_dress_thread, public.mute_thread, public.read_thread, public.settle_thread
+  to authenticated;

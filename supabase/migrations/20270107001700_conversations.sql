@@ -5,11 +5,14 @@ language sql stable set search_path = '' as $$
   select (message.sender_id is not distinct from thread.starter_id) = (auth.uid() = thread.starter_id)
 $$;
 
+-- Stops at 100, which the app shows as "99+".
 create function private.unread_in(thread public.threads) returns bigint
 language sql stable set search_path = '' as $$
-  select count(*) from public.messages
-  where thread_id = thread.id and not private.is_from_my_side(messages, thread) and number > coalesce(
-    (select read_number from private.thread_marks where user_id = auth.uid() and thread_id = thread.id), 0)
+  select count(*) from (
+    select from public.messages
+    where thread_id = thread.id and not private.is_from_my_side(messages, thread) and number > coalesce(
+      (select read_number from private.thread_marks where user_id = auth.uid() and thread_id = thread.id), 0)
+    order by number desc limit 100) unread
 $$;
 
 create function private.describe_thread(thread public.threads) returns jsonb
@@ -30,7 +33,8 @@ language sql stable set search_path = '' as $$
     'waitingSince', thread.waiting_since,
     'last', (
       select jsonb_build_object(
-        'text', left(text, 160), 'sentAt', sent_at, 'mine', private.is_from_my_side(messages, thread))
+        'text', coalesce(nullif(left(text, 160), ''), (select name from public.vendors where id = vendor_card_id), ''),
+        'sentAt', sent_at, 'mine', private.is_from_my_side(messages, thread))
       from public.messages where thread_id = thread.id and number = thread.last_number),
     'dress', (
       select jsonb_build_object('id', id, 'title', title, 'sold', status = 'sold', 'onSale',

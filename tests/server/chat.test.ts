@@ -66,6 +66,31 @@ test('racing senders, readers and resends give gapless numbers and no deadlock',
   expect(await toldOf(seller, thread)).toHaveLength(5);
 });
 
+test('only staff settle a thread, and never past a message that they have not seen', async () => {
+  const [couple, staff] = await Promise.all([newCouple(), newStaff()]);
+  const settle = ({ api }, through) => api.rpc('settle_thread', { thread: couple.id, through });
+  const isWaiting = async () => (await read(staff, couple.id)).thread.waitingSince !== null;
+  await say(couple, couple.id, 'Thanks!');
+  await say(couple, couple.id, 'One more thing');
+  expect(await refusalOf(settle(couple, 2))).toBe('not_allowed');
+  await settle(staff, 1);
+  expect(await isWaiting()).toBe(true);
+  await settle(staff, 2);
+  expect(await isWaiting()).toBe(false);
+});
+
+test('an account deleted while messages arrive leaves none behind', async () => {
+  const { buyer, seller, thread } = await newDressThread();
+  const sends = Array.from({ length: 20 }, (_, n) =>
+    refusalOf(trySending(n % 2 ? buyer : seller, thread, 'Hi')),
+  );
+  await Promise.race(sends);
+  await sql`delete from auth.users where id = ${buyer.id}`;
+  for (const refusal of await Promise.all(sends))
+    expect([undefined, 'thread_ended']).toContain(refusal);
+  expect([await textsIn(thread), await toldOf(seller, thread)]).toEqual([[], []]);
+});
+
 test('a message has limits, and a resend is not held to the rate', async () => {
   const { buyer, thread } = await newDressThread();
   const first = { id: randomUUID() };

@@ -1,12 +1,13 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
+import Check from 'lucide-react-native/icons/check';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { useThread } from '@/hooks/chat/useConversation';
 import { t } from '@/i18n';
-import { toggleBlock, toggleMute } from '@/store/chat/threads';
+import { markAnswered, toggleBlock, toggleMute } from '@/store/chat/threads';
 import { attempt } from '@/store/feedback';
 import { ReportSheet } from '../safety/ReportSheet';
 import { IconButton } from '../ui/IconButton';
@@ -28,6 +29,14 @@ export function ThreadMenu({ id }: { id: string }): ReactNode {
       onPress: () => attempt(toggleMute(thread)),
     },
   ];
+  if (thread.part === 'assistant' && thread.waitingSince) {
+    actions.push({
+      icon: Check,
+      title: t('staff.chats.settle'),
+      caption: t('staff.chats.settleCaption'),
+      onPress: () => attempt(markAnswered(id)),
+    });
+  }
   if (dress && other) {
     actions.push(
       {

@@ -11,7 +11,7 @@ export const chat = {
     action: 'Sign in',
   },
   list: {
-    invitation: 'Free help from a real person. Ask anything.',
+    invitation: 'Free help from a real person',
     dresses: 'About dresses',
     mine: 'You: {{text}}',
     vendorCard: "A vendor's card",

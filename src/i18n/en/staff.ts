@@ -8,13 +8,16 @@ export const staff = {
   },
   groups: { couples: 'Couples', service: 'Running the service' },
   tools: {
-    chats: { title: 'Chat inbox', caption: 'Answer couples and suggest vendors' },
+    chats: { title: 'Chat inbox', caption: 'Questions for the assistant' },
     deliveries: { title: 'Push deliveries', caption: 'What was sent, delivered or dropped' },
   },
   waiting: '{{count}} waiting',
   chats: {
     waiting: 'Waiting for an answer',
     answered: 'Answered',
+    settle: 'Mark as answered',
+    settleCaption: 'For a message that needs no reply',
+    settled: 'Marked as answered',
     emptyTitle: 'No chats yet',
     emptyMessage: 'When a couple writes to their assistant, it shows here.',
     chooseTitle: 'Choose a chat',

@@ -1,13 +1,13 @@
 import type { Thread } from '@/domain/chat';
 import { t } from '@/i18n';
 import { queryClient } from '@/lib/queryClient';
-import { saveMute, saveReadMark } from '@/services/chat';
+import { saveMute, saveReadMark, saveSettled } from '@/services/chat';
 import { saveBlock } from '@/services/safety';
 import { useAttention } from '../attention';
 import { requireOnline, useConnection } from '../connection';
 import { confirm, toast } from '../feedback';
 import { checkForChanges } from '../heartbeat';
-import { useChat } from './outbox';
+import { messenger, useChat } from './outbox';
 
 function refreshThreads(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['threads'] });
@@ -15,13 +15,20 @@ function refreshThreads(): Promise<void> {
 
 /** Marks what this device has of a thread, if the user is looking at it. */
 export async function markRead(id: string): Promise<void> {
-  const { thread, messages } = useChat.getState().conversations[id] ?? {};
+  const thread = useChat.getState().conversations[id]?.thread;
   const isInSight =
     useConnection.getState().foreground && useAttention.getState().readingThread === id;
   if (!isInSight || !thread?.unread || thread.part === 'moderator') return;
-  await saveReadMark(id, messages?.at(-1)?.number ?? 0);
+  await saveReadMark(id, messenger().lastNumberIn(id));
   // The bell and the badge change too.
   await checkForChanges();
+}
+
+export async function markAnswered(id: string): Promise<void> {
+  requireOnline();
+  await saveSettled(id, messenger().lastNumberIn(id));
+  await refreshThreads();
+  if (!useChat.getState().conversations[id]?.thread.waitingSince) toast(t('staff.chats.settled'));
 }
 
 export async function toggleMute({ id, muted }: Thread): Promise<void> {
