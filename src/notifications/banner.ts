@@ -3,7 +3,7 @@ import type { InboxEntry } from '@/services/notifications';
 import { useAttention } from '@/store/attention';
 import { checkForChanges } from '@/store/heartbeat';
 import type { Profile } from '@/types/plan';
-import { ownPayload, type Payload } from './kinds';
+import { ownPayload, SWITCHED_KINDS, type Payload } from './kinds';
 import type { Arrival } from './types';
 
 export interface Banner {
@@ -45,7 +45,10 @@ export function announceArrival({ title, body, data }: Arrival): boolean {
 /** Keeps to the settings that a push would have kept to. */
 export function announceEntry(entry: InboxEntry, profile: Profile): void {
   if (entry.kind === 'test' || entry.muted) return;
-  if (!profile.push_enabled || !profile[`notify_${entry.kind}`]) return;
+  const switchedOff = SWITCHED_KINDS.some(
+    (kind) => kind === entry.kind && !profile[`notify_${kind}`],
+  );
+  if (!profile.push_enabled || switchedOff) return;
   const discreet = profile.show_message_text ? null : entry;
   announce({
     title: discreet?.discreet_title ?? entry.title,

@@ -1,6 +1,7 @@
 import type { ReadMark } from '@/domain/inbox';
 import type { PushKind } from '@/domain/push';
 import { supabase } from '@/lib/supabase';
+import type { PageRequest } from '@/types/catalogue';
 import type { Database, Enums, Tables } from '@/types/database';
 import { dataOf } from './api';
 
@@ -12,17 +13,20 @@ export interface Unread {
   newest: InboxEntry[];
 }
 
-export const INBOX_PAGE_SIZE = 30;
+const UNREAD_LISTED = 30;
 
-export function fetchInbox(kinds: PushKind[], before: number): Promise<InboxEntry[]> {
+export function fetchInbox(
+  kinds: PushKind[],
+  { size, after }: PageRequest<InboxEntry>,
+): Promise<InboxEntry[]> {
   return dataOf(
     supabase()
       .from('notifications')
       .select()
       .in('kind', kinds)
-      .lt('position', before)
+      .lt('position', after?.position ?? Number.MAX_SAFE_INTEGER)
       .order('position', { ascending: false })
-      .limit(INBOX_PAGE_SIZE),
+      .limit(size),
   );
 }
 
@@ -32,7 +36,7 @@ export async function fetchUnread(): Promise<Unread> {
     .select('*', { count: 'exact' })
     .is('read_at', null)
     .order('position', { ascending: false })
-    .limit(INBOX_PAGE_SIZE);
+    .limit(UNREAD_LISTED);
   return { newest: await dataOf(Promise.resolve(response)), total: response.count ?? 0 };
 }
 

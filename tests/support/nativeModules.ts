@@ -22,9 +22,9 @@ jest.mock('expo-crypto', () => {
   const { randomUUID } = jest.requireActual('node:crypto');
   return { randomUUID: () => randomUUID() };
 });
-jest.mock('expo-localization/mocks/ExpoLocalization', () => ({
-  getCalendars: () => [{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }],
-}));
+jest.requireActual('expo-localization/mocks/ExpoLocalization').getCalendars = () => [
+  { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
+];
 
 globalThis.radio = { on: true };
 Object.assign(NativeModules.RNCNetInfo, {

@@ -9,10 +9,11 @@ import { t } from '@/i18n';
 import type { InboxEntry } from '@/services/notifications';
 import { markRead } from '@/store/readMarks';
 import type { Task } from '@/types/plan';
-import { Button, TextButton } from '../ui/Button';
+import { TextButton } from '../ui/Button';
 import { CardSlice } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
+import { MoreToLoad } from '../ui/PagedGrid';
 import { QueryView } from '../ui/QueryView';
 import { Page } from '../ui/Screen';
 import { GroupLabel } from '../ui/Section';
@@ -50,10 +51,6 @@ export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
     })),
   ];
 
-  function showOlder(): void {
-    if (pages.hasNextPage && !pages.isFetching) void pages.fetchNextPage();
-  }
-
   if (entries && lines.length === 0) {
     return (
       <Page>
@@ -72,7 +69,7 @@ export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
       keyExtractor={({ id }) => id}
       getItemType={(line) => ('task' in line ? 'task' : 'entry')}
       contentContainerStyle={{ padding: 16, paddingTop: 4 }}
-      onEndReached={showOlder}
+      onEndReached={pages.loadMore}
       ListHeaderComponent={<PermissionRow className="mt-2" />}
       renderItem={({ item: line, index }) => {
         const first = lines[index - 1]?.day !== line.day;
@@ -93,16 +90,7 @@ export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
       }}
       ListFooterComponent={
         <QueryView query={{ ...pages, data: entries }}>
-          {() =>
-            pages.hasNextPage && (
-              <Button
-                look="quiet"
-                label={t('notifications.inbox.older')}
-                busy={pages.isFetchingNextPage}
-                onPress={showOlder}
-              />
-            )
-          }
+          {() => <MoreToLoad query={pages} />}
         </QueryView>
       }
     />

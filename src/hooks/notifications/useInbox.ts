@@ -1,8 +1,8 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import { PUSH_KINDS, type PushKind } from '@/domain/push';
 import { keptOffline } from '@/lib/queryClient';
-import { fetchInbox, INBOX_PAGE_SIZE, type InboxEntry } from '@/services/notifications';
+import { fetchInbox, type InboxEntry } from '@/services/notifications';
 import { useSchedule, type ScheduledTask } from '../checklist/useSchedule';
+import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
 import { useToday } from '../useToday';
 
 export const INBOX_FILTERS = ['all', 'rsvps', 'messages', 'tasks'] as const;
@@ -15,22 +15,19 @@ const KINDS: Record<InboxFilter, PushKind[]> = {
   tasks: [],
 };
 
-type Pages = UseInfiniteQueryResult<InboxEntry[]>;
+const PAGE_SIZE = 30;
 
-function usePages(filter: InboxFilter): Pages {
-  return useInfiniteQuery({
-    queryKey: ['inbox', 'entries', filter],
-    queryFn: ({ pageParam }) => fetchInbox(KINDS[filter], pageParam),
-    initialPageParam: Number.MAX_SAFE_INTEGER,
-    getNextPageParam: (page) => page[INBOX_PAGE_SIZE - 1]?.position,
-    select: ({ pages }) => pages.flat(),
-    enabled: filter !== 'tasks',
-    ...(filter === 'all' && keptOffline),
-  });
+function usePages(filter: InboxFilter): PagedQuery<InboxEntry> {
+  return usePagedQuery<InboxEntry>(
+    ['inbox', 'entries', filter],
+    async (page) => (filter === 'tasks' ? [] : fetchInbox(KINDS[filter], page)),
+    PAGE_SIZE,
+    filter === 'all' ? keptOffline : undefined,
+  );
 }
 
 interface Inbox {
-  pages: Pages;
+  pages: PagedQuery<InboxEntry>;
   /** Undefined until there is something to show. */
   entries: InboxEntry[] | undefined;
   dueToday: ScheduledTask[];
