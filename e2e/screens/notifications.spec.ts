@@ -28,7 +28,7 @@ test('the inbox and a banner', async ({ page }) => {
 
   await openListening(page, couple, '/plan');
   await say(staff, couple.id, 'This one has a covered verandah, and a deal on Fridays.');
-  await banner(page).hover({ timeout: 25_000 });
+  await banner(page).hover();
   await photograph(page, 'notifications-banner');
   await button(page, 'Dismiss').click();
   await bell(page, 2).click();

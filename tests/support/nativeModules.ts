@@ -42,7 +42,10 @@ Object.assign(globalThis, globalThis.nodeNetworking, {
   fetch: async (url, options) => {
     if (!globalThis.radio.on) throw new TypeError('Network request failed');
     if (String(url).startsWith('https://exp.host/')) return answerAsExpo(options);
-    return globalThis.nodeNetworking.fetch(url, options);
+    // Loading the app blocks Node for so long that the server drops any connection kept open.
+    const headers = new Headers(options?.headers);
+    headers.set('Connection', 'close');
+    return globalThis.nodeNetworking.fetch(url, { ...options, headers });
   },
 });
 globalThis.WebSocket ??= jest.requireActual('ws');
