@@ -24,6 +24,7 @@ test('the inbox and a banner', async ({ page }) => {
   await say(seller, thread, 'It is! Come and try it on.');
   await sql`update notifications set created_at = now() - interval '1 day', read_at = now() where user_id = ${couple.id}`;
   await reply('Aunt Pearl', { attending: true, partyCount: 2, dietary: 'No shellfish' });
+  await say(couple, couple.id, 'We need a garden venue');
   await makeDueToday(page, couple);
 
   await openListening(page, couple, '/plan');

@@ -103,9 +103,9 @@ function listen({ onArrival, onTap, onTokenChange }: Listeners): () => void {
   const tokens = lacksPush
     ? null
     : Notifications.addPushTokenListener((token) => {
-        if (token.data === devicePushToken?.data) return;
+        const changed = devicePushToken && token.data !== devicePushToken.data;
         devicePushToken = token;
-        onTokenChange();
+        if (changed) onTokenChange();
       });
 
   return () => {

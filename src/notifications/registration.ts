@@ -8,8 +8,8 @@ import { serialised } from '@/sync/serialised';
 import { adapter } from './adapter';
 import { usePermission, usePushMemory } from './state';
 
-/** Expo's answer, kept until the device's own token changes. */
-let address: { token: string; project: string } | null = null;
+/** The request rather than its answer, so that forgetting it also drops one under way. */
+let address: ReturnType<typeof adapter.fetchToken> | null = null;
 /** What the server has confirmed since launch, so that a repeat costs no request. */
 let confirmed: string | null = null;
 
@@ -38,7 +38,11 @@ async function revokeIfUnwanted(): Promise<void> {
 
 async function register(userId: string): Promise<void> {
   requireOnline();
-  const { token, project } = (address ??= await adapter.fetchToken());
+  address ??= adapter.fetchToken();
+  const { token, project } = await address.catch((error: unknown) => {
+    address = null;
+    throw error;
+  });
   const timeZone = getCalendars()[0].timeZone ?? 'America/Jamaica';
   const details = [userId, token, timeZone].join();
   if (details === confirmed || userId !== wantedOwner()) return;

@@ -13,15 +13,17 @@ export type TestStep = (typeof TEST_STEPS)[number];
 const OUTCOME_CHECKS = 25;
 const BETWEEN_CHECKS_MS = 1000;
 
-async function awaitHandover(event: string): Promise<void> {
+/** Throws if the server never got as far as Expo. */
+async function didExpoTake(event: string): Promise<boolean> {
   for (let check = 0; check < OUTCOME_CHECKS; check++) {
     const { state, reason } = await fetchTestOutcome(event);
-    if (state === 'sent' || state === 'delivered') return;
-    if (reason === 'switched_off') throw new Problem('push_switched_off');
-    if (state === 'skipped' || state === 'dropped') break;
+    if (state === 'sent' || state === 'delivered') return true;
+    if (state === 'dropped') return false;
+    if (state === 'skipped')
+      throw new Problem(reason === 'switched_off' ? 'push_switched_off' : 'server');
     await new Promise((resume) => setTimeout(resume, BETWEEN_CHECKS_MS));
   }
-  throw new Problem('push_refused');
+  throw new Problem('timeout');
 }
 
 /** Sends this phone a push by the real route. If it throws, the last step begun is at fault. */
@@ -40,7 +42,8 @@ export async function sendTestPush(onStep: (step: TestStep) => void): Promise<vo
   await Promise.all([reconcileRegistration(), syncPlan()]);
   const event = await queueTestPush(token);
   await callFunction('push-send', {});
+  const taken = await didExpoTake(event);
 
   onStep('expo');
-  await awaitHandover(event);
+  if (!taken) throw new Problem('push_refused');
 }

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { PUSH_KINDS } from '@/domain/push';
 import { sendMessage } from '@/store/chat/outbox';
 import { checkForChanges } from '@/store/heartbeat';
 import { markRead } from '@/store/readMarks';
@@ -10,10 +11,12 @@ import type { Tap } from './types';
 
 const TAPS_REMEMBERED = 20;
 
-/** From the tray, a banner or the inbox alike. */
+/** From the tray or a banner. */
 export function openNotification(payload: Payload): void {
   dismissBanner();
-  if (payload.kind !== 'task') markRead({ event: payload.eventId });
+  const { eventId, kind, targetId } = payload;
+  // A group leads to the inbox, where each of its events should still stand out.
+  if (kind !== 'task' && (targetId || !PUSH_KINDS[kind].groupTitle)) markRead({ event: eventId });
   router.navigate(routeOf(payload));
 }
 

@@ -25,8 +25,8 @@ function isSpent(entry: TrayEntry): boolean {
     );
   }
   const key = pushKeyOf(entry);
-  const { readingThread } = useAttention.getState();
-  return key === null || (readingThread !== null && key.endsWith(readingThread));
+  const reading = useConnection.getState().foreground && useAttention.getState().readingThread;
+  return key === null || (!!reading && key.endsWith(reading));
 }
 
 async function dismiss(entries: TrayEntry[]): Promise<void> {

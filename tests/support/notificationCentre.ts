@@ -17,7 +17,8 @@ const freshPhone = () => ({
   project: undefined,
   deviceToken: randomUUID(),
   deviceTokenRequests: 0,
-  expoAnswers: true,
+  /** A promise that holds back Expo's token service. */
+  expoDelay: null,
   channels: new Map(),
   categories: new Map(),
   scheduled: new Map(),
@@ -38,7 +39,7 @@ export const expoTokenFor = (deviceToken) => `ExponentPushToken[${deviceToken}]`
 
 /** Expo's token service, which the package calls with `fetch`. */
 export async function answerAsExpo({ body }) {
-  if (!centre.expoAnswers) await new Promise(() => {});
+  await centre.expoDelay;
   return Response.json({ data: { expoPushToken: expoTokenFor(JSON.parse(body).deviceToken) } });
 }
 

@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { dayOf, daysBetween, formatDay, type Day } from '@/domain/dates';
+import { dayOf, type Day } from '@/domain/dates';
 import { useInbox, type InboxFilter } from '@/hooks/notifications/useInbox';
 import { useUnread, useUnreadCount } from '@/hooks/notifications/useUnread';
 import { useToday } from '@/hooks/useToday';
@@ -9,6 +9,7 @@ import { t } from '@/i18n';
 import type { InboxEntry } from '@/services/notifications';
 import { markRead } from '@/store/readMarks';
 import type { Task } from '@/types/plan';
+import { dayName } from '../chat/labels';
 import { TextButton } from '../ui/Button';
 import { CardSlice } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -21,12 +22,6 @@ import { EntryRow, ReminderRow } from './InboxRows';
 import { PermissionRow } from './PermissionRow';
 
 type Line = { id: string; day: Day } & ({ entry: InboxEntry } | { task: Task });
-
-function dayLabel(day: Day, today: Day): string {
-  const age = daysBetween(day, today);
-  if (age > 1) return formatDay(day);
-  return t(age === 1 ? 'notifications.inbox.yesterday' : 'notifications.inbox.today');
-}
 
 function MarkAllRead(): ReactNode {
   const newest = useUnread().data?.newest[0];
@@ -77,7 +72,7 @@ export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
           <>
             {first && (
               <View className="min-h-12 justify-center">
-                <GroupLabel label={dayLabel(line.day, today)}>
+                <GroupLabel label={dayName(line.day, today)}>
                   {index === 0 && filter === 'all' && <MarkAllRead />}
                 </GroupLabel>
               </View>

@@ -1,5 +1,3 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
@@ -14,6 +12,7 @@ import type { InboxEntry } from '@/services/notifications';
 import { attempt } from '@/store/feedback';
 import { markRead, useReadMarks } from '@/store/readMarks';
 import type { Task } from '@/types/plan';
+import { clockTime } from '../chat/labels';
 import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
@@ -38,7 +37,7 @@ export function EntryRow({ entry }: { entry: InboxEntry }): ReactNode {
       onPress={open}
       trailing={
         <View className="items-end gap-2">
-          <Text variant="caption">{formatTime(format(parseISO(entry.created_at), 'HH:mm'))}</Text>
+          <Text variant="caption">{clockTime(entry.created_at)}</Text>
           {unread && (
             <View
               role="img"

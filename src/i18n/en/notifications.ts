@@ -46,8 +46,6 @@ export const notifications = {
   inbox: {
     show: 'Show',
     filters: { all: 'All', rsvps: 'RSVPs', messages: 'Messages', tasks: 'Tasks' },
-    today: 'Today',
-    yesterday: 'Yesterday',
     unread: 'Unread',
     markAllRead: 'Mark all read',
     older: 'Show older',

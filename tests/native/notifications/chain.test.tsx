@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { daysFromNow, newCouple, newStaff } from '../../support/backend';
-import { newDressThread, textsIn } from '../../support/chat';
+import { newDressThread, say, textsIn } from '../../support/chat';
 import { openApp, press, setRadio } from '../../support/phone';
 import { pushesTo, requestsWith } from '../../support/pushes';
 import {
@@ -25,10 +25,16 @@ import {
 
 const undatedCouple = () => newCouple({ date: null });
 
+async function coupleAwaitingStaff() {
+  const [couple, staff] = await Promise.all([undatedCouple(), newStaff()]);
+  await say(couple, couple.id, 'Hello');
+  return [couple, staff];
+}
+
 /** For each kind: who is told, the real event, and how its screen is known. */
 const KINDS = {
   'a chat reply': async () => {
-    const [account, staff] = await Promise.all([undatedCouple(), newStaff()]);
+    const [account, staff] = await coupleAwaitingStaff();
     return {
       account,
       happen: () => messageFrom(staff, account.id, 'Try the garden').then(receiveLatest),
@@ -126,6 +132,7 @@ test('a push that replaces another under one tag still opens its target', async 
   expect(trayTitles()).toEqual(['2 new RSVPs']);
   await tap(replacement);
   await screen.findByRole('tab', { name: 'RSVPs', selected: true });
+  await waitFor(() => expect(screen.getAllByLabelText('Unread')).toHaveLength(2));
   await press(/^Omar is attending/);
   await heading('Omar');
 });
@@ -147,7 +154,7 @@ test("a tap goes nowhere if it is another account's, or names a path", async () 
 });
 
 test('"Reply" is offered on iOS only, and waits for a connection', async () => {
-  const [couple, staff] = await Promise.all([undatedCouple(), newStaff()]);
+  const [couple, staff] = await coupleAwaitingStaff();
   await openRegistered(couple);
   expect(centre.categories.has('message')).toBe(!isAndroid);
   if (isAndroid) return;
@@ -159,5 +166,7 @@ test('"Reply" is offered on iOS only, and waits for a connection', async () => {
   await openApp();
   await heading(/Wedding assistant|Conversation/);
   await setRadio(true);
-  await waitFor(async () => expect(await textsIn(couple.id)).toEqual(['Saturday?', 'Yes please']));
+  await waitFor(async () =>
+    expect(await textsIn(couple.id)).toEqual(['Hello', 'Saturday?', 'Yes please']),
+  );
 });

@@ -71,7 +71,7 @@ test("the next person on the phone gets their own notifications, and none of the
 });
 
 test('if the token call never answers, the app works and tries again later', async () => {
-  centre.expoAnswers = false;
+  centre.expoDelay = new Promise(() => {});
   const couple = await newCouple();
   await rememberSignIn(couple);
   await openApp();
@@ -79,8 +79,21 @@ test('if the token call never answers, the app works and tries again later', asy
   await waitFor(() => expect(reminders()).not.toEqual([]));
   await expectTokens(couple, []);
 
-  centre.expoAnswers = true;
+  centre.expoDelay = null;
   await leaveAndReturn();
+  await expectTokens(couple, [token()]);
+});
+
+test('a token that changes while Expo is answering for the old one still wins', async () => {
+  let answer;
+  centre.expoDelay = new Promise((resolve) => (answer = resolve));
+  const couple = await newCouple();
+  await rememberSignIn(couple);
+  await openApp();
+  await waitFor(() => expect(centre.deviceTokenRequests).toBe(1));
+  centre.deviceToken = randomUUID();
+  events.emit('onDevicePushToken', { devicePushToken: centre.deviceToken });
+  answer();
   await expectTokens(couple, [token()]);
 });
 

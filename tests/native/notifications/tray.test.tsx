@@ -1,5 +1,6 @@
 import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { tidyTray } from '@/notifications/tray';
 import { newStaff } from '../../support/backend';
 import { newDressThread, say } from '../../support/chat';
 import { press } from '../../support/phone';
@@ -25,6 +26,7 @@ async function coupleInTwoThreads() {
     newStaff(),
   ]);
   await say(couple, thread, 'Is the veil included?');
+  await say(couple, couple.id, 'We need a venue');
   await openRegistered(couple);
   return {
     couple,
@@ -73,6 +75,19 @@ test('with the app open, the thread being read raises no banner and another does
   await press(/^Keisha/);
   await heading('Keisha');
   expect(banner()).toBeNull();
+});
+
+test('a thread left open behind the lock screen keeps its tray entry until the user is back', async () => {
+  const { couple, staffWrites } = await coupleInTwoThreads();
+  await act(async () => router.push(`/thread/${couple.id}`));
+  await heading('Wedding assistant');
+  await setForeground(false);
+  await staffWrites().then(receiveLatest);
+  await tidyTray();
+  expect(trayTitles()).toEqual(['Your wedding assistant']);
+
+  await setForeground(true);
+  await waitFor(() => expect(trayTitles()).toEqual([]));
 });
 
 test('a muted thread reaches the bell, with no push and no banner', async () => {
