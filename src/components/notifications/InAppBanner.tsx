@@ -34,7 +34,7 @@ export function InAppBanner({ title, body, payload }: Banner): ReactNode {
         <View
           role="alert"
           aria-label={t('notifications.banner')}
-          className="flex-row items-center rounded-card border border-line bg-surface pr-1"
+          className="flex-row items-center rounded-card border border-accent bg-surface pr-1"
           style={FLOATING}
           onPointerEnter={() => setPointedAt(true)}
           onPointerLeave={() => setPointedAt(false)}
