@@ -7,7 +7,6 @@ import {
   INK,
   LEAF,
   LINEN,
-  SHADE,
   SHINE,
   WHITE,
   type Look,

@@ -6,7 +6,7 @@ import { thumbnailPath, type Bucket } from '@/domain/photos';
 import type { Account } from './accounts';
 
 const CACHE = '.local/art';
-const LONGEST_SIDE = { full: 1200, thumbnail: 520 };
+const LONGEST_SIDE = { full: 1200, thumbnail: 440 };
 
 const uploads = new Map<string, Promise<unknown>>();
 
@@ -19,7 +19,7 @@ async function render(drawing: string, name: string, side: number): Promise<Buff
     await sharp(Buffer.from(drawing))
       .resize(side, side, { fit: 'inside' })
       .removeAlpha()
-      .webp({ quality: 78, effort: 2 })
+      .webp({ quality: 70, effort: 2 })
       .toFile(draft);
     await rename(draft, file);
   }
