@@ -1,5 +1,6 @@
-import { API_URL, newUser, sql } from '../../tests/support/backend';
+import { API_URL, newStaff, newUser, sql } from '../../tests/support/backend';
 import { addListing, addVendor } from '../../tests/support/catalogue';
+import { say } from '../../tests/support/chat';
 import {
   button,
   expect,
@@ -85,4 +86,17 @@ test('vendors', async ({ page }) => {
   await page.reload();
   await expect(text(page, 'This vendor is no longer listed')).toBeVisible();
   await photograph(page, 'vendor-gone');
+});
+
+test('the vendor picker', async ({ page }) => {
+  const [user, staff] = await Promise.all([newUser(), newStaff()]);
+  await say(user, user.id, 'Who makes black cake?');
+  await openAs(page, staff, `/thread/${user.id}`);
+  await button(page, /vendor/i).click();
+  await expect(button(page, /^Bassline Nights/)).toBeVisible();
+  await photograph(page, 'vendor-picker');
+  await page.getByRole('searchbox').fill('%_, (');
+  await expect(text(page, 'No vendors found')).toBeVisible();
+  await page.getByRole('searchbox').fill('dawns cake');
+  await expect(button(page, /^Miss Dawn's Oven/)).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { Image } from 'expo-image';
 import { Linking, Modal, View } from 'react-native';
 import { PhotoPager } from '@/components/gallery/PhotoPager';
 import { thumbnailPath } from '@/domain/photos';
+import { useDevice } from '@/store/device';
 import { newUser } from '../support/backend';
 import { addListing, addVendor } from '../support/catalogue';
 import { openApp, press } from '../support/phone';
@@ -34,6 +35,7 @@ test("each of a vendor's contacts opens its app, or says that there is none", as
 test("a dress's thumbnail comes by a signed link, and is cached by its path", async () => {
   const listing = await addListing(await newUser(), { created_at: new Date() });
   const cacheKey = `dresses/${thumbnailPath(listing.photo_urls[0])}`;
+  useDevice.setState({ welcomed: true });
   await openApp('/discover');
   await waitFor(() =>
     expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source)).toContainEqual({

@@ -41,6 +41,8 @@ export function PhotoPager({ count, index, onIndex, renderPage }: Props): ReactN
             scroller.current?.scrollTo({ x: index * size.width, animated: false })
           }
           onScroll={({ nativeEvent }) => {
+            // The web sends a last event after a delay, and it reads 0 if the pager has gone.
+            if (!scroller.current) return;
             const page = Math.round(nativeEvent.contentOffset.x / size.width);
             showing.current = Math.min(Math.max(page, 0), count - 1);
             onIndex(showing.current);
