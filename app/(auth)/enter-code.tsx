@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AuthForm } from '@/components/auth/AuthForm';
 import { CodeField } from '@/components/auth/CodeField';
@@ -10,6 +10,7 @@ import { signInWithCode } from '@/store/signIn';
 export default function EnterCodeRoute(): ReactNode {
   const { email } = useLocalSearchParams<{ email: string }>();
   const form = useZodForm(codeForm, { code: '' }, ({ code }) => signInWithCode(email, code));
+  if (!email) return <Redirect href="/ask-code" />;
   return (
     <AuthForm
       form={form}

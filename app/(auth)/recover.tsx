@@ -1,18 +1,21 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 import { AuthForm } from '@/components/auth/AuthForm';
 import { CodeField } from '@/components/auth/CodeField';
 import { PasswordField } from '@/components/ui/form/TextFields';
 import { recoveryForm } from '@/domain/credentials';
 import { useZodForm } from '@/hooks/useZodForm';
 import { t } from '@/i18n';
-import { recoverAccount } from '@/store/signIn';
+import { abandonRecovery, recoverAccount } from '@/store/signIn';
 
 export default function RecoverRoute(): ReactNode {
   const { email } = useLocalSearchParams<{ email: string }>();
   const form = useZodForm(recoveryForm, { code: '', password: '' }, ({ code, password }) =>
     recoverAccount({ email, password }, code),
   );
+  useEffect(() => abandonRecovery, []);
+
+  if (!email) return <Redirect href="/ask-code?purpose=recovery" />;
   return (
     <AuthForm
       form={form}

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createClient, type SupabaseClient } from '@supabase/supabase-js';
+import { AppState, Platform } from 'react-native';
 import type { Database } from '@/types/database';
 import { settings } from './settings';
 import { timedFetch } from './timedFetch';
@@ -7,6 +8,13 @@ import { timedFetch } from './timedFetch';
 const SESSION_KEY = 'irie:session';
 
 let client: SupabaseClient<Database> | undefined;
+
+// In a browser the client watches the tab itself. On a phone it has to be told.
+if (Platform.OS !== 'web') {
+  AppState.addEventListener('change', (state) => {
+    void (state === 'active' ? client?.auth.startAutoRefresh() : client?.auth.stopAutoRefresh());
+  });
+}
 
 /** Made on first use, so that a build with no settings can still open and say so. */
 export function supabase(): SupabaseClient<Database> {

@@ -5,6 +5,7 @@ import { LAST_REPLY_DAYS_BEFORE, MAX_INVITATIONS_PER_SEND } from '@/domain/invit
 import { t } from '@/i18n';
 import { mailInvitations, type MailResult } from '@/services/invitations';
 import { offerNotifications } from './attention';
+import { useDevice } from './device';
 import { confirm } from './feedback';
 import { checkForChanges } from './heartbeat';
 import { syncPlan } from './plan';
@@ -76,3 +77,5 @@ export async function sendInvitations(guestIds: string[], weddingDate: Day | nul
 export function closeMailing(): void {
   useMailing.setState({ mailing: null });
 }
+
+useDevice.subscribe(({ identity }) => identity ?? closeMailing());

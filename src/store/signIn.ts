@@ -35,6 +35,12 @@ export async function signInWithCode(email: string, code: string): Promise<void>
 // A code works once, so it is not checked again when only the new password was refused.
 let proven: { code: string; identity: auth.Identity } | null = null;
 
+/** A right code signs the client in, which must not outlast a recovery that was left unfinished. */
+export function abandonRecovery(): void {
+  if (proven) auth.signOutHere();
+  proven = null;
+}
+
 export async function recoverAccount(
   { email, password }: Credentials,
   code: string,
