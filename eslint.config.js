@@ -2,7 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescript = require('typescript-eslint');
 
-const TESTS = ['**/*.test.*', 'tests/**', 'e2e/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**'];
 
 const NOT_SHIPPED = {
   regex: '(^|/)(dev|tests|e2e|bench)/',
