@@ -27,27 +27,29 @@ function button(action: Exclude<Action, 'open'>): Notifications.NotificationActi
 
 async function prepare(): Promise<void> {
   const { HIGH, LOW } = Notifications.AndroidImportance;
-  await Promise.all([
-    ...(isAndroid ? CHANNEL_IDS : []).map((id) =>
+  await Promise.all(
+    (isAndroid ? CHANNEL_IDS : []).map((id) =>
       Notifications.setNotificationChannelAsync(id, {
         name: t(`notifications.kinds.${id}`),
         ...(id === 'quiet' ? { importance: LOW, sound: null } : { importance: HIGH }),
       }),
     ),
-    Notifications.setNotificationCategoryAsync(CATEGORY_IDS.reminder, [
-      button('done'),
-      button('tomorrow'),
-    ]),
-    !isAndroid &&
-      Notifications.setNotificationCategoryAsync(CATEGORY_IDS.message, [
-        {
-          ...button('reply'),
-          textInput: {
-            submitButtonTitle: t('notifications.actions.send'),
-            placeholder: t('notifications.actions.replyHint'),
-          },
-        },
-      ]),
+  );
+
+  // One at a time: on iOS each call writes back the whole set, and would undo one made meanwhile.
+  await Notifications.setNotificationCategoryAsync(CATEGORY_IDS.reminder, [
+    button('done'),
+    button('tomorrow'),
+  ]);
+  if (isAndroid) return;
+  await Notifications.setNotificationCategoryAsync(CATEGORY_IDS.message, [
+    {
+      ...button('reply'),
+      textInput: {
+        submitButtonTitle: t('notifications.actions.send'),
+        placeholder: t('notifications.actions.replyHint'),
+      },
+    },
   ]);
 }
 

@@ -27,6 +27,8 @@ const freshPhone = () => ({
   badge: 0,
   lastResponse: null,
   foreground: true,
+  /** Set, the system has moved to this zone and `Date` has not, as under Hermes. */
+  timeZone: undefined,
 });
 
 export const centre = freshPhone();
@@ -46,7 +48,7 @@ export async function answerAsExpo({ body }) {
 export const nativeContent = ({ data, ...content }) =>
   isAndroid ? { ...content, dataString: JSON.stringify(data) } : { ...content, data };
 
-function addListener(name, listener) {
+export function addListener(name, listener) {
   events.on(name, listener);
   return { remove: () => events.off(name, listener) };
 }
@@ -88,7 +90,13 @@ const MODULES = {
   },
   ExpoNotificationChannelGroupManager: {},
   ExpoNotificationCategoriesModule: {
-    setNotificationCategoryAsync: async (id, actions) => void centre.categories.set(id, actions),
+    async setNotificationCategoryAsync(id, actions) {
+      // iOS reads the whole set and writes it back, so of two calls at once only the later is kept.
+      const categories = isAndroid
+        ? centre.categories
+        : await Promise.resolve(new Map(centre.categories));
+      centre.categories = categories.set(id, actions);
+    },
   },
   ExpoNotificationScheduler: {
     getAllScheduledNotificationsAsync: async () => [...centre.scheduled.values()],
