@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { clockIn } from './clocks';
 import { dayOf, shiftDay } from './dates';
 import { isUnread } from './inbox';
 import { MAX_REMINDERS, wantedReminders } from './reminders';
@@ -35,6 +36,19 @@ test('the soonest days with open tasks get one reminder each, at 9:00, naming ju
     }),
     { numRuns: 30 },
   );
+});
+
+test.each([
+  ['America/Jamaica', '2027-03-14', '2027-03-14T14:00Z'],
+  ['America/Los_Angeles', '2027-03-14', '2027-03-14T16:00Z'],
+  ['Europe/London', '2027-10-31', '2027-10-31T09:00Z'],
+  ['Asia/Kathmandu', '2027-01-01', '2027-01-01T03:15Z'],
+  ['Pacific/Auckland', '2027-01-01', '2026-12-31T20:00Z'],
+])('in %s, 9:00 on %s is %s, and the day starts at midnight', (zone, day, moment) => {
+  const { dayAt, momentOf } = clockIn(zone);
+  expect(momentOf(day, '09:00')).toBe(Date.parse(moment));
+  const midnight = momentOf(day, '00:00');
+  expect([dayAt(midnight - 1), dayAt(midnight)]).toEqual([shiftDay(day, -1), day]);
 });
 
 test.each(['push_enabled', 'notify_task'])('there are no reminders with %s off', (setting) => {

@@ -1,5 +1,5 @@
-import { parseISO } from 'date-fns/parseISO';
-import { dayOf, type Day } from './dates';
+import { ENGINE_CLOCK, type Clock } from './clocks';
+import type { Day } from './dates';
 
 export const REMINDER_TIME = '09:00';
 
@@ -39,9 +39,10 @@ export function wantedReminders(
   tasks: DueTask[],
   settings: ReminderSettings,
   nowMs: number,
+  clock: Clock = ENGINE_CLOCK,
 ): Reminder[] {
   if (!settings.push_enabled || !settings.notify_task) return [];
-  const today = dayOf(nowMs);
+  const today = clock.dayAt(nowMs);
   const days = new Map<Day, DueTask[]>();
   for (const task of tasks) {
     if (task.done || !task.due || task.due < today) continue;
@@ -53,7 +54,7 @@ export function wantedReminders(
     .slice(0, MAX_REMINDERS)
     .map((day) => ({
       day,
-      atMs: parseISO(`${day}T${REMINDER_TIME}`).getTime(),
+      atMs: clock.momentOf(day, REMINDER_TIME),
       tasks: days.get(day) ?? [],
       quiet: isQuietAt(REMINDER_TIME, settings),
     }));

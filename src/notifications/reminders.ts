@@ -1,5 +1,7 @@
+import { getCalendars } from 'expo-localization';
 import { scheduleTasks } from '@/domain/checklist';
-import { dayOf, shiftDay } from '@/domain/dates';
+import { clockIn, ENGINE_CLOCK, type Clock } from '@/domain/clocks';
+import { shiftDay } from '@/domain/dates';
 import { CATEGORY_IDS } from '@/domain/push';
 import { wantedReminders, type Reminder } from '@/domain/reminders';
 import { dotted } from '@/domain/text';
@@ -17,6 +19,14 @@ import type { Arrival, LocalNotification } from './types';
 const TITLES_SHOWN = 3;
 // iOS refuses a time that passes while the request is on its way.
 const LEAD_MS = 2000;
+
+const zoneAtLaunch = getCalendars()[0].timeZone;
+
+/** Hermes keeps `Date` in the zone that the app started in, wherever the phone goes. */
+function phoneClock(): Clock {
+  const [{ timeZone }] = getCalendars();
+  return timeZone && timeZone !== zoneAtLaunch ? clockIn(timeZone) : ENGINE_CLOCK;
+}
 
 export function currentTasks(): ScheduledTask[] {
   const { tasks = {}, weddings = {} } = usePlan.getState().tables;
@@ -52,7 +62,7 @@ function notificationOf({ day, atMs, tasks, quiet }: Reminder, userId: string): 
 function wantedNotifications(): LocalNotification[] {
   const [profile] = Object.values(usePlan.getState().tables.users ?? {});
   if (!profile || usePermission.getState().permission !== 'granted') return [];
-  return wantedReminders(currentTasks(), profile, Date.now()).map((reminder) =>
+  return wantedReminders(currentTasks(), profile, Date.now(), phoneClock()).map((reminder) =>
     notificationOf(reminder, profile.id),
   );
 }
@@ -85,7 +95,7 @@ export async function settleTask(id: string, action: 'done' | 'tomorrow'): Promi
   const edits: Partial<Fields<'task'>> =
     action === 'done'
       ? { done: true }
-      : { due_date: shiftDay(dayOf(Date.now()), 1), days_before: null };
+      : { due_date: shiftDay(phoneClock().dayAt(Date.now()), 1), days_before: null };
   await updateRecord('task', id, edits);
   if (!before) return;
 

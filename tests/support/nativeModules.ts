@@ -1,7 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 import { NativeModules } from 'react-native';
-import { answerAsExpo } from './notificationCentre';
+import { addListener, answerAsExpo, centre } from './notificationCentre';
 
 configure({ asyncUtilTimeout: 25_000 });
 
@@ -22,9 +22,12 @@ jest.mock('expo-crypto', () => {
   const { randomUUID } = jest.requireActual('node:crypto');
   return { randomUUID: () => randomUUID() };
 });
-jest.requireActual('expo-localization/mocks/ExpoLocalization').getCalendars = () => [
-  { timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone },
-];
+Object.assign(jest.requireActual('expo-localization/mocks/ExpoLocalization'), {
+  addListener,
+  getCalendars: () => [
+    { timeZone: centre.timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone },
+  ],
+});
 
 globalThis.radio = { on: true };
 Object.assign(NativeModules.RNCNetInfo, {

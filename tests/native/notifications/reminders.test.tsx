@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { shiftDay } from '@/domain/dates';
 import { newCouple, sql } from '../../support/backend';
 import { openApp, press, setRadio } from '../../support/phone';
@@ -6,6 +6,7 @@ import {
   addTasks,
   catchUp,
   centre,
+  events,
   fireNextReminder,
   killApp,
   leaveAndReturn,
@@ -24,6 +25,12 @@ function setClock(moment) {
   const offset = Date.parse(moment) - realNow();
   Date.now = () => realNow() + offset;
 }
+
+// The app notes its zone as it loads, which happens once for all these tests.
+beforeAll(() => {
+  globalThis.setTimeZone('Europe/London');
+  jest.requireActual('@/notifications/reminders');
+});
 
 beforeEach(() => {
   globalThis.setTimeZone('America/Jamaica');
@@ -64,7 +71,7 @@ test('reminders keep to 9:00 as London changes its clocks, and after a flight to
     ['2025-10-26T09:00', 'Thanks'],
   ]);
 
-  globalThis.setTimeZone('America/Jamaica');
+  centre.timeZone = 'America/Jamaica';
   await leaveAndReturn();
   await expectSchedule([
     ['2025-03-29T14:00', 'Rings'],
@@ -73,6 +80,19 @@ test('reminders keep to 9:00 as London changes its clocks, and after a flight to
   ]);
   await waitFor(async () =>
     expect((await tokensOf(couple))[token()].timeZone).toBe('America/Jamaica'),
+  );
+});
+
+test('reminders follow a change of time zone while the app is open', async () => {
+  globalThis.setTimeZone('Europe/London');
+  const { couple } = await openWithTasks([['Cake', '2025-03-30']]);
+  await expectSchedule([['2025-03-30T08:00', 'Cake']]);
+
+  centre.timeZone = 'America/Toronto';
+  await act(async () => events.emit('onCalendarSettingsChanged'));
+  await expectSchedule([['2025-03-30T13:00', 'Cake']]);
+  await waitFor(async () =>
+    expect((await tokensOf(couple))[token()].timeZone).toBe('America/Toronto'),
   );
 });
 
