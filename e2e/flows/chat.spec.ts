@@ -116,4 +116,23 @@ test('a seller reports and blocks a buyer, whose message keeps its text until it
   await button(page, 'Try again').click();
   await expect(text(shop, 'Sorry, full price then')).toBeVisible();
   expect(await sql`select 1 from reports where target_id = ${thread}`).toHaveLength(1);
+
+  const desk = await newWindow();
+  await openAs(desk, await newStaff(), `/thread/${thread}`);
+  await expect(text(desk, 'Half price?')).toBeVisible();
+  await expect(text(desk, /because it was reported/)).toBeVisible();
+  await expect(field(desk, 'Message')).toHaveCount(0);
+});
+
+test('a thread is muted and unmuted from its menu', async ({ page }) => {
+  const { buyer, seller, thread } = await newDressThread();
+  await openAs(page, seller, `/thread/${thread}`);
+  await chooseOption(page, /^Mute/);
+  await expect(text(page, 'Conversation muted')).toBeVisible();
+  await say(buyer, thread, 'Hello');
+  await chooseOption(page, 'Unmute');
+  await expect(text(page, 'Conversation unmuted')).toBeVisible();
+  await say(buyer, thread, 'Hello again');
+  const { data } = await seller.api.from('notifications').select('muted').order('position');
+  expect(data).toEqual([{ muted: true }, { muted: false }]);
 });

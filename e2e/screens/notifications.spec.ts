@@ -9,7 +9,7 @@ import {
 } from '../../tests/support/backend';
 import { newDressThread, say } from '../../tests/support/chat';
 import { button, expect, openAs, test, text } from '../support/app';
-import { banner, bell, makeDueToday, openListening } from '../support/notifications';
+import { addEntries, banner, bell, makeDueToday, openListening } from '../support/notifications';
 import { photograph } from '../support/photograph';
 
 test('the inbox and a banner', async ({ page }) => {
@@ -35,6 +35,20 @@ test('the inbox and a banner', async ({ page }) => {
   await bell(page, 2).click();
   await expect(text(page, 'Yesterday')).toBeVisible();
   await photograph(page, 'notifications-inbox');
+});
+
+test("today's entries show their age, which keeps up with the clock", async ({ page }) => {
+  const account = await newUser();
+  await addEntries(account, 'rsvp', ['Aunt Pearl is attending']);
+  const noon = await page.evaluate(() => new Date(2025, 2, 27, 12).getTime());
+  await sql`update notifications set created_at = ${new Date(noon)} where user_id = ${account.id}`;
+  await page.clock.install({ time: noon + 2 * 60_000 });
+  await openAs(page, account, '/notifications');
+  await expect(text(page, '2m')).toBeVisible();
+  await page.clock.fastForward('01:00:00');
+  await expect(text(page, '1h')).toBeVisible();
+  await page.clock.fastForward('12:00:00');
+  await expect(text(page, '12:00 pm')).toBeVisible();
 });
 
 test('an inbox that fails to load, then is empty', async ({ page }) => {

@@ -219,8 +219,10 @@ export type Database = {
         Row: {
           body: string;
           created_at: string;
+          declined: boolean;
           discreet_body: string | null;
           discreet_title: string | null;
+          dress_photo: string | null;
           id: string;
           kind: Database['public']['Enums']['notification_kind'];
           muted: boolean;
@@ -233,8 +235,10 @@ export type Database = {
         Insert: {
           body: string;
           created_at?: string;
+          declined?: boolean;
           discreet_body?: string | null;
           discreet_title?: string | null;
+          dress_photo?: string | null;
           id?: string;
           kind: Database['public']['Enums']['notification_kind'];
           muted?: boolean;
@@ -247,8 +251,10 @@ export type Database = {
         Update: {
           body?: string;
           created_at?: string;
+          declined?: boolean;
           discreet_body?: string | null;
           discreet_title?: string | null;
+          dress_photo?: string | null;
           id?: string;
           kind?: Database['public']['Enums']['notification_kind'];
           muted?: boolean;

@@ -16,6 +16,9 @@ create table public.notifications (
   discreet_body text,
   -- For the inbox only: no push and no banner.
   muted boolean not null default false,
+  -- What the inbox draws instead of the kind's icon: a dress, or a guest's no.
+  dress_photo text,
+  declined boolean not null default false,
   created_at timestamptz not null default now(),
   read_at timestamptz,
   unique (user_id, position)
@@ -64,7 +67,8 @@ create index on private.push_deliveries (created_at);
 -- Inboxes are locked in order of id, before their rows and after any other lock, so writers cannot deadlock.
 create function private.notify(
   recipients uuid[], kind public.notification_kind, target uuid, title text, body text,
-  discreet_title text default null, discreet_body text default null, muted uuid[] default '{}')
+  discreet_title text default null, discreet_body text default null, muted uuid[] default '{}',
+  dress_photo text default null, declined boolean default false)
 returns setof uuid
 language plpgsql security definer set search_path = '' as $$
 declare
@@ -79,9 +83,9 @@ begin
     from public.users where id = any (recipients) order by id
   loop
     insert into public.notifications
-      (user_id, position, kind, target_id, title, body, discreet_title, discreet_body, muted)
+      (user_id, position, kind, target_id, title, body, discreet_title, discreet_body, muted, dress_photo, declined)
     values (recipient.id, private.advance_revision(recipient.id, 'inbox'), kind, target, title, body,
-      discreet_title, discreet_body, recipient.is_muted)
+      discreet_title, discreet_body, recipient.is_muted, dress_photo, declined)
     returning id into event;
 
     insert into private.push_deliveries (notification_id, user_id, kind, target_id, token, platform)
@@ -101,6 +105,7 @@ begin
 end $$;
 
 -- Each argument narrows what is marked: to one event, one target, or positions up to one.
+-- An event stands for the earlier ones about its target, as its push replaced theirs.
 create function public.mark_notifications_read(event uuid default null, target uuid default null, up_to bigint default null)
 returns void
 language plpgsql security definer set search_path = '' as $$
@@ -108,7 +113,11 @@ begin
   perform from public.revisions where owner_id = auth.uid() and topic = 'inbox' for update;
   update public.notifications set read_at = now()
   where user_id = auth.uid() and read_at is null
-    and (event is null or id = event) and (target is null or target_id = target)
+    and (event is null or id = event or exists (
+      select from public.notifications opened
+      where opened.id = event and opened.user_id = auth.uid()
+        and opened.target_id = notifications.target_id and opened.position > notifications.position))
+    and (target is null or target_id = target)
     and (up_to is null or position <= up_to);
   if found then perform private.advance_revision(auth.uid(), 'inbox'); end if;
 end $$;
@@ -124,7 +133,8 @@ begin
   perform private.notify(array[owner_id], 'rsvp', new.id,
     new.name || case when changed then ' changed their reply' when new.attending then ' is ' || answer else ' ' || answer end,
     concat_ws(' · ', case when changed then 'Now ' || answer end, case when new.attending then new.dietary end,
-      (select sum(party_count) from public.guests where wedding_id = new.wedding_id) || ' attending so far'))
+      (select sum(party_count) from public.guests where wedding_id = new.wedding_id) || ' attending so far'),
+    declined => not new.attending)
   from public.weddings where id = new.wedding_id;
   return null;
 end $$;

@@ -183,7 +183,7 @@ begin
   on conflict (user_id, thread_id) do update
     set read_number = greatest(mark.read_number, excluded.read_number);
   perform private.advance_revision(auth.uid(), 'threads');
-  if through >= locked.last_number then perform public.mark_notifications_read(target => thread); end if;
+  if private.unread_in(locked) = 0 then perform public.mark_notifications_read(target => thread); end if;
 end $$;
 
 -- For a last word, such as "Thanks!", that needs no answer. A later message keeps the couple waiting.

@@ -34,6 +34,7 @@ begin
     body => coalesce(nullif(new.text, ''), (
       select case when from_staff then 'Suggested: ' else 'Asking about ' end || name
       from public.vendors where id = new.vendor_card_id)),
+    dress_photo => (select photo_urls[1] from public.dress_listings where id = thread.dress_id and status = 'live'),
     discreet_title => sender,
     discreet_body => 'New message',
     muted => array(select user_id from private.thread_marks where thread_id = thread.id and muted));

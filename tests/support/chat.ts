@@ -6,6 +6,8 @@ import { addListing } from './catalogue';
 export const trySending = ({ api }, thread, text, extra = {}) =>
   api.rpc('send_message', { id: randomUUID(), thread, text, ...extra });
 
+export const refusalOf = async (request) => (await request).error?.message;
+
 export const say = (...message) => trySending(...message).throwOnError();
 
 export const textsIn = async (thread) =>

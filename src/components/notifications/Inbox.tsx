@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { dayOf, type Day } from '@/domain/dates';
 import { useInbox, type InboxFilter } from '@/hooks/notifications/useInbox';
 import { useUnread, useUnreadCount } from '@/hooks/notifications/useUnread';
-import { useToday } from '@/hooks/useToday';
+import { useNow } from '@/hooks/useToday';
 import { t } from '@/i18n';
 import type { InboxEntry } from '@/services/notifications';
 import { markRead } from '@/store/readMarks';
@@ -36,7 +36,8 @@ function MarkAllRead(): ReactNode {
 
 export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
   const { pages, entries, dueToday } = useInbox(filter);
-  const today = useToday();
+  const nowMs = useNow();
+  const today = dayOf(nowMs);
   const lines: Line[] = [
     ...dueToday.map((task) => ({ id: task.id, day: today, task })),
     ...(entries ?? []).map((entry) => ({
@@ -78,7 +79,11 @@ export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
               </View>
             )}
             <CardSlice first={first} last={lines[index + 1]?.day !== line.day}>
-              {'task' in line ? <ReminderRow task={line.task} /> : <EntryRow entry={line.entry} />}
+              {'task' in line ? (
+                <ReminderRow task={line.task} />
+              ) : (
+                <EntryRow entry={line.entry} nowMs={nowMs} />
+              )}
             </CardSlice>
           </>
         );

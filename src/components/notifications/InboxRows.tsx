@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatTime } from '@/domain/dates';
+import { dayOf, formatTime } from '@/domain/dates';
 import { isUnread } from '@/domain/inbox';
 import { REMINDER_TIME } from '@/domain/reminders';
 import { t } from '@/i18n';
@@ -13,12 +14,46 @@ import { attempt } from '@/store/feedback';
 import { markRead, useReadMarks } from '@/store/readMarks';
 import type { Task } from '@/types/plan';
 import { clockTime } from '../chat/labels';
+import { Avatar } from '../ui/Avatar';
 import { Chip } from '../ui/Chip';
+import { Photo } from '../ui/Photo';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { KIND_ICONS } from './icons';
 
-export function EntryRow({ entry }: { entry: InboxEntry }): ReactNode {
+/** Today's entries say how old they are. Earlier ones, under their day's label, give the time. */
+function ageOrTime(moment: string, nowMs: number): string {
+  const thenMs = Date.parse(moment);
+  if (dayOf(thenMs) < dayOf(nowMs)) return clockTime(moment);
+  const minutes = Math.floor((nowMs - thenMs) / 60_000);
+  if (minutes < 1) return t('notifications.inbox.age.now');
+  return minutes < 60
+    ? t('notifications.inbox.age.minutes', { minutes })
+    : t('notifications.inbox.age.hours', { hours: Math.floor(minutes / 60) });
+}
+
+function Picture({ entry, unread }: { entry: InboxEntry; unread: boolean }): ReactNode {
+  const { kind, dress_photo: photo, declined } = entry;
+  if (photo)
+    return (
+      <Photo
+        bucket="dresses"
+        path={photo}
+        fallback="dress"
+        className="h-[38px] w-[38px] rounded-xl"
+      />
+    );
+  if (declined) return <Avatar icon={MailX} size={38} />;
+  return (
+    <Avatar
+      icon={KIND_ICONS[kind]}
+      tint={unread || kind === 'rsvp' ? 'accent' : 'neutral'}
+      size={38}
+    />
+  );
+}
+
+export function EntryRow({ entry, nowMs }: { entry: InboxEntry; nowMs: number }): ReactNode {
   const unread = useReadMarks(({ marks }) => isUnread(entry, marks));
   const { id, kind, target_id: targetId, position } = entry;
 
@@ -29,15 +64,14 @@ export function EntryRow({ entry }: { entry: InboxEntry }): ReactNode {
 
   return (
     <Row
-      icon={KIND_ICONS[kind]}
-      tint={unread ? 'accent' : 'neutral'}
+      leading={<Picture entry={entry} unread={unread} />}
       title={entry.title}
       caption={entry.body}
       captionLines={2}
       onPress={open}
       trailing={
         <View className="items-end gap-2">
-          <Text variant="caption">{clockTime(entry.created_at)}</Text>
+          <Text variant="caption">{ageOrTime(entry.created_at, nowMs)}</Text>
           {unread && (
             <View
               role="img"

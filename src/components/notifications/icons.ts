@@ -1,5 +1,5 @@
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import MailOpen from 'lucide-react-native/icons/mail-open';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Send from 'lucide-react-native/icons/send';
 import Shirt from 'lucide-react-native/icons/shirt';
@@ -8,7 +8,7 @@ import type { Glyph } from '../ui/Icon';
 
 export const KIND_ICONS: Record<Kind, Glyph> = {
   chat: MessageCircle,
-  rsvp: MailOpen,
+  rsvp: MailCheck,
   dress: Shirt,
   task: AlarmClock,
   test: Send,

@@ -47,6 +47,7 @@ export const notifications = {
     show: 'Show',
     filters: { all: 'All', rsvps: 'RSVPs', messages: 'Messages', tasks: 'Tasks' },
     unread: 'Unread',
+    age: { now: 'Now', minutes: '{{minutes}}m', hours: '{{hours}}h' },
     markAllRead: 'Mark all read',
     older: 'Show older',
     empty: {

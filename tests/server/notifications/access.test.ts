@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { invoke, newStaff, newUser, visitor } from '../../support/backend';
+import { newDressThread, refusalOf, say, trySending } from '../../support/chat';
 import { deliveriesTo, pushesTo, runSchedule, sendPushes, steer } from '../../support/pushes';
 import { changeSettings, coupleWithPhone, inboxOf, queue, tell } from './support';
 
@@ -69,4 +71,36 @@ test('staff alone see how deliveries went, without the token or the words', asyn
   expect(JSON.stringify(data)).not.toMatch(/PushToken|private word|@example/);
   expect((await couple.api.rpc('list_push_deliveries', dropped)).error.message).toBe('not_allowed');
   expect((await couple.api.rpc('count_push_deliveries')).error.message).toBe('not_allowed');
+});
+
+test('nobody sends as someone else or reads their thread, not even staff', async () => {
+  const [{ buyer, seller, thread }, stranger, staff] = await Promise.all([
+    newDressThread(),
+    newUser(),
+    newStaff(),
+  ]);
+  await say(buyer, thread, 'A secret');
+  await say(buyer, buyer.id, 'Another');
+  for (const [account, target] of [
+    [stranger, thread],
+    [staff, thread],
+    [seller, buyer.id],
+  ]) {
+    expect(await account.api.rpc('conversation', { thread: target })).toMatchObject({
+      data: null,
+      error: null,
+    });
+    expect((await account.api.from('messages').select().eq('thread_id', target)).data).toEqual([]);
+    expect(await refusalOf(trySending(account, target, 'Hi'))).toBe('thread_ended');
+    const report = { id: randomUUID(), kind: 'thread', target, reason: 'scam' };
+    expect(await refusalOf(account.api.rpc('file_report', report))).toBe('record_missing');
+  }
+  expect((await visitor().rpc('conversation', { thread })).error.code).toBe(NO_PRIVILEGE);
+  expect(await refusalOf(trySending(seller, thread, 'Hi', { sender: buyer.id }))).toBe(
+    'signed_out',
+  );
+  const forged = await seller.api
+    .from('messages')
+    .insert({ thread_id: thread, sender_id: buyer.id, text: 'Hi' });
+  expect(forged.error.code).toBe(NO_PRIVILEGE);
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { newStaff } from '../../support/backend';
+import { newStaff, sql } from '../../support/backend';
 import { addListing, addVendor } from '../../support/catalogue';
 import { addDevice, pushesTo, sendPushes } from '../../support/pushes';
 import { changeSettings, coupleWithPhone, inboxOf } from './support';
@@ -73,4 +73,29 @@ test('a muted thread reaches only the inbox, and a blocked sender not even that'
 
   expect(await pushesTo(seller.token)).toEqual([]);
   expect(await inboxOf(seller.couple)).toMatchObject([{ body: 'Hello', muted: true }]);
+});
+
+test("reading clears a thread's entries even if the reader's own reply got in first", async () => {
+  const { buyer, seller, thread } = await dressThread();
+  const read = (through) =>
+    seller.couple.api.rpc('read_thread', { thread, through }).throwOnError();
+  await say(buyer.couple, thread, 'Saturday?');
+  await say(seller.couple, thread, 'Yes');
+  await read(1);
+  expect(await inboxOf(seller.couple)).toMatchObject([{ read_at: expect.any(String) }]);
+
+  await say(buyer.couple, thread, 'At ten?');
+  await read(2);
+  expect((await inboxOf(seller.couple)).at(-1)).toMatchObject({ body: 'At ten?', read_at: null });
+});
+
+test('an entry carries the photo of a dress only while it is on sale', async () => {
+  const { buyer, seller, listing, thread } = await dressThread();
+  await say(seller.couple, thread, 'Still here');
+  await sql`update dress_listings set status = 'pendingReview' where id = ${listing.id}`;
+  await say(seller.couple, thread, 'New photos soon');
+  expect(await inboxOf(buyer.couple)).toMatchObject([
+    { dress_photo: listing.photo_urls[0] },
+    { dress_photo: null },
+  ]);
 });

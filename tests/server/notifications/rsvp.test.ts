@@ -50,6 +50,24 @@ test('a guest who changes their reply is still one guest, and the push still ope
   ]);
 });
 
+test("opening a changed reply reads that guest's earlier one, and nothing else", async () => {
+  const { couple } = await coupleWithPhone();
+  const [pearl, omar] = await Promise.all([addGuest(couple), addGuest(couple, { name: 'Omar' })]);
+  await reply(omar);
+  await reply(pearl, { attending: false });
+  await reply(pearl);
+  await reply(pearl, { attending: false });
+  const event = (await inboxOf(couple))[2].id;
+  await couple.api.rpc('mark_notifications_read', { event }).throwOnError();
+
+  expect(await inboxOf(couple)).toMatchObject([
+    { declined: false, read_at: null },
+    { declined: true, read_at: expect.any(String) },
+    { declined: false, read_at: expect.any(String) },
+    { declined: true, read_at: null },
+  ]);
+});
+
 test('a couple who record an answer themselves are not told of it', async () => {
   const { couple } = await coupleWithPhone();
   const guest = await addGuest(couple);
