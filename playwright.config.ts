@@ -10,6 +10,13 @@ export default defineConfig({
   workers: '75%',
   timeout: 120_000,
   expect: { timeout: 25_000 },
+  // Run one after another: screens over an untouched demo first, and tests that change
+  // something for everyone last.
+  projects: [
+    { name: 'screens', testDir: 'e2e/screens' },
+    { name: 'flows', testMatch: 'e2e/{acceptance,flows}/*.spec.ts' },
+    { name: 'alone', testDir: 'e2e/alone', workers: 1 },
+  ],
   use: {
     baseURL: process.env.EXPO_PUBLIC_SITE_URL,
     viewport: { width: 390, height: 844 },

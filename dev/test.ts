@@ -1,6 +1,7 @@
 // `npm test` runs every part. `npm test -- unit,server guests` runs two, on files that match.
 import { readFileSync } from 'node:fs';
 import { stripVTControlCharacters } from 'node:util';
+import playwright from '../playwright.config';
 import { seedDemo } from './seed';
 import { exportApp, serveWebApp } from './stack/bundles';
 import { chromiumOnPath } from './stack/chromium';
@@ -18,6 +19,12 @@ const stack = (): Promise<Stack> => (started ??= startTestStack());
 
 function oneCheck({ ok }: { ok: boolean }): Tally {
   return { passed: Number(ok), failed: Number(!ok) };
+}
+
+function sum(tallies: Tally[]): Tally {
+  const total = (column: keyof Tally): number =>
+    tallies.reduce((count, tally) => count + tally[column], 0);
+  return { passed: total('passed'), failed: total('failed') };
 }
 
 /** Reads the counts that Jest or Playwright closed with. */
@@ -65,7 +72,12 @@ const PARTS: Record<string, (args: string[]) => Promise<Tally>> = {
   browser: async (args) => {
     if (!chromiumOnPath()) await run('playwright', ['install', 'chromium']);
     await Promise.all([seedDemo(await stack()), serveWebApp(await stack())]);
-    return runnerTally(await run('playwright', ['test', ...args]));
+    const tallies: Tally[] = [];
+    for (const { name } of playwright.projects ?? []) {
+      const flags = [`--project=${name}`, '--pass-with-no-tests'];
+      tallies.push(runnerTally(await run('playwright', ['test', ...flags, ...args])));
+    }
+    return sum(tallies);
   },
   bundles: async () => {
     console.log(`Exported to ${await exportApp(await stack(), ['ios', 'android'])}`);
@@ -89,9 +101,8 @@ runScript(async () => {
     results[name] = { ...tally, seconds: Math.round((Date.now() - start) / 1000) };
   }
 
-  const total = (column: keyof Tally): number =>
-    Object.values(results).reduce((sum, tally) => sum + tally[column], 0);
+  const { passed, failed } = sum(Object.values(results));
   console.table(results);
-  console.log(`${total('passed')} passed, ${total('failed')} failed`);
-  process.exitCode = total('failed') ? 1 : 0;
+  console.log(`${passed} passed, ${failed} failed`);
+  process.exitCode = failed > 0 || passed === 0 ? 1 : 0;
 });
