@@ -32,6 +32,52 @@ export type Database = {
           },
         ];
       };
+      deals: {
+        Row: {
+          code: string | null;
+          created_at: string;
+          ends_at: string;
+          exclusive: boolean;
+          id: string;
+          published: boolean;
+          starts_at: string;
+          terms: string;
+          title: string;
+          vendor_id: string;
+        };
+        Insert: {
+          code?: string | null;
+          created_at?: string;
+          ends_at: string;
+          exclusive?: boolean;
+          id?: string;
+          published?: boolean;
+          starts_at: string;
+          terms?: string;
+          title: string;
+          vendor_id: string;
+        };
+        Update: {
+          code?: string | null;
+          created_at?: string;
+          ends_at?: string;
+          exclusive?: boolean;
+          id?: string;
+          published?: boolean;
+          starts_at?: string;
+          terms?: string;
+          title?: string;
+          vendor_id?: string;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'deals_vendor_id_fkey';
+            columns: ['vendor_id'];
+            referencedRelation: 'vendors';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
       dress_listings: {
         Row: {
           condition: Database['public']['Enums']['dress_condition'];
@@ -284,6 +330,85 @@ export type Database = {
           name?: string;
         };
         Relationships: [];
+      };
+      posts: {
+        Row: {
+          body: string;
+          cover_url: string | null;
+          created_at: string;
+          id: string;
+          published: boolean;
+          published_at: string | null;
+          reading_minutes: number;
+          title: string;
+          topic: Database['public']['Enums']['post_topic'];
+        };
+        Insert: {
+          body?: string;
+          cover_url?: string | null;
+          created_at?: string;
+          id?: string;
+          published?: boolean;
+          published_at?: string | null;
+          reading_minutes?: never;
+          title: string;
+          topic: Database['public']['Enums']['post_topic'];
+        };
+        Update: {
+          body?: string;
+          cover_url?: string | null;
+          created_at?: string;
+          id?: string;
+          published?: boolean;
+          published_at?: string | null;
+          reading_minutes?: never;
+          title?: string;
+          topic?: Database['public']['Enums']['post_topic'];
+        };
+        Relationships: [];
+      };
+      real_weddings: {
+        Row: {
+          created_at: string;
+          date: string;
+          id: string;
+          parish: string;
+          photo_urls: string[];
+          published: boolean;
+          story: string;
+          title: string;
+          vendor_ids: string[];
+        };
+        Insert: {
+          created_at?: string;
+          date: string;
+          id?: string;
+          parish: string;
+          photo_urls?: string[];
+          published?: boolean;
+          story?: string;
+          title: string;
+          vendor_ids?: string[];
+        };
+        Update: {
+          created_at?: string;
+          date?: string;
+          id?: string;
+          parish?: string;
+          photo_urls?: string[];
+          published?: boolean;
+          story?: string;
+          title?: string;
+          vendor_ids?: string[];
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'real_weddings_parish_fkey';
+            columns: ['parish'];
+            referencedRelation: 'parishes';
+            referencedColumns: ['name'];
+          },
+        ];
       };
       reports: {
         Row: {
@@ -779,6 +904,24 @@ export type Database = {
         Args: Record<PropertyKey, never>;
         Returns: undefined;
       };
+      published_weddings: {
+        Args: {
+          after_date?: string;
+          after_id?: string;
+          take: number;
+          vendor?: string;
+          wedding?: string;
+        };
+        Returns: {
+          date: string;
+          id: string;
+          parish: string;
+          photo_urls: string[];
+          story: string;
+          title: string;
+          vendor_ids: string[];
+        }[];
+      };
       queue_invitations: {
         Args: { guest_ids: string[]; owner: string; send: string };
         Returns: {
@@ -843,6 +986,27 @@ export type Database = {
           token: string;
         };
         Returns: Json;
+      };
+      running_deals: {
+        Args: {
+          after_end?: string;
+          after_id?: string;
+          take: number;
+          vendor?: string;
+        };
+        Returns: {
+          category: Database['public']['Enums']['vendor_category'];
+          code: string;
+          ends_at: string;
+          exclusive: boolean;
+          id: string;
+          parish: string;
+          photo_urls: string[];
+          terms: string;
+          title: string;
+          vendor_id: string;
+          vendor_name: string;
+        }[];
       };
       search_vendors: {
         Args: { typed: string };
@@ -917,6 +1081,7 @@ export type Database = {
       listing_status: 'awaitingFee' | 'pendingReview' | 'live' | 'sold' | 'rejected' | 'removed';
       mail_outcome: 'queued' | 'sending' | 'sent' | 'skipped' | 'retry';
       notification_kind: 'chat' | 'rsvp' | 'dress' | 'test';
+      post_topic: 'planning' | 'paperwork' | 'budget' | 'guests' | 'traditions' | 'trends';
       report_kind: 'thread' | 'listing' | 'review';
       report_reason: 'scam' | 'abuse' | 'spam' | 'other';
       report_status: 'open' | 'dismissed' | 'upheld';
@@ -1070,6 +1235,7 @@ export const Constants = {
       listing_status: ['awaitingFee', 'pendingReview', 'live', 'sold', 'rejected', 'removed'],
       mail_outcome: ['queued', 'sending', 'sent', 'skipped', 'retry'],
       notification_kind: ['chat', 'rsvp', 'dress', 'test'],
+      post_topic: ['planning', 'paperwork', 'budget', 'guests', 'traditions', 'trends'],
       report_kind: ['thread', 'listing', 'review'],
       report_reason: ['scam', 'abuse', 'spam', 'other'],
       report_status: ['open', 'dismissed', 'upheld'],
