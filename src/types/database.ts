@@ -319,6 +319,67 @@ export type Database = {
           },
         ];
       };
+      orders: {
+        Row: {
+          address: Json | null;
+          cancel_reason: string | null;
+          cancelled_at: string | null;
+          created_at: string;
+          delivery_jmd: number;
+          id: string;
+          lines: NonNullable<Json>;
+          number: number;
+          paid_at: string | null;
+          payment_ref: string | null;
+          reserved_until: string;
+          shipped_at: string | null;
+          status: Database['public']['Enums']['order_status'];
+          total_jmd: number;
+          user_id: string | null;
+        };
+        Insert: {
+          address?: Json | null;
+          cancel_reason?: string | null;
+          cancelled_at?: string | null;
+          created_at?: string;
+          delivery_jmd?: number;
+          id: string;
+          lines: NonNullable<Json>;
+          number?: never;
+          paid_at?: string | null;
+          payment_ref?: string | null;
+          reserved_until?: string;
+          shipped_at?: string | null;
+          status?: Database['public']['Enums']['order_status'];
+          total_jmd: number;
+          user_id?: string | null;
+        };
+        Update: {
+          address?: Json | null;
+          cancel_reason?: string | null;
+          cancelled_at?: string | null;
+          created_at?: string;
+          delivery_jmd?: number;
+          id?: string;
+          lines?: NonNullable<Json>;
+          number?: never;
+          paid_at?: string | null;
+          payment_ref?: string | null;
+          reserved_until?: string;
+          shipped_at?: string | null;
+          status?: Database['public']['Enums']['order_status'];
+          total_jmd?: number;
+          user_id?: string | null;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'orders_user_id_fkey';
+            columns: ['user_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
       parishes: {
         Row: {
           name: string;
@@ -330,6 +391,85 @@ export type Database = {
           name?: string;
         };
         Relationships: [];
+      };
+      payment_attempts: {
+        Row: {
+          amount_jmd: number;
+          created_at: string;
+          description: string;
+          due_at: string | null;
+          expires_at: string;
+          id: string;
+          lines: Json | null;
+          listing_id: string | null;
+          order_id: string | null;
+          page_url: string | null;
+          processor_ref: string | null;
+          purpose: Database['public']['Enums']['payment_purpose'];
+          refund_reason: Database['public']['Enums']['refund_reason'] | null;
+          refunded_at: string | null;
+          state: Database['public']['Enums']['attempt_state'];
+          target_id: string | null;
+          user_id: string | null;
+        };
+        Insert: {
+          amount_jmd: number;
+          created_at?: string;
+          description: string;
+          due_at?: string | null;
+          expires_at?: string;
+          id?: string;
+          lines?: Json | null;
+          listing_id?: string | null;
+          order_id?: string | null;
+          page_url?: string | null;
+          processor_ref?: string | null;
+          purpose: Database['public']['Enums']['payment_purpose'];
+          refund_reason?: Database['public']['Enums']['refund_reason'] | null;
+          refunded_at?: string | null;
+          state?: Database['public']['Enums']['attempt_state'];
+          target_id?: never;
+          user_id?: string | null;
+        };
+        Update: {
+          amount_jmd?: number;
+          created_at?: string;
+          description?: string;
+          due_at?: string | null;
+          expires_at?: string;
+          id?: string;
+          lines?: Json | null;
+          listing_id?: string | null;
+          order_id?: string | null;
+          page_url?: string | null;
+          processor_ref?: string | null;
+          purpose?: Database['public']['Enums']['payment_purpose'];
+          refund_reason?: Database['public']['Enums']['refund_reason'] | null;
+          refunded_at?: string | null;
+          state?: Database['public']['Enums']['attempt_state'];
+          target_id?: never;
+          user_id?: string | null;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'payment_attempts_listing_id_fkey';
+            columns: ['listing_id'];
+            referencedRelation: 'dress_listings';
+            referencedColumns: ['id'];
+          },
+          {
+            foreignKeyName: 'payment_attempts_order_id_fkey';
+            columns: ['order_id'];
+            referencedRelation: 'orders';
+            referencedColumns: ['id'];
+          },
+          {
+            foreignKeyName: 'payment_attempts_user_id_fkey';
+            columns: ['user_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+        ];
       };
       posts: {
         Row: {
@@ -364,6 +504,45 @@ export type Database = {
           reading_minutes?: never;
           title?: string;
           topic?: Database['public']['Enums']['post_topic'];
+        };
+        Relationships: [];
+      };
+      products: {
+        Row: {
+          category: Database['public']['Enums']['product_category'];
+          created_at: string;
+          description: string;
+          id: string;
+          name: string;
+          options: string[];
+          photo_urls: string[];
+          price_jmd: number;
+          published: boolean;
+          stock: number;
+        };
+        Insert: {
+          category: Database['public']['Enums']['product_category'];
+          created_at?: string;
+          description?: string;
+          id?: string;
+          name: string;
+          options?: string[];
+          photo_urls?: string[];
+          price_jmd: number;
+          published?: boolean;
+          stock?: number;
+        };
+        Update: {
+          category?: Database['public']['Enums']['product_category'];
+          created_at?: string;
+          description?: string;
+          id?: string;
+          name?: string;
+          options?: string[];
+          photo_urls?: string[];
+          price_jmd?: number;
+          published?: boolean;
+          stock?: number;
         };
         Relationships: [];
       };
@@ -477,6 +656,27 @@ export type Database = {
           owner_id?: string;
           revision?: number;
           topic?: string;
+        };
+        Relationships: [];
+      };
+      shop_settings: {
+        Row: {
+          delivery_jmd: number;
+          delivery_note: string | null;
+          id: boolean;
+          listing_fee_jmd: number;
+        };
+        Insert: {
+          delivery_jmd?: number;
+          delivery_note?: string | null;
+          id?: boolean;
+          listing_fee_jmd?: number;
+        };
+        Update: {
+          delivery_jmd?: number;
+          delivery_note?: string | null;
+          id?: boolean;
+          listing_fee_jmd?: number;
         };
         Relationships: [];
       };
@@ -789,9 +989,48 @@ export type Database = {
       };
     };
     Views: {
-      [_ in never]: never;
+      shop_products: {
+        Row: {
+          available: number | null;
+          category: Database['public']['Enums']['product_category'] | null;
+          created_at: string | null;
+          description: string | null;
+          id: string | null;
+          name: string | null;
+          options: string[] | null;
+          photo_urls: string[] | null;
+          price_jmd: number | null;
+        };
+        Insert: {
+          available?: never;
+          category?: Database['public']['Enums']['product_category'] | null;
+          created_at?: string | null;
+          description?: string | null;
+          id?: string | null;
+          name?: string | null;
+          options?: string[] | null;
+          photo_urls?: string[] | null;
+          price_jmd?: number | null;
+        };
+        Update: {
+          available?: never;
+          category?: Database['public']['Enums']['product_category'] | null;
+          created_at?: string | null;
+          description?: string | null;
+          id?: string | null;
+          name?: string | null;
+          options?: string[] | null;
+          photo_urls?: string[] | null;
+          price_jmd?: number | null;
+        };
+        Relationships: [];
+      };
     };
     Functions: {
+      cancel_order: {
+        Args: { reason?: string; target: string };
+        Returns: undefined;
+      };
       claim_invitation: {
         Args: { send: string; wedding: string };
         Returns: {
@@ -822,6 +1061,34 @@ export type Database = {
           isSetofReturn: true;
         };
       };
+      claim_payment_attempts: {
+        Args: { batch: number };
+        Returns: {
+          amount_jmd: number;
+          created_at: string;
+          description: string;
+          due_at: string | null;
+          expires_at: string;
+          id: string;
+          lines: Json | null;
+          listing_id: string | null;
+          order_id: string | null;
+          page_url: string | null;
+          processor_ref: string | null;
+          purpose: Database['public']['Enums']['payment_purpose'];
+          refund_reason: Database['public']['Enums']['refund_reason'] | null;
+          refunded_at: string | null;
+          state: Database['public']['Enums']['attempt_state'];
+          target_id: string | null;
+          user_id: string | null;
+        }[];
+        SetofOptions: {
+          from: '*';
+          to: 'payment_attempts';
+          isOneToOne: false;
+          isSetofReturn: true;
+        };
+      };
       claim_push_receipts: {
         Args: Record<PropertyKey, never>;
         Returns: {
@@ -833,6 +1100,10 @@ export type Database = {
       claim_pushes: {
         Args: { grouped?: Database['public']['Enums']['notification_kind'][] };
         Returns: Json;
+      };
+      close_lapsed_orders: {
+        Args: Record<PropertyKey, never>;
+        Returns: undefined;
       };
       conversation: {
         Args: { after?: number; before?: number; thread: string };
@@ -900,6 +1171,24 @@ export type Database = {
       };
       my_threads: { Args: { skip: number; take: number }; Returns: Json[] };
       open_dress_thread: { Args: { listing: string }; Returns: string };
+      open_payment: {
+        Args: {
+          has_processor: boolean;
+          kind: Database['public']['Enums']['payment_purpose'];
+          payer: string;
+          seen_fee?: number;
+          target: string;
+        };
+        Returns: Json;
+      };
+      payment_standing: {
+        Args: {
+          kind: Database['public']['Enums']['payment_purpose'];
+          payer: string;
+          target: string;
+        };
+        Returns: Json;
+      };
       prune_notifications: {
         Args: Record<PropertyKey, never>;
         Returns: undefined;
@@ -951,6 +1240,10 @@ export type Database = {
         Args: { thread: string; through: number };
         Returns: undefined;
       };
+      record_card_page: {
+        Args: { attempt: string; reference: string; url: string };
+        Returns: string;
+      };
       record_invitation: {
         Args: { guest: string; send: string; sent: boolean; wedding: string };
         Returns: undefined;
@@ -962,6 +1255,7 @@ export type Database = {
         };
         Returns: undefined;
       };
+      record_refund: { Args: { attempt_id: string }; Returns: undefined };
       register_push_token: {
         Args: {
           platform: string;
@@ -971,6 +1265,20 @@ export type Database = {
           token: string;
         };
         Returns: undefined;
+      };
+      release_order: {
+        Args: { buyer: string; target: string };
+        Returns: undefined;
+      };
+      reserve_stock: {
+        Args: {
+          buyer: string;
+          cart: Json;
+          deliver_to: Json;
+          seen_delivery: number;
+          target: string;
+        };
+        Returns: Json;
       };
       revoke_push_token: {
         Args: { secret: string; token: string };
@@ -1049,10 +1357,19 @@ export type Database = {
         };
         Returns: Json;
       };
+      settle_payment: {
+        Args: {
+          attempt_id: string;
+          charged_jmd?: number;
+          result: Database['public']['Enums']['processor_result'];
+        };
+        Returns: Database['public']['Enums']['attempt_state'];
+      };
       settle_thread: {
         Args: { thread: string; through: number };
         Returns: undefined;
       };
+      ship_order: { Args: { target: string }; Returns: undefined };
       staff_threads: { Args: { skip: number; take: number }; Returns: Json[] };
       sync_plan: {
         Args: { changes: Json; owner: string; since: number };
@@ -1074,6 +1391,7 @@ export type Database = {
       };
     };
     Enums: {
+      attempt_state: 'open' | 'abandoned' | 'declined' | 'approved' | 'refundDue' | 'refunded';
       delivery_state: 'queued' | 'sending' | 'sent' | 'delivered' | 'skipped' | 'dropped';
       dress_condition: 'new' | 'likeNew' | 'good' | 'fair';
       guest_side: 'partnerA' | 'partnerB' | 'shared';
@@ -1081,7 +1399,21 @@ export type Database = {
       listing_status: 'awaitingFee' | 'pendingReview' | 'live' | 'sold' | 'rejected' | 'removed';
       mail_outcome: 'queued' | 'sending' | 'sent' | 'skipped' | 'retry';
       notification_kind: 'chat' | 'rsvp' | 'dress' | 'test';
+      order_status: 'pending' | 'paid' | 'failed' | 'shipped' | 'cancelled';
+      payment_purpose: 'order' | 'listing';
       post_topic: 'planning' | 'paperwork' | 'budget' | 'guests' | 'traditions' | 'trends';
+      processor_result: 'unpaid' | 'processing' | 'approved' | 'declined' | 'cancelled';
+      product_category:
+        | 'dresses'
+        | 'robes'
+        | 'brideSquad'
+        | 'partySupplies'
+        | 'accessories'
+        | 'honeymoon'
+        | 'favours'
+        | 'gifts'
+        | 'lingerie';
+      refund_reason: 'cancelled' | 'soldOut' | 'duplicate' | 'deleted' | 'changed';
       report_kind: 'thread' | 'listing' | 'review';
       report_reason: 'scam' | 'abuse' | 'spam' | 'other';
       report_status: 'open' | 'dismissed' | 'upheld';
@@ -1228,6 +1560,7 @@ export type CompositeTypes<
 export const Constants = {
   public: {
     Enums: {
+      attempt_state: ['open', 'abandoned', 'declined', 'approved', 'refundDue', 'refunded'],
       delivery_state: ['queued', 'sending', 'sent', 'delivered', 'skipped', 'dropped'],
       dress_condition: ['new', 'likeNew', 'good', 'fair'],
       guest_side: ['partnerA', 'partnerB', 'shared'],
@@ -1235,7 +1568,22 @@ export const Constants = {
       listing_status: ['awaitingFee', 'pendingReview', 'live', 'sold', 'rejected', 'removed'],
       mail_outcome: ['queued', 'sending', 'sent', 'skipped', 'retry'],
       notification_kind: ['chat', 'rsvp', 'dress', 'test'],
+      order_status: ['pending', 'paid', 'failed', 'shipped', 'cancelled'],
+      payment_purpose: ['order', 'listing'],
       post_topic: ['planning', 'paperwork', 'budget', 'guests', 'traditions', 'trends'],
+      processor_result: ['unpaid', 'processing', 'approved', 'declined', 'cancelled'],
+      product_category: [
+        'dresses',
+        'robes',
+        'brideSquad',
+        'partySupplies',
+        'accessories',
+        'honeymoon',
+        'favours',
+        'gifts',
+        'lingerie',
+      ],
+      refund_reason: ['cancelled', 'soldOut', 'duplicate', 'deleted', 'changed'],
       report_kind: ['thread', 'listing', 'review'],
       report_reason: ['scam', 'abuse', 'spam', 'other'],
       report_status: ['open', 'dismissed', 'upheld'],
