@@ -31,3 +31,12 @@ export function supabase(): SupabaseClient<Database> {
 export async function hasStoredSession(): Promise<boolean> {
   return (await AsyncStorage.getItem(SESSION_KEY)) !== null;
 }
+
+/** Storage as the signed-in user, over another `fetch`. */
+export function storageOver(transport: typeof fetch): SupabaseClient['storage'] {
+  return createClient(settings.supabaseUrl, settings.supabaseKey, {
+    accessToken: async () =>
+      (await supabase().auth.getSession()).data.session?.access_token ?? null,
+    global: { fetch: transport },
+  }).storage;
+}
