@@ -1389,6 +1389,10 @@ export type Database = {
           waiting: number;
         }[];
       };
+      unused_photo_files: {
+        Args: { bucket: string; released: string[] };
+        Returns: string[];
+      };
     };
     Enums: {
       attempt_state: 'open' | 'abandoned' | 'declined' | 'approved' | 'refundDue' | 'refunded';
