@@ -641,6 +641,49 @@ export type Database = {
           },
         ];
       };
+      reviews: {
+        Row: {
+          created_at: string;
+          hidden: boolean;
+          id: string;
+          rating: number;
+          text: string;
+          user_id: string;
+          vendor_id: string;
+        };
+        Insert: {
+          created_at?: string;
+          hidden?: boolean;
+          id?: string;
+          rating: number;
+          text: string;
+          user_id: string;
+          vendor_id: string;
+        };
+        Update: {
+          created_at?: string;
+          hidden?: boolean;
+          id?: string;
+          rating?: number;
+          text?: string;
+          user_id?: string;
+          vendor_id?: string;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'reviews_user_id_fkey';
+            columns: ['user_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+          {
+            foreignKeyName: 'reviews_vendor_id_fkey';
+            columns: ['vendor_id'];
+            referencedRelation: 'vendors';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
       revisions: {
         Row: {
           owner_id: string;
@@ -1316,6 +1359,10 @@ export type Database = {
           vendor_name: string;
         }[];
       };
+      save_review: {
+        Args: { rating: number; text: string; vendor: string };
+        Returns: undefined;
+      };
       search_vendors: {
         Args: { typed: string };
         Returns: {
@@ -1392,6 +1439,22 @@ export type Database = {
       unused_photo_files: {
         Args: { bucket: string; released: string[] };
         Returns: string[];
+      };
+      vendor_reviews: {
+        Args: {
+          after_id?: string;
+          after_time?: string;
+          take: number;
+          vendor: string;
+        };
+        Returns: {
+          author_name: string;
+          created_at: string;
+          id: string;
+          mine: boolean;
+          rating: number;
+          text: string;
+        }[];
       };
     };
     Enums: {
