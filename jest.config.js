@@ -1,3 +1,5 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@assets/(.*)$': '<rootDir>/assets/$1',
@@ -21,6 +23,10 @@ function onPhone(platform) {
     preset: `jest-expo/${platform}`,
     roots,
     testMatch: ['**/tests/native/**/*.test.{ts,tsx}'],
+    // The preset's own list, and the Markdown parser, which ships only as ES modules.
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|marked|github-slugger|'),
+    ),
     testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.ts'],
     moduleNameMapper: {
