@@ -91,6 +91,13 @@ export async function deleteRecords(kind: KindName, ids: string[], message: stri
   );
 }
 
+/** For a deletion that the user has confirmed, so there is no Undo. */
+export async function deleteRecordForGood(kind: KindName, id: string): Promise<void> {
+  const settle = await openReplica().remove(kind, [id]);
+  await settle?.('send');
+  syncInBackground();
+}
+
 export function forgetRefusals(): void {
   attempt(openReplica().forgetRefusals());
 }

@@ -1,6 +1,9 @@
+import { MAX_BUDGET_ITEMS, MAX_PAYMENTS } from '@/domain/budget';
 import { MAX_TASKS } from '@/domain/checklist';
 import { MAX_GUESTS } from '@/domain/guests';
 import type { PlanRows, TableName } from '@/types/plan';
+
+const MAX_WISHLIST_ITEMS = 2000;
 
 type KindOf<Name extends TableName> = {
   table: Name;
@@ -10,6 +13,10 @@ type KindOf<Name extends TableName> = {
   /** On kinds that make records: the other columns' values until the server fills them. */
   blank?: Partial<PlanRows[Name]>;
   limit?: { rows: number; problem: string };
+  /** Records with the same value here are one record, whichever devices made them. */
+  unique?: keyof PlanRows[Name];
+  /** The record that this one belongs to, and is deleted with. */
+  parent?: { column: keyof PlanRows[Name]; table: TableName };
 };
 
 export type Kind = { [Name in TableName]: KindOf<Name> }[TableName];
@@ -75,6 +82,30 @@ export const KINDS = {
     stamp: 'answer_edited_ms',
   },
   linkShared: { table: 'guests', columns: [], stamp: 'shared_ms' },
+  budgetItem: {
+    table: 'budget_items',
+    columns: ['category', 'label', 'planned_jmd', 'vendor_id'],
+    stamp: 'edited_ms',
+    blank: {},
+    limit: { rows: MAX_BUDGET_ITEMS, problem: 'too_many_budget_items' },
+    unique: 'vendor_id',
+  },
+  payment: {
+    table: 'payments',
+    columns: ['budget_item_id', 'amount_jmd', 'paid_on', 'note'],
+    stamp: 'edited_ms',
+    blank: {},
+    limit: { rows: MAX_PAYMENTS, problem: 'too_many_budget_payments' },
+    parent: { column: 'budget_item_id', table: 'budget_items' },
+  },
+  wish: {
+    table: 'wishlist_items',
+    columns: ['vendor_id', 'saved', 'added_at', 'vendor'],
+    stamp: 'edited_ms',
+    blank: { listed: true },
+    limit: { rows: MAX_WISHLIST_ITEMS, problem: 'wishlist_full' },
+    unique: 'vendor_id',
+  },
 } as const satisfies Record<string, Kind>;
 
 export type KindName = keyof typeof KINDS;

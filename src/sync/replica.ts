@@ -11,7 +11,7 @@ import {
   type Refusal,
   type Snapshot,
 } from './snapshot';
-import { rowsIn, withPending, withPulled, type Row } from './tables';
+import { currentId, rowsIn, twinAmong, withPending, withPulled, type Row } from './tables';
 
 const CHANGES_PER_CALL = 200;
 const LONGEST_ROUND_TRIP_MS = 30_000;
@@ -58,14 +58,20 @@ export class Replica {
     this.publish();
   }
 
-  /** Gives the new records' ids once they are on disk. */
+  /** Gives the records' ids once they are on disk. One that has a twin is written over that. */
   create<Name extends KindName>(kind: Name, records: Fields<Name>[]): Promise<string[]> {
     return this.inTurn(async () => {
       const { table, limit } = kindOf(kind);
-      if (limit && Object.keys(rowsIn(this.shown, table)).length + records.length > limit.rows) {
+      const rows = rowsIn(this.shown, table);
+      const changes = (records as Row[]).map((fields): Change => {
+        const twin = twinAmong(rows, kindOf(kind), fields);
+        if (twin) return this.change(kind, twin, fields);
+        return { ...this.change(kind, this.world.newId(), fields), isNew: true };
+      });
+      const added = changes.filter(({ isNew }) => isNew).length;
+      if (limit && added > 0 && Object.keys(rows).length + added > limit.rows) {
         throw new Problem(limit.problem);
       }
-      const changes = records.map((fields) => this.change(kind, this.world.newId(), fields as Row));
       await this.enqueue(changes);
       return changes.map(({ recordId }) => recordId);
     });
@@ -195,7 +201,7 @@ export class Replica {
   }
 
   private rowOf(kind: string, id: string): Row | undefined {
-    return rowsIn(this.shown, kindOf(kind).table)[id];
+    return rowsIn(this.shown, kindOf(kind).table)[currentId(this.shown, id)];
   }
 
   private labelOf(change: Change | undefined): string | null {

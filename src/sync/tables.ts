@@ -1,6 +1,6 @@
 import type { Json } from '@/types/database';
 import type { Change, PlanTables, SyncReply } from '@/types/plan';
-import { kindOf } from './kinds';
+import { kindOf, KINDS, type Kind } from './kinds';
 
 export type Row = Record<string, Json>;
 type AnyTables = Record<string, Record<string, Row>>;
@@ -31,15 +31,52 @@ export function withPulled(
   });
 }
 
-/** What screens show: the server's rows, with the changes that it has yet to judge laid over. */
-export function withPending(tables: PlanTables, changes: readonly Change[]): PlanTables {
+/** The id that a record goes by, now that it may have been merged into its twin. */
+export function currentId(tables: PlanTables, id: string): string {
+  return tables.plan_merges?.[id]?.into_id ?? id;
+}
+
+/** The id of the row that a new record with these fields would repeat. */
+export function twinAmong(
+  rows: Record<string, Row>,
+  { unique }: Kind,
+  fields: Row,
+): string | undefined {
+  if (!unique || !fields[unique]) return undefined;
+  return Object.keys(rows).find((id) => rows[id]?.[unique] === fields[unique]);
+}
+
+function withoutOrphans(tables: PlanTables): PlanTables {
   return revised(tables, (open) => {
-    for (const { kind, recordId, fields, editedMs } of changes) {
-      const { table, stamp, blank } = kindOf(kind);
-      const rows = open(table);
-      const row = rows[recordId] ?? blank;
-      if (!fields) delete rows[recordId];
-      else if (row) rows[recordId] = { ...row, ...fields, id: recordId, [stamp]: editedMs };
+    for (const { table, parent } of Object.values<Kind>(KINDS)) {
+      if (!parent) continue;
+      const parents = rowsIn(tables, parent.table);
+      for (const [id, row] of Object.entries(rowsIn(tables, table))) {
+        if (!parents[String(row[parent.column])]) delete open(table)[id];
+      }
     }
   });
+}
+
+/** What screens show: the server's rows, with the changes that it has yet to judge laid over. */
+export function withPending(tables: PlanTables, changes: readonly Change[]): PlanTables {
+  const twins = new Map<string, string | undefined>();
+  const idOf = (id: string): string => tables.plan_merges?.[id]?.into_id ?? twins.get(id) ?? id;
+
+  const overlaid = revised(tables, (open) => {
+    for (const { kind: name, recordId, fields, editedMs, isNew } of changes) {
+      const kind = kindOf(name);
+      const { table, stamp, blank, parent } = kind;
+      const rows = open(table);
+      if (isNew && fields) twins.set(recordId, twinAmong(rows, kind, fields));
+      const id = idOf(recordId);
+      if (!fields) delete rows[id];
+      else if (rows[id] || isNew) {
+        const row: Row = { ...(rows[id] ?? blank), ...fields, id, [stamp]: editedMs };
+        if (parent) row[parent.column] = idOf(String(row[parent.column]));
+        rows[id] = row;
+      }
+    }
+  });
+  return withoutOrphans(overlaid);
 }

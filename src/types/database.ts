@@ -32,6 +32,46 @@ export type Database = {
           },
         ];
       };
+      budget_items: {
+        Row: {
+          category: Database['public']['Enums']['budget_category'];
+          edited_ms: number;
+          id: string;
+          label: string;
+          planned_jmd: number;
+          revision: number;
+          vendor_id: string | null;
+          wedding_id: string;
+        };
+        Insert: {
+          category: Database['public']['Enums']['budget_category'];
+          edited_ms?: number;
+          id?: string;
+          label: string;
+          planned_jmd: number;
+          revision?: number;
+          vendor_id?: string | null;
+          wedding_id?: string;
+        };
+        Update: {
+          category?: Database['public']['Enums']['budget_category'];
+          edited_ms?: number;
+          id?: string;
+          label?: string;
+          planned_jmd?: number;
+          revision?: number;
+          vendor_id?: string | null;
+          wedding_id?: string;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'budget_items_wedding_id_fkey';
+            columns: ['wedding_id'];
+            referencedRelation: 'weddings';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
       deals: {
         Row: {
           code: string | null;
@@ -470,6 +510,67 @@ export type Database = {
             referencedColumns: ['id'];
           },
         ];
+      };
+      payments: {
+        Row: {
+          amount_jmd: number;
+          budget_item_id: string;
+          edited_ms: number;
+          id: string;
+          note: string | null;
+          paid_on: string;
+          revision: number;
+          wedding_id: string;
+        };
+        Insert: {
+          amount_jmd: number;
+          budget_item_id: string;
+          edited_ms?: number;
+          id?: string;
+          note?: string | null;
+          paid_on: string;
+          revision?: number;
+          wedding_id?: string;
+        };
+        Update: {
+          amount_jmd?: number;
+          budget_item_id?: string;
+          edited_ms?: number;
+          id?: string;
+          note?: string | null;
+          paid_on?: string;
+          revision?: number;
+          wedding_id?: string;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'budget_item_gone';
+            columns: ['wedding_id', 'budget_item_id'];
+            referencedRelation: 'budget_items';
+            referencedColumns: ['wedding_id', 'id'];
+          },
+        ];
+      };
+      plan_merges: {
+        Row: {
+          id: string;
+          into_id: string;
+          owner_id: string;
+          revision: number;
+        };
+        Insert: {
+          id: string;
+          into_id: string;
+          owner_id: string;
+          revision?: number;
+        };
+        Update: {
+          id?: string;
+          into_id?: string;
+          owner_id?: string;
+          revision?: number;
+        };
+        Relationships: [];
       };
       posts: {
         Row: {
@@ -1030,6 +1131,49 @@ export type Database = {
           },
         ];
       };
+      wishlist_items: {
+        Row: {
+          added_at: string;
+          edited_ms: number;
+          id: string;
+          listed: boolean;
+          revision: number;
+          saved: boolean;
+          user_id: string;
+          vendor: NonNullable<Json>;
+          vendor_id: string;
+        };
+        Insert: {
+          added_at?: string;
+          edited_ms?: number;
+          id?: string;
+          listed?: boolean;
+          revision?: number;
+          saved?: boolean;
+          user_id?: string;
+          vendor: NonNullable<Json>;
+          vendor_id: string;
+        };
+        Update: {
+          added_at?: string;
+          edited_ms?: number;
+          id?: string;
+          listed?: boolean;
+          revision?: number;
+          saved?: boolean;
+          user_id?: string;
+          vendor?: NonNullable<Json>;
+          vendor_id?: string;
+        };
+        Relationships: [
+          {
+            foreignKeyName: 'wishlist_items_user_id_fkey';
+            columns: ['user_id'];
+            referencedRelation: 'users';
+            referencedColumns: ['id'];
+          },
+        ];
+      };
     };
     Views: {
       shop_products: {
@@ -1459,6 +1603,22 @@ export type Database = {
     };
     Enums: {
       attempt_state: 'open' | 'abandoned' | 'declined' | 'approved' | 'refundDue' | 'refunded';
+      budget_category:
+        | 'venue'
+        | 'catering'
+        | 'music'
+        | 'cake'
+        | 'decor'
+        | 'makeup'
+        | 'planner'
+        | 'minister'
+        | 'florist'
+        | 'photographer'
+        | 'attire'
+        | 'rings'
+        | 'transport'
+        | 'licence'
+        | 'other';
       delivery_state: 'queued' | 'sending' | 'sent' | 'delivered' | 'skipped' | 'dropped';
       dress_condition: 'new' | 'likeNew' | 'good' | 'fair';
       guest_side: 'partnerA' | 'partnerB' | 'shared';
@@ -1628,6 +1788,23 @@ export const Constants = {
   public: {
     Enums: {
       attempt_state: ['open', 'abandoned', 'declined', 'approved', 'refundDue', 'refunded'],
+      budget_category: [
+        'venue',
+        'catering',
+        'music',
+        'cake',
+        'decor',
+        'makeup',
+        'planner',
+        'minister',
+        'florist',
+        'photographer',
+        'attire',
+        'rings',
+        'transport',
+        'licence',
+        'other',
+      ],
       delivery_state: ['queued', 'sending', 'sent', 'delivered', 'skipped', 'dropped'],
       dress_condition: ['new', 'likeNew', 'good', 'fair'],
       guest_side: ['partnerA', 'partnerB', 'shared'],

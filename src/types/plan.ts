@@ -2,10 +2,28 @@ import type { Json, Tables } from './database';
 
 type Synced<Row> = Omit<Row, 'revision' | 'wedding_id'>;
 
+/** As much of a vendor as the wishlist draws. Only the first photo is kept. */
+export type VendorCopy = Pick<
+  Tables<'vendors'>,
+  | 'id'
+  | 'name'
+  | 'category'
+  | 'parish'
+  | 'photo_urls'
+  | 'avg_rating'
+  | 'review_count'
+  | 'price_min_jmd'
+>;
+
 export type Profile = Omit<Synced<Tables<'users'>>, 'push_tokens'>;
 export type Wedding = Synced<Tables<'weddings'>>;
 export type Task = Synced<Tables<'tasks'>>;
 export type Guest = Omit<Synced<Tables<'guests'>>, 'status'>;
+export type BudgetItem = Synced<Tables<'budget_items'>>;
+export type Payment = Synced<Tables<'payments'>>;
+export type WishlistItem = Omit<Synced<Tables<'wishlist_items'>>, 'user_id' | 'vendor'> & {
+  vendor: VendorCopy;
+};
 
 /** The tables that the device keeps a copy of. */
 export type PlanRows = {
@@ -13,6 +31,10 @@ export type PlanRows = {
   weddings: Wedding;
   tasks: Task;
   guests: Guest;
+  budget_items: BudgetItem;
+  payments: Payment;
+  wishlist_items: WishlistItem;
+  plan_merges: Omit<Synced<Tables<'plan_merges'>>, 'owner_id'>;
 };
 
 export type TableName = keyof PlanRows;
@@ -25,6 +47,8 @@ export type Change = {
   /** Null deletes the record. */
   fields: Record<string, Json> | null;
   editedMs: number;
+  /** On the change that makes its record. */
+  isNew?: true;
 };
 
 export type SyncRequest = { owner: string; since: number; changes: Change[] };

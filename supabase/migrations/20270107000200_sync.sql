@@ -39,7 +39,11 @@ create table private.change_kinds (
   table_name text not null references private.plan_tables,
   columns text[] not null,
   stamp_column text not null default 'edited_ms',
-  creates boolean not null default false
+  creates boolean not null default false,
+  -- Records with the same value here are one record, whichever devices made them.
+  unique_column text,
+  -- Holds the id of the record that this one belongs to.
+  parent_column text
 );
 
 create table private.plan_deletions (
@@ -105,12 +109,56 @@ begin
      for each row execute function private.track_plan_row(%L)', name, owner_column);
 end $$;
 
+-- The id that a device gave to a record which, it turned out, another device had already made.
+create table public.plan_merges (
+  owner_id uuid not null references auth.users on delete cascade,
+  id uuid not null,
+  into_id uuid not null,
+  revision bigint not null default 0,
+  primary key (owner_id, id)
+);
+alter table public.plan_merges enable row level security;
+grant select on public.plan_merges to authenticated;
+create policy "Owners read" on public.plan_merges for select to authenticated
+  using (owner_id = (select auth.uid()));
+call private.add_plan_table('plan_merges', 'owner_id', '{owner_id}');
+
+create function private.merge_record(merged uuid, kept uuid) returns uuid
+language sql security definer set search_path = '' as $$
+  insert into public.plan_merges (owner_id, id, into_id) values (auth.uid(), merged, kept) returning into_id
+$$;
+
+create function private.current_id(given uuid) returns uuid
+language sql set search_path = '' as $$
+  select coalesce((select into_id from public.plan_merges where owner_id = auth.uid() and id = given), given)
+$$;
+
+-- The record that a change is to: the one that it names, or else the twin of a new one.
+create function private.target_of(kind private.change_kinds, change jsonb) returns uuid
+language plpgsql set search_path = '' as $$
+declare
+  target uuid := change ->> 'recordId';
+  twin uuid;
+begin
+  if kind.unique_column is null then return target; end if;
+  target := private.current_id(target);
+  execute format(
+    'select id from public.%1$I where %2$I = $2
+       and not exists (select from public.%1$I where id = $1)
+       and not exists (select from private.plan_deletions where table_name = %1$L and record_id = $1)',
+    kind.table_name, kind.unique_column)
+    into twin using target, (change -> 'fields' ->> kind.unique_column)::uuid;
+  if twin is null then return target; end if;
+  return private.merge_record(target, twin);
+end $$;
+grant execute on function private.merge_record, private.current_id, private.target_of to authenticated;
+
 -- Runs as the caller, so policies and column grants decide what a change may write.
 create function private.apply_change(change jsonb) returns text
 language plpgsql set search_path = '' as $$
 declare
   kind private.change_kinds;
-  target constant uuid := change ->> 'recordId';
+  target uuid;
   -- A clock set in the future must not win against edits that have yet to be made.
   stamp constant bigint := least((change ->> 'editedMs')::bigint, private.clock_ms());
   stored_stamp bigint;
@@ -118,6 +166,7 @@ declare
   fields jsonb;
 begin
   select * into strict kind from private.change_kinds where name = change ->> 'kind';
+  target := private.target_of(kind, change);
 
   if change -> 'fields' = 'null' then
     execute format('delete from public.%I where id = $1', kind.table_name) using target;
@@ -134,6 +183,10 @@ begin
   end if;
 
   fields := (change -> 'fields') || jsonb_build_object(kind.stamp_column, stamp);
+  if kind.parent_column is not null then
+    fields := fields
+      || jsonb_build_object(kind.parent_column, private.current_id((fields ->> kind.parent_column)::uuid));
+  end if;
   select string_agg(quote_ident(name), ', ') into written
   from unnest(kind.columns || kind.stamp_column) name;
 
@@ -169,7 +222,7 @@ begin
       when integrity_constraint_violation then
         get stacked diagnostics verdict.reason = constraint_name;
       when insufficient_privilege then verdict.reason := 'not_allowed';
-      when data_exception or no_data_found then verdict.reason := 'invalid_input';
+      when data_exception or program_limit_exceeded or no_data_found then verdict.reason := 'invalid_input';
     end;
     insert into private.change_verdicts (change_id, outcome, reason)
     values ((change ->> 'id')::uuid, coalesce(verdict.outcome, 'refused'), verdict.reason)

@@ -20,12 +20,10 @@ test('the device and the database agree on kinds of change and on parishes', asy
     columns: kind.columns,
     stamp_column: kind.stamp,
     creates: 'blank' in kind,
+    unique_column: kind.unique ?? null,
+    parent_column: kind.parent?.column ?? null,
   }));
-  expect(
-    new Set(
-      await sql`select name, table_name, columns, stamp_column, creates from private.change_kinds`,
-    ),
-  ).toEqual(new Set(kinds));
+  expect(new Set(await sql`select * from private.change_kinds`)).toEqual(new Set(kinds));
   expect(new Set((await sql`select name from parishes`).map(({ name }) => name))).toEqual(
     new Set(PARISHES),
   );
