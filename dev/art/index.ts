@@ -6,6 +6,7 @@ import { cycle, lookOf, type Look } from './looks';
 import { beachArch, gazebo, greatHouse, reception, soundSystem, weddingCar } from './places';
 import { at, flipped, markup, type Drawing } from './shapes';
 import { cake, camera, clipboard, cosmetics, feast, flowers, vows } from './trades';
+import { WARES } from './wares';
 
 type Artist = (look: Look) => Drawing;
 
@@ -37,7 +38,7 @@ const PRODUCTS = {
   lingerie: slip,
 };
 
-const SUBJECTS = { ...VENDORS, ...PRODUCTS };
+const SUBJECTS = { ...VENDORS, ...PRODUCTS, ...WARES };
 export type Subject = keyof typeof SUBJECTS;
 
 /** Ticks and notes read wrongly in a mirror. */
