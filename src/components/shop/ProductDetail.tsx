@@ -23,7 +23,7 @@ import { Text } from '../ui/Text';
 import { CartButton } from './CartButton';
 import { StockTag } from './ProductTile';
 
-export function DeliveryCard(): ReactNode {
+function DeliveryCard(): ReactNode {
   const settings = useShopSettings().data;
   if (!settings) return null;
   const { delivery_jmd: charge, delivery_note: note } = settings;
@@ -44,7 +44,7 @@ export function DeliveryCard(): ReactNode {
 }
 
 export function ProductDetail({ product }: { product: Product }): ReactNode {
-  const { options, stock } = product;
+  const { options, available: stock } = product;
   const room = useCart(({ lines }) => roomFor(lines, product.id, stock));
   const [chosen, setChosen] = useState<string | null>(null);
   const [asking, setAsking] = useState(false);

@@ -38,7 +38,7 @@ export function ProductTile({ product }: { product: Product }): ReactNode {
           </Text>
         </View>
         <View className="absolute left-2.5 top-2.5">
-          <StockTag stock={product.stock} />
+          <StockTag stock={product.available} />
         </View>
       </Card>
     </Tap>

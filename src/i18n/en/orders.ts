@@ -1,1 +1,57 @@
-export const orders = {} as const;
+export const orders = {
+  title: 'Orders',
+  staffTitle: 'Shop orders',
+  one: 'Order',
+  numbered: 'Order #{{number}}',
+  items_one: '1 item',
+  items_other: '{{count}} items',
+  statuses: { pending: 'Awaiting payment', paid: 'Paid', failed: 'Not paid', shipped: 'Shipped', cancelled: 'Cancelled' },
+  held: 'Items are held for 30 minutes from checkout.',
+  notPlaced: "The payment didn't go through, so nothing will be sent.",
+  packing: 'Being packed',
+  reference: 'Payment reference {{reference}}',
+  finishPaying: 'Finish paying',
+  thanks: {
+    title: 'Thank you for your order',
+    message: "We'll tell you when it's on its way. You can find it again in Profile, under Orders.",
+    action: 'Keep shopping',
+  },
+  none: { title: 'No orders yet', message: 'What you buy in the shop shows here, from payment to delivery.' },
+  gone: { title: "We can't find that order", message: 'It may belong to another account.' },
+  refund: {
+    title: 'Refund to the card',
+    done: 'Refunded',
+    due: 'Refund due',
+    reasons: {
+      cancelled: 'Cancelled by the shop',
+      soldOut: 'Automatic: sold out before the payment came',
+      duplicate: 'Automatic: paid for twice',
+      deleted: 'Automatic: deleted before the payment came',
+      changed: 'Automatic: changed before the payment came',
+    },
+  },
+  piles: {
+    paid: { label: 'To ship', emptyTitle: 'Nothing to ship', emptyMessage: 'Paid orders show here, longest waiting first.' },
+    shipped: { label: 'Shipped', emptyTitle: 'Nothing shipped yet', emptyMessage: 'Orders move here once you mark them shipped.' },
+    cancelled: { label: 'Cancelled', emptyTitle: 'No cancelled orders', emptyMessage: 'Orders that you cancel and refund show here.' },
+    refunds: { label: 'Refunds', emptyTitle: 'No refunds', emptyMessage: 'Every refund shows here, including those made automatically.' },
+  },
+  ship: {
+    action: 'Mark shipped',
+    title: 'Has order #{{number}} been sent?',
+    message: "The buyer is told that it's on its way, and it can no longer be cancelled.",
+    confirm: "Yes, it's shipped",
+  },
+  cancel: {
+    action: 'Cancel order',
+    title: 'Cancel order #{{number}}?',
+    message: "The buyer's card is refunded in full, and the items go back into stock.",
+    reason: 'Reason',
+    reasonHint: 'The buyer sees this.',
+    confirm: 'Cancel and refund {{amount}}',
+  },
+  errors: {
+    order_not_found: "We can't find that order.",
+    order_moved_on: 'This order has already been shipped or cancelled.',
+  },
+} as const;

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+import Truck from 'lucide-react-native/icons/truck';
+import { useState, type ReactNode } from 'react';
+import { formatMoney } from '@/domain/money';
+import { cancellationForm } from '@/domain/orders';
+import { useZodForm } from '@/hooks/useZodForm';
+import { t } from '@/i18n';
+import { attempt, confirm } from '@/store/feedback';
+import { cancelOrder, shipOrder } from '@/store/orders';
+import type { Order } from '@/types/shop';
+import { Button } from '../ui/Button';
+import { TextField } from '../ui/form/TextFields';
+import { FailureNotice } from '../ui/Notice';
+import { StickyBar } from '../ui/Screen';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+function CancelSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
+  const form = useZodForm(cancellationForm, { reason: '' }, async ({ reason }) => {
+    await cancelOrder(order.id, reason);
+    onClose();
+  });
+  return (
+    <Sheet title={t('orders.cancel.title', { number: order.number })} onClose={onClose}>
+      <Text tone="muted">{t('orders.cancel.message')}</Text>
+      <TextField control={form.control} name="reason" label={t('orders.cancel.reason')} hint={t('orders.cancel.reasonHint')} multiline optional />
+      <FailureNotice error={form.failure} />
+      <Button
+        look="danger"
+        label={t('orders.cancel.confirm', { amount: formatMoney(order.total_jmd) })}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+    </Sheet>
+  );
+}
+
+/** What staff can do with a paid order. */
+export function Fulfilment({ order }: { order: Order }): ReactNode {
+  const [cancelling, setCancelling] = useState(false);
+  const shipping = useMutation({ mutationFn: () => shipOrder(order.id) });
+  async function ship(): Promise<void> {
+    const sure = await confirm({
+      title: t('orders.ship.title', { number: order.number }),
+      message: t('orders.ship.message'),
+      confirmLabel: t('orders.ship.confirm'),
+      cancelLabel: t('common.notNow'),
+    });
+    if (sure) await shipping.mutateAsync();
+  }
+  return (
+    <>
+      {order.status === 'paid' && (
+        <StickyBar className="flex-row gap-3">
+          <Button look="secondary" label={t('orders.cancel.action')} onPress={() => setCancelling(true)} className="shrink" />
+          <Button icon={Truck} label={t('orders.ship.action')} busy={shipping.isPending} onPress={() => attempt(ship())} className="flex-1" />
+        </StickyBar>
+      )}
+      {cancelling && <CancelSheet order={order} onClose={() => setCancelling(false)} />}
+    </>
+  );
+}

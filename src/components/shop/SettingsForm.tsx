@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { groupDigits } from '@/domain/money';
+import { shopSettingsForm } from '@/domain/orders';
+import { saveShopSettings } from '@/hooks/shop/useShop';
+import { useZodForm } from '@/hooks/useZodForm';
+import { t } from '@/i18n';
+import { goBack } from '@/lib/navigation';
+import { toast } from '@/store/feedback';
+import type { ShopSettings } from '@/types/shop';
+import { FormScreen } from '../ui/form/FormScreen';
+import { MoneyField, TextField } from '../ui/form/TextFields';
+
+export function SettingsForm({ settings }: { settings: ShopSettings }): ReactNode {
+  const form = useZodForm(
+    shopSettingsForm,
+    {
+      delivery_jmd: groupDigits(settings.delivery_jmd),
+      delivery_note: settings.delivery_note ?? '',
+      listing_fee_jmd: groupDigits(settings.listing_fee_jmd),
+    },
+    async (changed) => {
+      await saveShopSettings(changed);
+      toast(t('shop.settings.saved'));
+      goBack('/staff');
+    },
+  );
+  const { control } = form;
+  return (
+    <FormScreen form={form} title={t('shop.settings.title')}>
+      <MoneyField control={control} name="delivery_jmd" label={t('shop.settings.delivery')} hint={t('shop.settings.deliveryHint')} />
+      <TextField control={control} name="delivery_note" label={t('shop.settings.note')} hint={t('shop.settings.noteHint')} multiline optional />
+      <MoneyField control={control} name="listing_fee_jmd" label={t('shop.settings.fee')} hint={t('shop.settings.feeHint')} />
+    </FormScreen>
+  );
+}
