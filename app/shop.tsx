@@ -24,7 +24,9 @@ export default function ShopRoute(): ReactNode {
         tileSkeleton={<ProductTileBones />}
         empty={
           <EmptyState picture="bouquet" title={t(`${none}.title`)} message={t(`${none}.message`)}>
-            {category && <Button label={t('shop.seeEverything')} onPress={() => setCategory(null)} />}
+            {category && (
+              <Button label={t('shop.seeEverything')} onPress={() => setCategory(null)} />
+            )}
           </EmptyState>
         }
       />

@@ -12,7 +12,11 @@ import { useDevice } from '@/store/device';
 function FetchedOrder(): ReactNode {
   const { id, placed } = useLocalSearchParams<{ id: string; placed?: string }>();
   return (
-    <WithFetched query={useOrder(id)} screenTitle={t('orders.one')} gone={<BackToShop why="orders.gone" />}>
+    <WithFetched
+      query={useOrder(id)}
+      screenTitle={t('orders.one')}
+      gone={<BackToShop why="orders.gone" />}
+    >
       {(order) => <OrderDetail order={order} justPlaced={!!placed} />}
     </WithFetched>
   );

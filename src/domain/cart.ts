@@ -26,7 +26,15 @@ export function keyOf({ productId, option }: RequestedLine): string {
 
 export function lineOf(ware: Ware, option: string | null, qty: number): CartLine {
   const { id: productId, name, price_jmd: priceJmd, available } = ware;
-  return { productId, option, qty, name, priceJmd, available, photoUrl: ware.photo_urls[0] ?? null };
+  return {
+    productId,
+    option,
+    qty,
+    name,
+    priceJmd,
+    available,
+    photoUrl: ware.photo_urls[0] ?? null,
+  };
 }
 
 export function unitsIn(lines: RequestedLine[]): number {
@@ -80,7 +88,8 @@ export function reconcile(
     if (ware.available === 0) tell({ kind: 'soldOut', name });
     else if (room < qty) tell({ kind: 'fewer', name, left: ware.available });
     if (room === 0) continue;
-    if (ware.price_jmd !== priceJmd) tell({ kind: 'price', name, from: priceJmd, to: ware.price_jmd });
+    if (ware.price_jmd !== priceJmd)
+      tell({ kind: 'price', name, from: priceJmd, to: ware.price_jmd });
     lines.push(lineOf(ware, option, Math.min(qty, room)));
   }
   return { lines, changes: [...changes.values()] };

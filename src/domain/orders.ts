@@ -19,7 +19,10 @@ export const addressForm = z.object({
   directions: optionalText(ADDRESS_LENGTHS.directions),
 });
 
-const charge = amount.refine((jmd) => jmd <= MAX_CHARGE, `charge_too_large:${formatMoney(MAX_CHARGE)}`);
+const charge = amount.refine(
+  (jmd) => jmd <= MAX_CHARGE,
+  `charge_too_large:${formatMoney(MAX_CHARGE)}`,
+);
 
 export const shopSettingsForm = z.object({
   listing_fee_jmd: charge,

@@ -14,13 +14,20 @@ export async function fetchOrder(id: string): Promise<OrderWithRefunds | null> {
   const [order, refunds] = await Promise.all([
     linkedRow(supabase().from('orders').select<'*', Order>().eq('id', id).maybeSingle()),
     linkedRow(
-      supabase().from('payment_attempts').select(REFUND).eq('order_id', id).in('state', REFUND_STATES),
+      supabase()
+        .from('payment_attempts')
+        .select(REFUND)
+        .eq('order_id', id)
+        .in('state', REFUND_STATES),
     ),
   ]);
   return order && { ...order, refunds: refunds ?? [] };
 }
 
-export function fetchOrdersOf(userId: string, { offset, size }: PageRequest<Order>): Promise<Order[]> {
+export function fetchOrdersOf(
+  userId: string,
+  { offset, size }: PageRequest<Order>,
+): Promise<Order[]> {
   return dataOf(
     supabase()
       .from('orders')
@@ -63,5 +70,6 @@ export async function markCancelled(target: string, reason: string | null): Prom
 
 /** Stops at 100, as a badge does. */
 export async function fetchToShipCount(): Promise<number> {
-  return (await dataOf(supabase().from('orders').select('number').eq('status', 'paid').limit(100))).length;
+  return (await dataOf(supabase().from('orders').select('number').eq('status', 'paid').limit(100)))
+    .length;
 }

@@ -72,14 +72,26 @@ export async function refreshCart(): Promise<void> {
 }
 
 /** Reserves what the buyer was shown and moves on to paying, or throws the reason not to. */
-export async function checkOut(shown: CartLine[], deliveryJmd: number, address: Address): Promise<void> {
+export async function checkOut(
+  shown: CartLine[],
+  deliveryJmd: number,
+  address: Address,
+): Promise<void> {
   const orderId = useCart.getState().orderId ?? randomUUID();
   await keep({ address, orderId });
   requireOnline();
-  const lines = shown.map(({ productId, option, qty, priceJmd }) => ({ productId, option, qty, priceJmd }));
+  const lines = shown.map(({ productId, option, qty, priceJmd }) => ({
+    productId,
+    option,
+    qty,
+    priceJmd,
+  }));
   const answer = await reserveStock({ orderId, lines, deliveryJmd, address });
   if (answer.state === 'changed') {
-    await Promise.all([refreshCart(), queryClient.invalidateQueries({ queryKey: ['shop', 'settings'] })]);
+    await Promise.all([
+      refreshCart(),
+      queryClient.invalidateQueries({ queryKey: ['shop', 'settings'] }),
+    ]);
     throw new Problem(
       answer.deliveryJmd === deliveryJmd
         ? 'cart_changed'

@@ -1,9 +1,10 @@
 import type { UserDisk } from '@/lib/userDisk';
+import { cartLane } from './cart';
 import { messageLane } from './chat/outbox';
 import { closePlan, openPlan, syncPlan, usePlan } from './plan';
 import { readMarksLane } from './readMarks';
 
-/** Something with an outbox of its own. One lane never waits for another. */
+/** Something kept on the user's disk, with any outbox of its own. One lane never waits for another. */
 export interface Lane {
   open: (disk: UserDisk) => Promise<void>;
   close: () => void;
@@ -21,6 +22,7 @@ export const lanes: Lane[] = [
   },
   messageLane,
   readMarksLane,
+  cartLane,
 ];
 
 /** Never throws: what could not be sent goes on waiting. */

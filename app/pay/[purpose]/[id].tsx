@@ -9,7 +9,11 @@ import { t } from '@/i18n';
 import type { Payable } from '@/types/shop';
 
 export default function PayRoute(): ReactNode {
-  const { purpose, id, fee } = useLocalSearchParams<{ purpose: string; id: string; fee?: string }>();
+  const { purpose, id, fee } = useLocalSearchParams<{
+    purpose: string;
+    id: string;
+    fee?: string;
+  }>();
   const payable: Payable =
     purpose === 'listing' ? { purpose, id, feeJmd: Number(fee) || 0 } : { purpose: 'order', id };
   return (

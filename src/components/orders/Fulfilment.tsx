@@ -23,7 +23,14 @@ function CancelSheet({ order, onClose }: { order: Order; onClose: () => void }):
   return (
     <Sheet title={t('orders.cancel.title', { number: order.number })} onClose={onClose}>
       <Text tone="muted">{t('orders.cancel.message')}</Text>
-      <TextField control={form.control} name="reason" label={t('orders.cancel.reason')} hint={t('orders.cancel.reasonHint')} multiline optional />
+      <TextField
+        control={form.control}
+        name="reason"
+        label={t('orders.cancel.reason')}
+        hint={t('orders.cancel.reasonHint')}
+        multiline
+        optional
+      />
       <FailureNotice error={form.failure} />
       <Button
         look="danger"
@@ -52,8 +59,19 @@ export function Fulfilment({ order }: { order: Order }): ReactNode {
     <>
       {order.status === 'paid' && (
         <StickyBar className="flex-row gap-3">
-          <Button look="secondary" label={t('orders.cancel.action')} onPress={() => setCancelling(true)} className="shrink" />
-          <Button icon={Truck} label={t('orders.ship.action')} busy={shipping.isPending} onPress={() => attempt(ship())} className="flex-1" />
+          <Button
+            look="secondary"
+            label={t('orders.cancel.action')}
+            onPress={() => setCancelling(true)}
+            className="shrink"
+          />
+          <Button
+            icon={Truck}
+            label={t('orders.ship.action')}
+            busy={shipping.isPending}
+            onPress={() => attempt(ship())}
+            className="flex-1"
+          />
         </StickyBar>
       )}
       {cancelling && <CancelSheet order={order} onClose={() => setCancelling(false)} />}

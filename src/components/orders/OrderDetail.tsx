@@ -36,12 +36,31 @@ function Progress({ order }: { order: OrderWithRefunds }): ReactNode {
   const title = t(`orders.statuses.${status}`);
   return (
     <RowGroup>
-      {status === 'pending' && <Row icon={Hourglass} tint="warning" title={title} caption={t('orders.held')} />}
-      {status === 'failed' && <Row icon={CircleX} tint="danger" title={title} caption={t('orders.notPlaced')} />}
-      {paid && <Row icon={Check} tint="accent" title={t('orders.statuses.paid')} caption={formatDay(paid)} />}
-      {status === 'paid' && <Row icon={Package} title={t('orders.packing')} caption={deliveryNote} />}
+      {status === 'pending' && (
+        <Row icon={Hourglass} tint="warning" title={title} caption={t('orders.held')} />
+      )}
+      {status === 'failed' && (
+        <Row icon={CircleX} tint="danger" title={title} caption={t('orders.notPlaced')} />
+      )}
+      {paid && (
+        <Row
+          icon={Check}
+          tint="accent"
+          title={t('orders.statuses.paid')}
+          caption={formatDay(paid)}
+        />
+      )}
+      {status === 'paid' && (
+        <Row icon={Package} title={t('orders.packing')} caption={deliveryNote} />
+      )}
       {shipped && <Row icon={Truck} tint="accent" title={title} caption={formatDay(shipped)} />}
-      {cancelled && <Row icon={CircleX} title={title} caption={dotted(formatDay(cancelled), order.cancel_reason)} />}
+      {cancelled && (
+        <Row
+          icon={CircleX}
+          title={title}
+          caption={dotted(formatDay(cancelled), order.cancel_reason)}
+        />
+      )}
       {order.refunds.map((refund) => (
         <RefundRow key={refund.id} refund={refund} />
       ))}
@@ -122,7 +141,10 @@ export function OrderDetail({ order, justPlaced }: Props): ReactNode {
       )}
       {isMine && order.status === 'pending' && (
         <StickyBar>
-          <Button label={t('orders.finishPaying')} onPress={() => showPayment({ purpose: 'order', id: order.id })} />
+          <Button
+            label={t('orders.finishPaying')}
+            onPress={() => showPayment({ purpose: 'order', id: order.id })}
+          />
         </StickyBar>
       )}
       {isStaff && !confirming && <Fulfilment order={order} />}

@@ -24,7 +24,11 @@ interface RowsProps<Item> {
   empty: ReactNode;
 }
 
-function PagedRows<Item extends { id: string }>({ query, renderRow, empty }: RowsProps<Item>): ReactNode {
+function PagedRows<Item extends { id: string }>({
+  query,
+  renderRow,
+  empty,
+}: RowsProps<Item>): ReactNode {
   return (
     <QueryView query={query}>
       {(items) =>
@@ -51,7 +55,11 @@ function PagedRows<Item extends { id: string }>({ query, renderRow, empty }: Row
 
 export function MyOrders({ userId }: { userId: string }): ReactNode {
   return (
-    <PagedRows query={useOrdersOf(userId)} renderRow={(order) => <OrderRow order={order} />} empty={<BackToShop why="orders.none" />} />
+    <PagedRows
+      query={useOrdersOf(userId)}
+      renderRow={(order) => <OrderRow order={order} />}
+      empty={<BackToShop why="orders.none" />}
+    />
   );
 }
 
@@ -67,13 +75,21 @@ function EmptyPile({ pile }: { pile: Pile }): ReactNode {
 
 function PlacedOrders({ status }: { status: PlacedStatus }): ReactNode {
   return (
-    <PagedRows query={usePlacedOrders(status)} renderRow={(order) => <OrderRow order={order} forStaff />} empty={<EmptyPile pile={status} />} />
+    <PagedRows
+      query={usePlacedOrders(status)}
+      renderRow={(order) => <OrderRow order={order} forStaff />}
+      empty={<EmptyPile pile={status} />}
+    />
   );
 }
 
 function Refunds(): ReactNode {
   return (
-    <PagedRows query={useRefunds()} renderRow={(refund) => <RefundRow refund={refund} listed />} empty={<EmptyPile pile="refunds" />} />
+    <PagedRows
+      query={useRefunds()}
+      renderRow={(refund) => <RefundRow refund={refund} listed />}
+      empty={<EmptyPile pile="refunds" />}
+    />
   );
 }
 

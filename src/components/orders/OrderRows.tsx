@@ -22,7 +22,15 @@ const STATUS_TINTS: Record<OrderStatus, Tint> = {
   cancelled: 'neutral',
 };
 
-function Standing({ amount, label, tint }: { amount: number; label: string; tint: Tint }): ReactNode {
+function Standing({
+  amount,
+  label,
+  tint,
+}: {
+  amount: number;
+  label: string;
+  tint: Tint;
+}): ReactNode {
   return (
     <View className="items-end gap-1">
       <Text variant="mono">{formatMoney(amount)}</Text>
@@ -41,8 +49,16 @@ export function OrderRow({ order, forStaff }: { order: Order; forStaff?: boolean
     <Row
       leading={<LinePhoto line={lines[0]} />}
       title={t('orders.numbered', { number })}
-      caption={forStaff && address ? `${dotted(address.recipient, address.parish)}\n${summary}` : summary}
-      trailing={<Standing amount={order.total_jmd} label={t(`orders.statuses.${status}`)} tint={STATUS_TINTS[status]} />}
+      caption={
+        forStaff && address ? `${dotted(address.recipient, address.parish)}\n${summary}` : summary
+      }
+      trailing={
+        <Standing
+          amount={order.total_jmd}
+          label={t(`orders.statuses.${status}`)}
+          tint={STATUS_TINTS[status]}
+        />
+      }
       onPress={() => router.push(`/order/${order.id}`)}
     />
   );

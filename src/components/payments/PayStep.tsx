@@ -39,7 +39,13 @@ function exitsOf({ purpose, id }: Payable): Record<'paid' | 'again' | 'later', s
     : { paid: `/listing/${id}`, again: `/listing/${id}`, later: '/listings' };
 }
 
-function Stage({ name, children }: { name: keyof typeof PICTURES; children?: ReactNode }): ReactNode {
+function Stage({
+  name,
+  children,
+}: {
+  name: keyof typeof PICTURES;
+  children?: ReactNode;
+}): ReactNode {
   const { accent } = usePalette();
   return (
     <EmptyState
@@ -71,7 +77,9 @@ function Result({ payable, failure, onPay }: ResultProps): ReactNode {
     }, [state, paid]),
   );
   const leaveLabel = t(`payments.leave.${payable.purpose}`);
-  const leave = <Button look="secondary" label={leaveLabel} onPress={() => router.dismissTo(later)} />;
+  const leave = (
+    <Button look="secondary" label={leaveLabel} onPress={() => router.dismissTo(later)} />
+  );
 
   if (isProblem(error, `${payable.purpose}_not_found`, 'invalid_input'))
     return <Stage name="missing">{leave}</Stage>;
@@ -101,7 +109,12 @@ function Result({ payable, failure, onPay }: ResultProps): ReactNode {
           disabled={leaving.isPending}
           onPress={onPay}
         />
-        <Button look="secondary" label={leaveLabel} busy={leaving.isPending} onPress={() => leaving.mutate()} />
+        <Button
+          look="secondary"
+          label={leaveLabel}
+          busy={leaving.isPending}
+          onPress={() => leaving.mutate()}
+        />
       </Stage>
     );
   return (

@@ -16,10 +16,25 @@ interface Props {
 }
 
 export function LinePhoto({ line }: { line?: OrderLine }): ReactNode {
-  return <Photo bucket="catalogue" path={line?.photoUrl} fallback="posy" className="h-12 w-12 rounded-xl" />;
+  return (
+    <Photo
+      bucket="catalogue"
+      path={line?.photoUrl}
+      fallback="posy"
+      className="h-12 w-12 rounded-xl"
+    />
+  );
 }
 
-function Sum({ label, value, final }: { label: string; value: string; final?: boolean }): ReactNode {
+function Sum({
+  label,
+  value,
+  final,
+}: {
+  label: string;
+  value: string;
+  final?: boolean;
+}): ReactNode {
   return (
     <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
       <Text variant={final ? 'section' : 'body'} tone={final ? 'ink' : 'muted'}>

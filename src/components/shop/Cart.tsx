@@ -24,7 +24,8 @@ import { CartChanges } from './CartChanges';
 
 async function remove(line: CartLine): Promise<void> {
   await takeFromCart(line);
-  if (await offer(t('shop.cart.removed', { name: line.name }), t('common.undo'))) await addToCart(line);
+  if (await offer(t('shop.cart.removed', { name: line.name }), t('common.undo')))
+    await addToCart(line);
 }
 
 function CartRow({ line, room }: { line: CartLine; room: number }): ReactNode {
@@ -32,7 +33,12 @@ function CartRow({ line, room }: { line: CartLine; room: number }): ReactNode {
   const one = { ...line, qty: 1 };
   return (
     <View className="flex-row items-center gap-3 py-2 pl-3 pr-1.5">
-      <Photo bucket="catalogue" path={line.photoUrl} fallback="posy" className="h-20 w-20 rounded-xl" />
+      <Photo
+        bucket="catalogue"
+        path={line.photoUrl}
+        fallback="posy"
+        className="h-20 w-20 rounded-xl"
+      />
       <View className="flex-1">
         <View className="flex-row items-start">
           <Tap onPress={() => router.push(`/product/${line.productId}`)} className="flex-1">
@@ -45,7 +51,12 @@ function CartRow({ line, room }: { line: CartLine; room: number }): ReactNode {
               )}
             </Text>
           </Tap>
-          <IconButton look="bare" icon={X} label={t('shop.cart.remove', { label })} onPress={() => attempt(remove(line))} />
+          <IconButton
+            look="bare"
+            icon={X}
+            label={t('shop.cart.remove', { label })}
+            onPress={() => attempt(remove(line))}
+          />
         </View>
         <View className="flex-row flex-wrap items-center justify-between">
           <Text variant="mono">{formatMoney(subtotalOf([line]))}</Text>
@@ -92,7 +103,11 @@ export function Cart(): ReactNode {
         <CartChanges />
         <RowGroup>
           {lines.map((line) => (
-            <CartRow key={keyOf(line)} line={line} room={roomFor(lines, line.productId, line.available)} />
+            <CartRow
+              key={keyOf(line)}
+              line={line}
+              room={roomFor(lines, line.productId, line.available)}
+            />
           ))}
         </RowGroup>
         {settings && (

@@ -8,7 +8,11 @@ import { Notice } from '../ui/Notice';
 function describe(change: CartChange): string {
   const { name } = change;
   if (change.kind === 'price')
-    return t('shop.changes.price', { name, from: formatMoney(change.from), to: formatMoney(change.to) });
+    return t('shop.changes.price', {
+      name,
+      from: formatMoney(change.from),
+      to: formatMoney(change.to),
+    });
   if (change.kind === 'fewer') return t('shop.changes.fewer', { name, left: change.left });
   return t(`shop.changes.${change.kind}`, { name });
 }

@@ -37,17 +37,57 @@ export function CheckoutForm({ settings }: { settings: ShopSettings }): ReactNod
   const amount = formatMoney(subtotalOf(lines) + settings.delivery_jmd);
 
   return (
-    <FormScreen form={form} title={t('shop.checkout.title')} submitLabel={t('payments.pay', { amount })}>
+    <FormScreen
+      form={form}
+      title={t('shop.checkout.title')}
+      submitLabel={t('payments.pay', { amount })}
+    >
       <CartChanges />
       <Section title={t('shop.checkout.deliverTo')}>
         <Text tone="muted">{settings.delivery_note ?? t('shop.checkout.islandWide')}</Text>
       </Section>
-      <TextField control={control} name="recipient" label={t('shop.checkout.recipient')} autoComplete="name" autoCapitalize="words" />
-      <TextField control={control} name="phone" label={t('shop.checkout.phone')} inputMode="tel" autoComplete="tel" />
-      <TextField control={control} name="street" label={t('shop.checkout.street')} autoComplete="street-address" autoCapitalize="words" />
-      <TextField control={control} name="town" label={t('shop.checkout.town')} textContentType="addressCity" autoCapitalize="words" />
-      <SelectField control={control} name="parish" label={t('shop.checkout.parish')} options={PARISH_OPTIONS} />
-      <TextField control={control} name="directions" label={t('shop.checkout.directions')} hint={t('shop.checkout.directionsHint')} multiline optional />
+      <TextField
+        control={control}
+        name="recipient"
+        label={t('shop.checkout.recipient')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="phone"
+        label={t('shop.checkout.phone')}
+        inputMode="tel"
+        autoComplete="tel"
+      />
+      <TextField
+        control={control}
+        name="street"
+        label={t('shop.checkout.street')}
+        autoComplete="street-address"
+        autoCapitalize="words"
+      />
+      <TextField
+        control={control}
+        name="town"
+        label={t('shop.checkout.town')}
+        textContentType="addressCity"
+        autoCapitalize="words"
+      />
+      <SelectField
+        control={control}
+        name="parish"
+        label={t('shop.checkout.parish')}
+        options={PARISH_OPTIONS}
+      />
+      <TextField
+        control={control}
+        name="directions"
+        label={t('shop.checkout.directions')}
+        hint={t('shop.checkout.directionsHint')}
+        multiline
+        optional
+      />
       <Section title={t('shop.checkout.yourOrder')}>
         <Bill lines={lines} deliveryJmd={settings.delivery_jmd} />
       </Section>

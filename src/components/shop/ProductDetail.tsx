@@ -66,7 +66,12 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
   return (
     <GalleryScreen
       gallery={
-        <Gallery title={product.name} bucket="catalogue" paths={product.photo_urls} fallback="posy" />
+        <Gallery
+          title={product.name}
+          bucket="catalogue"
+          paths={product.photo_urls}
+          fallback="posy"
+        />
       }
       aspectRatio={9 / 8}
       label={t(`shop.categories.${product.category}`)}
@@ -83,7 +88,9 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
           icon={ShoppingBag}
           label={t(room > 0 ? 'shop.add' : noRoom)}
           disabled={room === 0}
-          onPress={() => (options.length > 0 && !option ? setAsking(true) : addOnceSignedIn(option))}
+          onPress={() =>
+            options.length > 0 && !option ? setAsking(true) : addOnceSignedIn(option)
+          }
           className="flex-1"
         />
       }
@@ -98,12 +105,19 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
           <Text variant="label">{t('shop.option')}</Text>
           <View className="flex-row flex-wrap gap-x-1.5">
             {options.map((each) => (
-              <Chip key={each} label={each} selected={each === option} onPress={() => setChosen(each)} />
+              <Chip
+                key={each}
+                label={each}
+                selected={each === option}
+                onPress={() => setChosen(each)}
+              />
             ))}
           </View>
         </View>
       )}
-      {room > 0 && <Stepper label={t('shop.quantity')} value={qty} max={room} onChange={setWanted} />}
+      {room > 0 && (
+        <Stepper label={t('shop.quantity')} value={qty} max={room} onChange={setWanted} />
+      )}
       <DeliveryCard />
       {asking && (
         <OptionSheet

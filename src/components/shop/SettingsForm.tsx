@@ -27,9 +27,26 @@ export function SettingsForm({ settings }: { settings: ShopSettings }): ReactNod
   const { control } = form;
   return (
     <FormScreen form={form} title={t('shop.settings.title')}>
-      <MoneyField control={control} name="delivery_jmd" label={t('shop.settings.delivery')} hint={t('shop.settings.deliveryHint')} />
-      <TextField control={control} name="delivery_note" label={t('shop.settings.note')} hint={t('shop.settings.noteHint')} multiline optional />
-      <MoneyField control={control} name="listing_fee_jmd" label={t('shop.settings.fee')} hint={t('shop.settings.feeHint')} />
+      <MoneyField
+        control={control}
+        name="delivery_jmd"
+        label={t('shop.settings.delivery')}
+        hint={t('shop.settings.deliveryHint')}
+      />
+      <TextField
+        control={control}
+        name="delivery_note"
+        label={t('shop.settings.note')}
+        hint={t('shop.settings.noteHint')}
+        multiline
+        optional
+      />
+      <MoneyField
+        control={control}
+        name="listing_fee_jmd"
+        label={t('shop.settings.fee')}
+        hint={t('shop.settings.feeHint')}
+      />
     </FormScreen>
   );
 }

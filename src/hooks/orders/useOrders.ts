@@ -1,5 +1,11 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fetchOrdersOf, fetchPlacedOrders, fetchRefunds, fetchToShipCount, type PlacedStatus } from '@/services/orders';
+import {
+  fetchOrdersOf,
+  fetchPlacedOrders,
+  fetchRefunds,
+  fetchToShipCount,
+  type PlacedStatus,
+} from '@/services/orders';
 import { orderQuery } from '@/store/orders';
 import type { Order, OrderWithRefunds, Refund } from '@/types/shop';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';

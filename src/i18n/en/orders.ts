@@ -5,7 +5,13 @@ export const orders = {
   numbered: 'Order #{{number}}',
   items_one: '1 item',
   items_other: '{{count}} items',
-  statuses: { pending: 'Awaiting payment', paid: 'Paid', failed: 'Not paid', shipped: 'Shipped', cancelled: 'Cancelled' },
+  statuses: {
+    pending: 'Awaiting payment',
+    paid: 'Paid',
+    failed: 'Not paid',
+    shipped: 'Shipped',
+    cancelled: 'Cancelled',
+  },
   held: 'Items are held for 30 minutes from checkout.',
   notPlaced: "The payment didn't go through, so nothing will be sent.",
   packing: 'Being packed',
@@ -16,7 +22,10 @@ export const orders = {
     message: "We'll tell you when it's on its way. You can find it again in Profile, under Orders.",
     action: 'Keep shopping',
   },
-  none: { title: 'No orders yet', message: 'What you buy in the shop shows here, from payment to delivery.' },
+  none: {
+    title: 'No orders yet',
+    message: 'What you buy in the shop shows here, from payment to delivery.',
+  },
   gone: { title: "We can't find that order", message: 'It may belong to another account.' },
   refund: {
     title: 'Refund to the card',
@@ -31,10 +40,26 @@ export const orders = {
     },
   },
   piles: {
-    paid: { label: 'To ship', emptyTitle: 'Nothing to ship', emptyMessage: 'Paid orders show here, longest waiting first.' },
-    shipped: { label: 'Shipped', emptyTitle: 'Nothing shipped yet', emptyMessage: 'Orders move here once you mark them shipped.' },
-    cancelled: { label: 'Cancelled', emptyTitle: 'No cancelled orders', emptyMessage: 'Orders that you cancel and refund show here.' },
-    refunds: { label: 'Refunds', emptyTitle: 'No refunds', emptyMessage: 'Every refund shows here, including those made automatically.' },
+    paid: {
+      label: 'To ship',
+      emptyTitle: 'Nothing to ship',
+      emptyMessage: 'Paid orders show here, longest waiting first.',
+    },
+    shipped: {
+      label: 'Shipped',
+      emptyTitle: 'Nothing shipped yet',
+      emptyMessage: 'Orders move here once you mark them shipped.',
+    },
+    cancelled: {
+      label: 'Cancelled',
+      emptyTitle: 'No cancelled orders',
+      emptyMessage: 'Orders that you cancel and refund show here.',
+    },
+    refunds: {
+      label: 'Refunds',
+      emptyTitle: 'No refunds',
+      emptyMessage: 'Every refund shows here, including those made automatically.',
+    },
   },
   ship: {
     action: 'Mark shipped',

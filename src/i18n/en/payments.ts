@@ -13,21 +13,36 @@ export const payments = {
       title: "We can't check your payment yet",
       message: "If you paid, it still counts, so don't pay again. We'll keep trying.",
     },
-    missing: { title: 'Nothing to pay for here', message: 'It has been deleted, or belongs to another account.' },
-    unpaid: { title: "You haven't paid yet", message: 'Nothing has been charged. Carry on when you are ready.' },
+    missing: {
+      title: 'Nothing to pay for here',
+      message: 'It has been deleted, or belongs to another account.',
+    },
+    unpaid: {
+      title: "You haven't paid yet",
+      message: 'Nothing has been charged. Carry on when you are ready.',
+    },
     pending: {
       title: 'Waiting for your bank',
-      message: "There's no need to pay again. You can leave this screen, and we'll finish up once the bank answers.",
+      message:
+        "There's no need to pay again. You can leave this screen, and we'll finish up once the bank answers.",
     },
-    declined: { title: 'Your card was declined', message: "Nothing was charged, and we've kept everything you entered." },
-    abandoned: { title: "The payment wasn't finished", message: "It was cancelled or ran out of time. We've kept everything you entered." },
+    declined: {
+      title: 'Your card was declined',
+      message: "Nothing was charged, and we've kept everything you entered.",
+    },
+    abandoned: {
+      title: "The payment wasn't finished",
+      message: "It was cancelled or ran out of time. We've kept everything you entered.",
+    },
     refunded: {
       title: "We're refunding your payment",
-      message: 'By the time your bank approved it, what you were paying for had changed or sold out. The full amount goes back to your card.',
+      message:
+        'By the time your bank approved it, what you were paying for had changed or sold out. The full amount goes back to your card.',
     },
   },
   errors: {
-    payments_not_set_up: 'Card payments are not set up yet, so nothing was charged. Please try another day.',
+    payments_not_set_up:
+      'Card payments are not set up yet, so nothing was charged. Please try another day.',
     processor_unavailable: "We can't reach the card service just now. Try again in a moment.",
     reservation_lapsed: 'We hold items for 30 minutes, and that time has passed.',
     too_many_checkouts: "That's a lot of tries for one day. Please try again tomorrow.",

@@ -16,8 +16,14 @@ export const shop = {
     title: 'The shelves are being stocked',
     message: 'Robes, favours, gifts and more are on their way. Look again soon.',
   },
-  noneInCategory: { title: 'Nothing here just now', message: 'Look again soon, or see the rest of the shop.' },
-  gone: { title: 'This is no longer in the shop', message: 'You may find something like it on the shelves.' },
+  noneInCategory: {
+    title: 'Nothing here just now',
+    message: 'Look again soon, or see the rest of the shop.',
+  },
+  gone: {
+    title: 'This is no longer in the shop',
+    message: 'You may find something like it on the shelves.',
+  },
   seeEverything: 'See everything',
   browse: 'Browse the shop',
   soldOut: 'Sold out',
@@ -41,7 +47,10 @@ export const shop = {
     remove: 'Remove: {{label}}',
     removed: '{{name}} removed',
     checkOut: 'Go to checkout',
-    empty: { title: 'Your cart is empty', message: 'Find robes, favours and gifts for the big day.' },
+    empty: {
+      title: 'Your cart is empty',
+      message: 'Find robes, favours and gifts for the big day.',
+    },
   },
   changes: {
     price: '{{name}} is now {{to}}. It was {{from}}.',
@@ -77,7 +86,8 @@ export const shop = {
     beyond_stock: 'We have only {{value}} of those, counting what is in your cart.',
     too_many_lines: 'One order can hold {{value}} different items. Check out, then start another.',
     too_many_units: 'One order can hold {{value}} items in all. Check out, then start another.',
-    cart_changed: "A price or the stock has changed. You haven't paid yet, so check your order above.",
+    cart_changed:
+      "A price or the stock has changed. You haven't paid yet, so check your order above.",
     delivery_changed: "Delivery is now {{value}}. You haven't paid yet, so check the new total.",
     street_required: 'Enter a street or district.',
     town_required: 'Enter the nearest town.',
