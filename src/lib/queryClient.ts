@@ -22,7 +22,7 @@ export const keptOffline = { meta: { keptOffline: true }, gcTime: KEPT_FOR_MS };
 
 /** Gives the function that stops it. */
 export function keepQueriesOn(disk: UserDisk): () => void {
-  const [stop] = persistQueryClient({
+  const [stop, restored] = persistQueryClient({
     queryClient,
     maxAge: KEPT_FOR_MS,
     persister: createAsyncStoragePersister({ key: 'queries', storage: disk }),
@@ -32,5 +32,7 @@ export function keepQueriesOn(disk: UserDisk): () => void {
         meta?.keptOffline === true && state.data !== undefined,
     },
   });
+  // An unreadable cache is dropped, and its queries are fetched again.
+  restored.catch(() => undefined);
   return stop;
 }

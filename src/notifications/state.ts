@@ -1,25 +1,26 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import { CACHE_PREFIX } from '@/lib/userDisk';
+import { persist } from 'zustand/middleware';
+import { keptOnDevice } from '@/store/keptOnDevice';
 import type { Permission } from './types';
 
-interface PushMemory {
+const stored = z.object({
   /** The screen that explains notifications has had its one showing. */
-  asked: boolean;
+  asked: z.boolean(),
   /** What the server may hold for this phone. It stays after a sign-out, until it is revoked. */
-  registration: { userId: string; token: string; secret: string } | null;
+  registration: z.object({ userId: z.string(), token: z.string(), secret: z.string() }).nullable(),
   /** The latest taps acted on, since the system can report one again. */
-  handledTaps: string[];
-}
+  handledTaps: z.array(z.string()),
+});
+
+type PushMemory = z.infer<typeof stored>;
 
 /** What belongs to the phone rather than to whoever is signed in. */
 export const usePushMemory = create<PushMemory>()(
-  persist((): PushMemory => ({ asked: false, registration: null, handledTaps: [] }), {
-    name: `${CACHE_PREFIX}:push`,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): PushMemory => ({ asked: false, registration: null, handledTaps: [] }),
+    keptOnDevice('push', stored),
+  ),
 );
 
 /** Null until the system has answered. */

@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
-import { CACHE_PREFIX } from '@/lib/userDisk';
+import { persist } from 'zustand/middleware';
 import type { Identity } from '@/services/auth';
 import type { Scheme } from '@/theme/tokens';
+import { keptOnDevice } from './keptOnDevice';
 
 export type Appearance = Scheme | 'system';
 
@@ -14,11 +14,16 @@ interface Device {
   appearance: Appearance;
 }
 
+const stored = z.object({
+  identity: z.object({ id: z.string(), email: z.string() }).nullable(),
+  welcomed: z.boolean(),
+  appearance: z.enum(['light', 'dark', 'system']),
+});
+
 /** What the app needs before it can draw anything. */
 export const useDevice = create<Device>()(
-  persist((): Device => ({ identity: null, welcomed: false, appearance: 'system' }), {
-    name: `${CACHE_PREFIX}:device`,
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): Device => ({ identity: null, welcomed: false, appearance: 'system' }),
+    keptOnDevice('device', stored),
+  ),
 );
