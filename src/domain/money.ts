@@ -42,3 +42,17 @@ export function groupDigits(count: number): string {
 export function formatMoney(amount: number): string {
   return `${amount < 0 ? '−' : ''}J$${groupDigits(Math.abs(amount))}`;
 }
+
+const SHORT_UNITS = [
+  [1e12, 'tn'],
+  [1e9, 'bn'],
+  [1e6, 'm'],
+  [1e3, 'k'],
+] as const;
+
+/** "J$620k", for where there is little room: three figures, never rounded up. */
+export function formatShortMoney(amount: number): string {
+  const [size, unit] = SHORT_UNITS.find(([least]) => amount >= least) ?? [1, ''];
+  const digits = String(amount);
+  return `J$${Number(digits.slice(0, 3).padEnd(digits.length, '0')) / size}${unit}`;
+}

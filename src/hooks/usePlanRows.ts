@@ -1,10 +1,20 @@
 import { useMemo } from 'react';
 import { usePlan } from '@/store/plan';
+import { currentId } from '@/sync/tables';
 import type { PlanRows, Profile, TableName, Wedding } from '@/types/plan';
 
 export function usePlanRows<Name extends TableName>(table: Name): PlanRows[Name][] {
   const rows = usePlan((plan) => plan.tables[table]);
   return useMemo(() => Object.values<PlanRows[Name]>(rows ?? {}), [rows]);
+}
+
+export function usePlanRow<Name extends TableName>(
+  table: Name,
+  id: string,
+): PlanRows[Name] | undefined {
+  const row = usePlan(({ tables }) => tables[table]?.[currentId(tables, id)]);
+  // The id can come from a link, and every object has a "constructor".
+  return row?.id ? row : undefined;
 }
 
 export function useWedding(): Wedding | undefined {

@@ -21,6 +21,12 @@ const light = {
   gold: '#F5C451',
   star: '#E5A50F',
   heart: '#E2506A',
+  'chart-1': '#047857',
+  'chart-2': '#E5A50F',
+  'chart-3': '#E8705F',
+  'chart-4': '#2F8FB5',
+  'chart-5': '#8A6BC1',
+  'chart-6': '#8B958F',
   scrim: '#070B0A99',
 };
 
@@ -45,6 +51,10 @@ const dark: Palette = {
   'danger-soft': '#3A1616',
   tile: '#0B2A20',
   star: '#F5C451',
+  'chart-1': '#34D399',
+  'chart-2': '#F5C451',
+  'chart-4': '#56B4D9',
+  'chart-5': '#B197E0',
   scrim: '#000000B3',
 };
 

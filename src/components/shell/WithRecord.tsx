@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState, type ReactNode } from 'react';
+import { usePlanRow } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
 import { checkForChanges } from '@/store/heartbeat';
-import { usePlan } from '@/store/plan';
 import type { PlanRows, TableName, Wedding } from '@/types/plan';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
@@ -34,11 +34,11 @@ export function WithRecord<Name extends TableName>({
   children,
 }: Props<Name>): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const row = usePlan((plan) => plan.tables[table]?.[id]);
+  const row = usePlanRow(table, id);
   return (
     <WithWedding screenTitle={screenTitle}>
       {(wedding) =>
-        row?.id === id ? (
+        row ? (
           children(row, wedding)
         ) : (
           <Screen title={screenTitle}>

@@ -9,6 +9,10 @@ export function useBudgetLines(): BudgetLine<BudgetItem, Payment>[] {
   return useMemo(() => budgetLines(items, payments), [items, payments]);
 }
 
+export function useBudgetLine(itemId?: string): BudgetLine<BudgetItem, Payment> | undefined {
+  return useBudgetLines().find(({ item }) => item.id === itemId);
+}
+
 /** The budget item that books this vendor, if they are hired. */
 export function useHiredItem(vendorId: string): BudgetItem | undefined {
   return usePlanRows('budget_items').find(({ vendor_id }) => vendor_id === vendorId);
