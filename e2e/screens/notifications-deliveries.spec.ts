@@ -13,6 +13,7 @@ async function rsvpTo(names, platform, steering, settings = { push_enabled: true
   await sql`update private.push_deliveries set due_at = now() where token = ${token}`;
 }
 
+const rowOf = (page, recipient) => text(page, recipient).locator('../..');
 const filter = (page, name) => page.getByRole('radio', { name });
 
 test('staff see what became of each push, and why', async ({ page }) => {
@@ -33,7 +34,7 @@ test('staff see what became of each push, and why', async ({ page }) => {
   await expect(text(page, 'Nadine & Oshane')).toBeVisible();
   await filter(page, 'Dropped').click();
   await expect(text(page, 'Nadine & Oshane')).toBeHidden();
-  await expect(text(page, 'Expo was busy or down. Tried twice.')).toBeVisible();
+  await expect(rowOf(page, 'Jodi & Kevin')).toContainText('Expo was busy or down. Tried twice.');
 
   await rsvpTo(['Petra', 'Ricardo'], 'android', { answers: ['DeviceNotRegistered'] });
   await button(page, 'Refresh').click();

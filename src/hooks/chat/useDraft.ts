@@ -1,40 +1,31 @@
 import { useRef, useState } from 'react';
-import { keptOffline, queryClient } from '@/lib/queryClient';
 import { offerNotifications } from '@/store/attention';
+import { draftIn, keepDraft, type DraftContents } from '@/store/chat/drafts';
 import { sendMessage } from '@/store/chat/outbox';
 
-interface Contents {
-  text: string;
-  vendorId: string | null;
-}
-
-export interface Draft extends Contents {
+export interface Draft extends DraftContents {
   failure: unknown;
-  edit: (edits: Partial<Contents>) => void;
+  edit: (edits: Partial<DraftContents>) => void;
   send: () => void;
 }
 
-const BLANK: Contents = { text: '', vendorId: null };
-
-queryClient.setQueryDefaults(['draft'], keptOffline);
+const BLANK: DraftContents = { text: '', vendorId: null };
 
 /** What is being written in a thread. It outlasts leaving the screen, and a restart. */
 export function useDraft(threadId: string, vendorId?: string): Draft {
-  const queryKey = ['draft', threadId];
-  const [contents, setContents] = useState<Contents>(() => ({
-    ...(queryClient.getQueryData<Contents>(queryKey) ?? BLANK),
+  const [contents, setContents] = useState<DraftContents>(() => ({
+    ...(draftIn(threadId) ?? BLANK),
     ...(vendorId && { vendorId }),
   }));
   const [failure, setFailure] = useState<unknown>(null);
   // Ahead of the next render, so that a double tap finds nothing left to send.
   const latest = useRef(contents);
 
-  function edit(edits: Partial<Contents>): void {
+  function edit(edits: Partial<DraftContents>): void {
     latest.current = { ...latest.current, ...edits };
     setContents(latest.current);
     setFailure(null);
-    if (latest.current.text) queryClient.setQueryData(queryKey, latest.current);
-    else queryClient.removeQueries({ queryKey });
+    keepDraft(threadId, latest.current);
   }
 
   function send(): void {

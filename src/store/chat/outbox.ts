@@ -10,6 +10,7 @@ import { useAttention } from '../attention';
 import { requireOnline } from '../connection';
 import { confirm, offer, toast } from '../feedback';
 import type { Lane } from '../lanes';
+import { closeDrafts, openDrafts } from './drafts';
 import { openThread } from './openThread';
 
 const NO_CHAT: ChatView = { conversations: {}, unsent: [] };
@@ -76,10 +77,12 @@ export const messageLane: Lane = {
       onRefusal: (threadId) => void pointToRefusal(threadId),
     });
     current = opened;
-    if ((await opened.load()) > 0) toast(describeError('storage_damaged'));
+    const [damaged] = await Promise.all([opened.load(), openDrafts(disk)]);
+    if (damaged > 0) toast(describeError('storage_damaged'));
   },
   close: () => {
     current = null;
+    closeDrafts();
     useChat.setState(NO_CHAT);
   },
   flush: flushMessages,
