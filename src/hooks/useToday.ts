@@ -11,9 +11,9 @@ function watchClock(onTick: () => void): () => void {
   };
 }
 
-/** The date, by default the device's, which turns over while the app is open. */
-export function useToday(dayAt: (moment: number) => Day = dayOf): Day {
-  return useSyncExternalStore(watchClock, () => dayAt(Date.now()));
+/** The device's date, which turns over while the app is open. */
+export function useToday(): Day {
+  return useSyncExternalStore(watchClock, () => dayOf(Date.now()));
 }
 
 /** The time in milliseconds, kept to within a tick of the clock. */
