@@ -14,5 +14,5 @@ select cron.schedule('every-minute', '* * * * *', $$
       'X-Schedule-Secret', (select decrypted_secret from vault.decrypted_secrets where name = 'schedule_secret')),
     body => '{}'::jsonb,
     timeout_milliseconds => 55000)
-  from unnest(array['push-send']) function_name
+  from unnest(array['push-send', 'release-stock']) function_name
 $$);

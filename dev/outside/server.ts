@@ -2,11 +2,12 @@ import { createAdaptorServer } from '@hono/node-server';
 import { Hono } from 'hono';
 import { listen, type Ports } from '../stack/ports';
 import { expoPush } from './expoPush';
+import { gateway } from './gateway';
 import { mailbox, startSmtp } from './mailbox';
 import { page } from './page';
 import { signInCodes } from './signInCodes';
 
-const STAND_INS = [mailbox, signInCodes, expoPush];
+const STAND_INS = [mailbox, signInCodes, expoPush, gateway];
 // Functions in Docker, and phones, come from beyond the loopback address.
 const EVERY_INTERFACE = '0.0.0.0';
 

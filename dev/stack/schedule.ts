@@ -1,5 +1,5 @@
 // What supabase/schedule.sql does on a hosted project.
-const SCHEDULED_FUNCTIONS = ['push-send'];
+const SCHEDULED_FUNCTIONS = ['push-send', 'release-stock'];
 const MINUTE_MS = 60_000;
 
 export const SCHEDULE_SECRET = 'the-local-schedule';

@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { GATEWAY_KEY, showCardPagesAt } from '../outside/gateway';
 import { startOutside } from '../outside/server';
 import { watchSignInCodes } from '../outside/signInCodes';
 import { startEmulator, type Emulator } from './emulator';
@@ -34,11 +35,18 @@ export async function startStack(
 ): Promise<Stack> {
   const siteUrl = `http://${host}:${ports.web}`;
   await startOutside(ports);
+  showCardPagesAt(`http://${host}:${ports.outside}`);
   const emulator = await startEmulator(ports, data, (computer) => ({
     SITE_URL: siteUrl,
     SMTP_URL: `smtp://${computer}:${ports.smtp}`,
     MAIL_FROM: 'invitations@example.com',
     EXPO_PUSH_URL: `http://${computer}:${ports.outside}/push`,
+    PAYMENT_API_URL: `http://${computer}:${ports.outside}/gateway/api`,
+    PAYMENT_API_KEY: GATEWAY_KEY,
+    // This computer's browser, and Expo Go.
+    PAYMENT_RETURN_ORIGINS: ['http://localhost', 'http://127.0.0.1', `exp://${host}`]
+      .map((origin) => `${origin}:${ports.web}`)
+      .join(),
     SCHEDULE_SECRET,
   }));
   watchSignInCodes(emulator.logFile, ports.authMail);

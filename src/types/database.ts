@@ -1331,6 +1331,7 @@ export type Database = {
           outcome: Database['public']['Enums']['mail_outcome'];
         }[];
       };
+      is_staff_member: { Args: { person: string }; Returns: boolean };
       list_push_deliveries: {
         Args: {
           before?: number;

@@ -186,7 +186,7 @@ begin
     new.user_id || case when new.status not in ('pending', 'failed') then private.staff_ids() end);
   return null;
 end $$;
-create trigger follow_order_status after update of status on public.orders
+create trigger follow_order_status after update on public.orders
   for each row when (new.status <> old.status) execute function private.follow_order_status();
 
 -- A deleted account's orders stay. The address stays only while there is a parcel to send.

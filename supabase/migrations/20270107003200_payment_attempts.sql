@@ -62,7 +62,7 @@ declare
     select state from public.payment_attempts where purpose = kind and target_id = target
     order by created_at desc limit 1);
 begin
-  if status is null then raise exception '%_not_found', kind; end if;
+  if status is null then return null; end if;
   return jsonb_build_object(
     'state', case
       when status not in ('pending', 'failed', 'awaitingFee') then 'paid'

@@ -98,8 +98,14 @@ language sql security definer set search_path = '' as $$
   delete from private.reservation_log where created_at < now() - interval '1 day';
 $$;
 
+-- Staff may run the sweep ahead of the schedule.
+create function public.is_staff_member(person uuid) returns boolean
+language sql stable security definer set search_path = '' as $$
+  select exists (select from public.users where id = person and role = 'staff')
+$$;
+
 grant execute on function public.settle_payment, public.record_refund, public.claim_payment_attempts,
-  public.close_lapsed_orders to service_role;
+  public.close_lapsed_orders, public.is_staff_member to service_role;
 
 -- Locks a paid order for staff. False if it already has the status that they want for it.
 create function private.may_close_order(target uuid, wanted public.order_status) returns boolean

@@ -1,0 +1,141 @@
+import { newStaff, newUser, sql } from '../../support/backend';
+import {
+  answerLate,
+  CARDS,
+  cartOf,
+  chargeAt,
+  lapse,
+  lineOf,
+  payAt,
+  RETURN_URL,
+  steerGateway,
+  sweepFor,
+} from '../../support/payments';
+import { attemptAt, attemptOnce, shopper, stockOf } from './support';
+
+/** The card was given, and the 30 minutes ran out before the bank answered. */
+async function lapsedAtTheBank(cart) {
+  const url = await cart.open();
+  await steerGateway(url, { holdsLateAnswer: true });
+  await payAt(url, CARDS.late);
+  expect(await cart.release()).toEqual({ state: 'pending' });
+  await lapse(cart);
+  expect(await cart.check()).toEqual({ state: 'abandoned' });
+  return url;
+}
+
+test('double taps show one card page, charge once and take the stock once', async () => {
+  const { cart, product } = await shopper();
+  const [url, ...others] = await Promise.all([cart.open(), cart.open(), cart.open()]);
+  expect(others).toEqual([url, url]);
+  expect(await cart.check()).toEqual({ state: 'unpaid' });
+
+  expect(await payAt(url)).toBe(RETURN_URL);
+  const answers = await Promise.all([cart.check(), cart.start(), cart.reserve(), cart.release()]);
+  expect(answers).toEqual(Array(4).fill({ state: 'paid' }));
+  const charge = await chargeAt(url);
+  expect(charge).toMatchObject({ amountJmd: 9000, refunded: false });
+  expect(await cart.order()).toMatchObject({
+    status: 'paid',
+    total_jmd: '9000',
+    payment_ref: charge.reference,
+  });
+  expect(await stockOf(product)).toEqual({ stock: 1, available: 1 });
+});
+
+test('a buyer who paid and closed the app gets the order from the sweep', async () => {
+  const { cart } = await shopper();
+  const url = await cart.open();
+  await payAt(url);
+  await sweepFor(cart);
+  await attemptOnce('approved', url);
+  expect((await cart.order()).status).toBe('paid');
+});
+
+test('a late approval is honoured while the stock is there', async () => {
+  const { cart, product } = await shopper();
+  const url = await lapsedAtTheBank(cart);
+  await answerLate(url);
+  await sweepFor(cart);
+  await attemptOnce('approved', url);
+  expect((await cart.order()).status).toBe('paid');
+  expect(await stockOf(product)).toEqual({ stock: 1, available: 1 });
+});
+
+test('a late approval is refunded, and shown to staff, once another buyer holds the stock', async () => {
+  const { cart, product } = await shopper();
+  const url = await lapsedAtTheBank(cart);
+  await cartOf(await newUser(), [lineOf(product, 2)]).reserve();
+  await answerLate(url);
+
+  expect(await cart.check()).toEqual({ state: 'refunded' });
+  await attemptOnce('refunded', url);
+  expect((await chargeAt(url)).refunded).toBe(true);
+  expect(await stockOf(product)).toEqual({ stock: 3, available: 1 });
+  const { data } = await (
+    await newStaff()
+  ).api
+    .from('payment_attempts')
+    .select('refund_reason, amount_jmd')
+    .eq('order_id', cart.id);
+  expect(data).toEqual([{ refund_reason: 'soldOut', amount_jmd: 9000 }]);
+});
+
+test('a second approval is refunded', async () => {
+  const { cart, product } = await shopper({ stock: 4 });
+  const leftOpen = await cart.open();
+  await cart.release();
+  const second = await cart.open();
+  await payAt(second);
+  await cart.check();
+  await payAt(leftOpen);
+
+  await sweepFor(cart);
+  expect((await attemptOnce('refunded', leftOpen)).refund_reason).toBe('duplicate');
+  expect((await chargeAt(second)).refunded).toBe(false);
+  expect(await stockOf(product)).toEqual({ stock: 2, available: 2 });
+});
+
+test("a small cart's card page can't pay for a bigger one, nor can part of the total", async () => {
+  const { buyer, cart, product } = await shopper({ qty: 1 });
+  const cheap = await cart.open();
+  const dear = await cartOf(buyer, [lineOf(product, 3)], cart.id).open();
+  await payAt(cheap);
+  expect(await cart.check()).toEqual({ state: 'unpaid' });
+  expect((await attemptOnce('refunded', cheap)).refund_reason).toBe('changed');
+
+  await answerLate(dear, { status: 'approved', amountJmd: 100 });
+  expect(await cart.check()).toEqual({ state: 'refunded' });
+  expect(await stockOf(product)).toEqual({ stock: 3, available: 3 });
+});
+
+test('a processor timeout leaves the order pending, and opens no second page', async () => {
+  const { cart } = await shopper();
+  const url = await cart.open();
+  await steerGateway(url, { result: 'stall' });
+  await payAt(url);
+  const answers = await Promise.all([cart.check(), cart.release(), cart.start(), cart.reserve()]);
+  expect(answers).toEqual(Array(4).fill({ state: 'pending' }));
+
+  await steerGateway(url, { result: 'fail' });
+  await lapse(cart);
+  await sweepFor(cart);
+  expect((await cart.order()).status).toBe('pending');
+
+  await steerGateway(url, {});
+  expect(await cart.check()).toEqual({ state: 'paid' });
+});
+
+test("when the processor can't open a page, trying again carries on with the same attempt", async () => {
+  const { cart } = await shopper();
+  await cart.reserve();
+  const description = `Order #${(await cart.order()).number}`;
+  await steerGateway(description, { start: 'fail' });
+  expect(await cart.start()).toEqual({ error: 'processor_unavailable' });
+
+  await steerGateway(description, {});
+  const { id } = await attemptAt((await cart.start()).url);
+  expect([...(await sql`select id from payment_attempts where order_id = ${cart.id}`)]).toEqual([
+    { id },
+  ]);
+});
