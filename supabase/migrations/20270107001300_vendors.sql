@@ -50,13 +50,3 @@ language sql immutable security definer set search_path = '' as $$
   select lower(translate(extensions.unaccent('extensions.unaccent', words), '''’', ''))
 $$;
 grant execute on function private.fold to anon, authenticated;
-
--- Published vendors whose name, category or place holds every word typed.
-create function public.search_vendors(typed text) returns setof public.vendors
-language sql stable set search_path = '' as $$
-  select * from public.vendors
-  where published and private.fold(concat_ws(' ', name, category, town, parish)) like all (array(
-    select '%' || regexp_replace(word, '[\\%_]', '\\\&', 'g') || '%'
-    from regexp_split_to_table(private.fold(left(typed, 100)), '\s+') word))
-$$;
-grant execute on function public.search_vendors to anon, authenticated;
