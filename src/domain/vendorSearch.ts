@@ -1,0 +1,1 @@
+export const VENDOR_SORTS = ['best', 'rating', 'priceLow', 'priceHigh'] as const;
