@@ -1509,33 +1509,30 @@ export type Database = {
         Returns: undefined;
       };
       search_vendors: {
-        Args: { typed: string };
+        Args: {
+          after_id?: string;
+          after_rank?: number;
+          in_category?: Database['public']['Enums']['vendor_category'];
+          in_parish?: string;
+          sort?: Database['public']['Enums']['vendor_sort'];
+          take?: number;
+          typed?: string;
+          with_deal?: boolean;
+        };
         Returns: {
           avg_rating: number;
           category: Database['public']['Enums']['vendor_category'];
-          created_at: string;
-          description: string;
-          email: string | null;
+          has_deal: boolean;
           id: string;
-          instagram: string | null;
           name: string;
           parish: string;
-          phone: string | null;
           photo_urls: string[];
-          price_max_jmd: number | null;
-          price_min_jmd: number | null;
-          published: boolean;
+          price_max_jmd: number;
+          price_min_jmd: number;
+          rank: number;
           review_count: number;
-          town: string | null;
-          website: string | null;
-          whatsapp: string | null;
+          total: number;
         }[];
-        SetofOptions: {
-          from: '*';
-          to: 'vendors';
-          isOneToOne: false;
-          isSetofReturn: true;
-        };
       };
       seller_name: { Args: { listing_id: string }; Returns: string };
       send_message: {
@@ -1667,6 +1664,7 @@ export type Database = {
         | 'florist'
         | 'photographer'
         | 'other';
+      vendor_sort: 'best' | 'rating' | 'priceLow' | 'priceHigh';
     };
     CompositeTypes: {
       [_ in never]: never;
@@ -1856,6 +1854,7 @@ export const Constants = {
         'photographer',
         'other',
       ],
+      vendor_sort: ['best', 'rating', 'priceLow', 'priceHigh'],
     },
   },
 } as const;
