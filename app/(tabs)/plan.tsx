@@ -2,24 +2,30 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Budget } from '@/components/budget/Budget';
 import { Checklist } from '@/components/checklist/Checklist';
 import { GuestList } from '@/components/guests/GuestList';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { WithWedding } from '@/components/shell/WithWedding';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segments } from '@/components/ui/Segments';
+import { Wishlist } from '@/components/wishlist/Wishlist';
 import { t } from '@/i18n';
 import { gate } from '@/store/gate';
 
 const TOOLS = [
   { name: 'checklist', Tool: Checklist, addLabel: 'checklist.add', addRoute: '/task/new' },
   { name: 'guests', Tool: GuestList, addLabel: 'guests.add', addRoute: '/guest/new' },
+  { name: 'budget', Tool: Budget, addLabel: 'budget.add', addRoute: '/budget/new' },
+  { name: 'wishlist', Tool: Wishlist, addLabel: 'wishlist.add', addRoute: '/vendors' },
 ] as const;
 
 export default function PlanRoute(): ReactNode {
   const params = useLocalSearchParams<{ tool?: string }>();
   const { name, Tool, addLabel, addRoute } =
     TOOLS.find((tool) => tool.name === params.tool) ?? TOOLS[0];
+  // Vendors can be saved before there is a wedding.
+  const isWishlist = name === 'wishlist';
 
   return (
     <TabScreen
@@ -30,7 +36,9 @@ export default function PlanRoute(): ReactNode {
           look="accent"
           icon={Plus}
           label={t(addLabel)}
-          onPress={() => gate('wedding', () => router.push(addRoute))}
+          onPress={() =>
+            isWishlist ? router.navigate(addRoute) : gate('wedding', () => router.push(addRoute))
+          }
         />
       }
     >
@@ -46,7 +54,11 @@ export default function PlanRoute(): ReactNode {
           onChange={(tool) => router.setParams({ tool })}
         />
       </View>
-      <WithWedding>{(wedding) => <Tool wedding={wedding} />}</WithWedding>
+      {isWishlist ? (
+        <Wishlist />
+      ) : (
+        <WithWedding>{(wedding) => <Tool wedding={wedding} />}</WithWedding>
+      )}
     </TabScreen>
   );
 }

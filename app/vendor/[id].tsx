@@ -1,15 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { WithFetched } from '@/components/shell/WithFetched';
-import { VendorDetail, VendorGone } from '@/components/vendors/VendorDetail';
-import { useVendor } from '@/hooks/vendors/useVendors';
+import { VendorDetail } from '@/components/vendors/VendorDetail';
+import { WithVendor } from '@/components/vendors/WithVendor';
 import { t } from '@/i18n';
 
 export default function VendorRoute(): ReactNode {
-  const query = useVendor(useLocalSearchParams<{ id: string }>().id);
   return (
-    <WithFetched query={query} screenTitle={t('vendors.detailTitle')} gone={<VendorGone />}>
-      {(vendor) => <VendorDetail vendor={vendor} />}
-    </WithFetched>
+    <WithVendor screenTitle={t('vendors.detailTitle')}>
+      {(vendor) => <VendorDetail key={vendor.id} vendor={vendor} />}
+    </WithVendor>
   );
 }

@@ -37,9 +37,10 @@ export function usePagedQuery<Item>(
     placeholderData: keepPreviousData,
     ...keeping,
   });
+  // Old items while offline, or an old "nothing found", would pass for the new question's answer.
+  const misleads = query.isPlaceholderData && (query.isPaused || query.data.length === 0);
   return {
-    // Offline, the old items would pass for the answer to the new question.
-    data: query.isPlaceholderData && query.isPaused ? undefined : query.data,
+    data: misleads ? undefined : query.data,
     error: query.isFetching ? null : query.error,
     isPaused: query.isPaused,
     hasMore: query.hasNextPage,

@@ -7,7 +7,10 @@ import { NAMED_VENDORS } from './named';
 import { TRADES } from './trades';
 import { CLOSINGS, SLOTS, TOWNS } from './words';
 
-export type InventedVendor = Omit<Vendor, 'photo_urls' | 'avg_rating' | 'review_count' | 'published' | 'created_at'>;
+export type InventedVendor = Omit<
+  Vendor,
+  'photo_urls' | 'avg_rating' | 'review_count' | 'published' | 'created_at'
+>;
 type Facts = readonly [string, VendorCategory, string, string, number, number, string];
 
 export const CATEGORIES = Object.keys(TRADES) as VendorCategory[];
@@ -18,8 +21,18 @@ function fill(template: string, town: string, { pick }: Chance): string {
   return template.replace(/\{(\w+)\}/g, (_, slot: string) => pick(SLOTS[slot] ?? [town]));
 }
 
-function inventFacts(category: VendorCategory, parish: keyof typeof TOWNS, taken: Set<string>, chance: Chance): Facts {
-  const { names, offers, details, prices: [least, most] } = TRADES[category];
+function inventFacts(
+  category: VendorCategory,
+  parish: keyof typeof TOWNS,
+  taken: Set<string>,
+  chance: Chance,
+): Facts {
+  const {
+    names,
+    offers,
+    details,
+    prices: [least, most],
+  } = TRADES[category];
   const town = chance.pick(TOWNS[parish]);
   let name = '';
   for (let tries = 0; !name || taken.has(name); tries++)
@@ -33,13 +46,20 @@ function inventFacts(category: VendorCategory, parish: keyof typeof TOWNS, taken
   return [name, category, town, parish, from, to, fill(description, town, chance)];
 }
 
-function vendorFrom([name, category, town, parish, from, to, description]: Facts, has: (share: number) => boolean, index: number): InventedVendor {
+function vendorFrom(
+  [name, category, town, parish, from, to, description]: Facts,
+  has: (share: number) => boolean,
+  index: number,
+): InventedVendor {
   const handle = fold(name).replace(/\W/g, '');
   const phone = `+187655501${String(index % 100).padStart(2, '0')}`;
   const priced = has(0.95);
   return {
     // Ties are ordered by id, so a fixed one keeps every list the same from one start to the next.
-    id: createHash('md5').update(name).digest('hex').replace(/(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-4$3-8$4-'),
+    id: createHash('md5')
+      .update(name)
+      .digest('hex')
+      .replace(/(.{8})(.{4}).(.{3}).(.{3})/, '$1-$2-4$3-8$4-'),
     name,
     category,
     town,
@@ -61,7 +81,9 @@ export function inventVendors(count: number, chance: Chance): InventedVendor[] {
   const taken = new Set<string>(NAMED_VENDORS.map(([name]) => name));
   const facts: Facts[] = [
     ...NAMED_VENDORS,
-    ...PARISHES.flatMap((parish) => CATEGORIES.map((category) => inventFacts(category, parish, taken, chance))),
+    ...PARISHES.flatMap((parish) =>
+      CATEGORIES.map((category) => inventFacts(category, parish, taken, chance)),
+    ),
   ];
   while (facts.length < count)
     facts.push(inventFacts(chance.pick(CATEGORIES), chance.pick(WEIGHTED_PARISHES), taken, chance));

@@ -14,4 +14,3 @@ export const NAMED_VENDORS = [
   ['Golden Hour Studio', 'photographer', 'Montego Bay', 'St James', 120, 420,
     'Two photographers for the whole day, a preview within the week, and an album to send abroad.'],
 ] as const;
-

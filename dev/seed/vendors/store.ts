@@ -25,7 +25,11 @@ async function storePastCouples(sql: postgres.Sql, { pick }: Chance): Promise<st
   return ids;
 }
 
-function inventReviews(vendor: InventedVendor, authors: string[], { next, between, pick }: Chance): TablesInsert<'reviews'>[] {
+function inventReviews(
+  vendor: InventedVendor,
+  authors: string[],
+  { next, between, pick }: Chance,
+): TablesInsert<'reviews'>[] {
   // The named vendors have the most and the best, so the directory opens on them.
   const named = NAMED_VENDORS.some(([name]) => name === vendor.name);
   const count = named ? between(28, 44) : Math.floor(next() ** 2 * 11);
@@ -45,11 +49,16 @@ function inventReviews(vendor: InventedVendor, authors: string[], { next, betwee
 }
 
 /** Deals each category's pictures out in the directory's order, so that neighbours differ. */
-async function publishWithPictures({ sql, staff }: Seeder, vendors: InventedVendor[]): Promise<void> {
+async function publishWithPictures(
+  { sql, staff }: Seeder,
+  vendors: InventedVendor[],
+): Promise<void> {
   const pools = await Promise.all(
     CATEGORIES.map(async (category, shift) => {
       // Each category starts on another colour.
-      const drawings = Array.from({ length: category === 'venue' ? 12 : 6 }, (_, variant) => drawSubject(category, variant + shift));
+      const drawings = Array.from({ length: category === 'venue' ? 12 : 6 }, (_, variant) =>
+        drawSubject(category, variant + shift),
+      );
       return { category, pool: await uploadPictures(staff, 'catalogue', drawings) };
     }),
   );
@@ -65,7 +74,11 @@ async function publishWithPictures({ sql, staff }: Seeder, vendors: InventedVend
 }
 
 /** Publishes vendors, with their pictures and reviews. */
-export async function storeVendors({ sql, staff }: Seeder, vendors: InventedVendor[], chance: Chance): Promise<void> {
+export async function storeVendors(
+  { sql, staff }: Seeder,
+  vendors: InventedVendor[],
+  chance: Chance,
+): Promise<void> {
   const authors = await storePastCouples(sql, chance);
   const reviews = vendors.flatMap((vendor) => inventReviews(vendor, authors, chance));
   for (const [table, rows] of Object.entries({ vendors, reviews })) {

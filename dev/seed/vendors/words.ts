@@ -19,7 +19,8 @@ export const TOWNS: Record<(typeof PARISHES)[number], string[]> = {
   Westmoreland: list('Savanna-la-Mar, Negril'),
 };
 
-export const WOMEN = list(`Althea, Annette, Beverley, Camille, Carlene, Chantelle, Claudette, Dahlia,
+export const WOMEN =
+  list(`Althea, Annette, Beverley, Camille, Carlene, Chantelle, Claudette, Dahlia,
   Denise, Dionne, Esmé, Faith, Georgia, Hyacinth, Imani, Janelle, Jodi, Kadian, Kerry, Kimone, Latoya,
   Lorna, Marcia, Monique, Nadine, Nicola, Odette, Paulette, Renée, Sasha, Shanice, Simone, Sonia,
   Tamika, Tashana, Verona, Winsome, Yanique, Yvonne, Zoë`);
@@ -37,7 +38,8 @@ export const SLOTS: Record<string, string[]> = {
     Douglas, Facey, Forbes, Francis, Gayle, Gordon, Grant, Henriques, Hibbert, Hylton, Lawrence, Lindo,
     Lyn, Maragh, McKenzie, Morgan, Nembhard, Palmer, Powell, Reid, Ricketts, Samuels, Sinclair, Spence,
     Sterling, Tulloch, Walters, Whyte, Williams, Wint`),
-  plant: list(`Allamanda, Almond, Bamboo, Banyan, Bougainvillea, Breadfruit, Calabash, Cedar, Cinnamon,
+  plant:
+    list(`Allamanda, Almond, Bamboo, Banyan, Bougainvillea, Breadfruit, Calabash, Cedar, Cinnamon,
     Coconut, Fern, Frangipani, Ginger Lily, Guango, Guava, Heliconia, Hibiscus, Ixora, Jacaranda,
     Jasmine, Lime Tree, Mahoe, Mango, Naseberry, Nutmeg, Oleander, Orchid, Otaheite, Poinciana, Poui,
     Sorrel, Soursop, Star Apple, Sweetsop, Tamarind, Wild Pine`),

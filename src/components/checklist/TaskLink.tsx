@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { t } from '@/i18n';
 import { TextButton } from '../ui/Button';
+import { isVendorCategory } from '../vendors/labels';
 
-/** Opens the tool that helps with a preset task. */
+/** Opens the tool or the vendors that help with a preset task. */
 export function TaskLink({
   link,
   className,
@@ -11,11 +12,12 @@ export function TaskLink({
   link: string | null;
   className?: string;
 }): ReactNode {
-  if (link !== 'guests') return null;
+  const isTool = link === 'guests' || link === 'budget';
+  if (!isTool && !isVendorCategory(link)) return null;
   return (
     <TextButton
       label={t(`checklist.links.${link}`)}
-      onPress={() => router.navigate(`/plan?tool=${link}`)}
+      onPress={() => router.navigate(isTool ? `/plan?tool=${link}` : `/vendors?category=${link}`)}
       className={className}
     />
   );

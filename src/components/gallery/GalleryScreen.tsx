@@ -22,6 +22,8 @@ interface Props {
   /** Round buttons over the gallery. */
   tools?: ReactNode;
   actions: ReactNode;
+  /** Floats over the foot of what scrolls. */
+  floating?: ReactNode;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function GalleryScreen({
   figures,
   tools,
   actions,
+  floating,
   children,
 }: Props): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
@@ -78,6 +81,7 @@ export function GalleryScreen({
           </View>
         </View>
       </ScrollView>
+      {floating}
       {!wide && actions && <StickyBar className="flex-row gap-3">{actions}</StickyBar>}
     </View>
   );

@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import Compass from 'lucide-react-native/icons/compass';
 import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Store from 'lucide-react-native/icons/store';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ import { Text } from '../ui/Text';
 const TABS = [
   { route: 'index', label: 'shell.tabs.home', glyph: House },
   { route: 'plan', label: 'shell.tabs.plan', glyph: ListChecks },
+  { route: 'vendors', label: 'vendors.title', glyph: Store },
   { route: 'discover', label: 'discover.title', glyph: Compass },
   { route: 'profile', label: 'shell.tabs.profile', glyph: UserRound },
 ] as const;

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 import { t } from '@/i18n';
+import type { ColourName } from '@/theme/tokens';
 import { Icon, type Glyph } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -15,6 +16,8 @@ interface Props {
   look?: keyof typeof LOOKS;
   unread?: number;
   disabled?: boolean;
+  /** Draws the icon solid, in this colour. */
+  fill?: ColourName;
 }
 
 export function IconButton({
@@ -24,6 +27,7 @@ export function IconButton({
   look = 'sunken',
   unread = 0,
   disabled,
+  fill,
 }: Props): ReactNode {
   return (
     <Tap
@@ -38,7 +42,12 @@ export function IconButton({
           LOOKS[look],
         )}
       >
-        <Icon glyph={icon} tone={look === 'accent' ? 'on-accent' : 'ink'} size={19} />
+        <Icon
+          glyph={icon}
+          tone={fill ?? (look === 'accent' ? 'on-accent' : 'ink')}
+          filled={!!fill}
+          size={19}
+        />
       </View>
       <CountBadge count={unread} className="absolute -right-0.5 top-0" />
     </Tap>

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, RefAttributes } from 'react';
 import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
@@ -7,7 +7,10 @@ const PADDING = { padding: 16 };
 const FROM_THE_TOP = { disabled: true };
 
 /** A long list with the margins of a `Page`. */
-export function List<Item>({ className, ...rest }: FlashListProps<Item>): ReactNode {
+export function List<Item>({
+  className,
+  ...rest
+}: FlashListProps<Item> & RefAttributes<FlashListRef<Item>>): ReactNode {
   return (
     <View className={twMerge('w-full max-w-page flex-1 self-center', className)}>
       <FlashList

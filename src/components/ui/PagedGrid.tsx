@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ActivityIndicator, Platform, useWindowDimensions, View } from 'react-native';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { describeError, t } from '@/i18n';
 import { usePalette } from '@/theme/ThemeScope';
@@ -11,13 +12,15 @@ import { Text } from './Text';
 
 const WIDEST_GRID = 1120;
 const ROOMY_TILE = 210;
+const WIDE_TILE = 340;
 /** With each cell's own 6, this makes the screen's 16 at the edge. */
 const PADDING = { padding: 10 };
 
-function useColumns(): number {
+function useColumns(wideTiles?: boolean): number {
   const { width, fontScale } = useWindowDimensions();
-  const fewest = fontScale > 1.5 ? 1 : 2;
-  return Math.max(fewest, Math.floor(Math.min(width, WIDEST_GRID) / (ROOMY_TILE * fontScale)));
+  const fewest = wideTiles || fontScale > 1.5 ? 1 : 2;
+  const tile = wideTiles ? WIDE_TILE : ROOMY_TILE;
+  return Math.max(fewest, Math.floor(Math.min(width, WIDEST_GRID) / (tile * fontScale)));
 }
 
 /** The foot of a list that has more to come. */
@@ -42,6 +45,11 @@ interface Props<Item> {
   /** One tile's `Bone`s. */
   tileSkeleton: ReactNode;
   empty: ReactNode;
+  /** One to a row on a phone. */
+  wideTiles?: boolean;
+  /** What the grid is the answer to. When that changes, it goes back to the top. */
+  question?: unknown;
+  footer?: ReactNode;
 }
 
 /** An endless grid, which gains columns on a wide window. */
@@ -50,8 +58,13 @@ export function PagedGrid<Item extends { id: string }>({
   renderTile,
   tileSkeleton,
   empty,
+  wideTiles,
+  question,
+  footer,
 }: Props<Item>): ReactNode {
-  const columns = useColumns();
+  const columns = useColumns(wideTiles);
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [question]);
   const [pulled, setPulled] = useState(false);
   const refresh = (): void => {
     setPulled(true);
@@ -75,6 +88,8 @@ export function PagedGrid<Item extends { id: string }>({
         ) : (
           <List
             key={columns}
+            ref={list}
+            keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
             className="max-w-wide"
             contentContainerStyle={PADDING}
             data={items}
@@ -85,7 +100,12 @@ export function PagedGrid<Item extends { id: string }>({
             onEndReachedThreshold={1}
             refreshing={pulled && !query.isPaused}
             onRefresh={refresh}
-            ListFooterComponent={<MoreToLoad query={query} />}
+            ListFooterComponent={
+              <>
+                <MoreToLoad query={query} />
+                {footer}
+              </>
+            }
           />
         )
       }

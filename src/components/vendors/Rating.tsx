@@ -22,7 +22,7 @@ export function Rating({
       accessible
       role="img"
       aria-label={t('vendors.rated', { average, reviews })}
-      className="flex-row items-center gap-1"
+      className="flex-row flex-wrap items-center gap-x-1"
     >
       <Icon glyph={Star} tone="star" size={14} filled />
       <Text variant="control">{average}</Text>

@@ -5,14 +5,21 @@ import type { ReactNode } from 'react';
 import { t } from '@/i18n';
 import { messageAssistant } from '@/store/chat/openThread';
 import type { Vendor } from '@/types/catalogue';
+import { CompareBar, RoomForCompareBar } from '../compare/CompareBar';
+import { CompareButton } from '../compare/CompareButton';
+import { VendorDeals } from '../deals/VendorDeals';
 import { Gallery } from '../gallery/Gallery';
 import { GalleryScreen } from '../gallery/GalleryScreen';
+import { VendorWeddings } from '../realWeddings/VendorWeddings';
+import { VendorReviews } from '../reviews/VendorReviews';
 import { Button } from '../ui/Button';
 import { RowGroup } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { SaveButton } from '../wishlist/SaveButton';
+import { HireButton } from './HireButton';
 import { CATEGORY_SCENES, categoryAndParish, priceRange } from './labels';
 import { Rating } from './Rating';
 import { VendorContacts } from './VendorContacts';
@@ -38,13 +45,26 @@ export function VendorDetail({ vendor }: { vendor: Vendor }): ReactNode {
           <Text variant="mono">{priceRange(vendor)}</Text>
         </>
       }
+      tools={
+        vendor.published && (
+          <>
+            <CompareButton vendor={vendor} />
+            <SaveButton vendor={vendor} />
+          </>
+        )
+      }
+      floating={<CompareBar />}
       actions={
-        <Button
-          icon={MessageCircle}
-          label={t('vendors.message')}
-          onPress={() => messageAssistant(vendor.id)}
-          className="flex-1"
-        />
+        <>
+          <Button
+            look="secondary"
+            icon={MessageCircle}
+            label={t('vendors.message')}
+            onPress={() => messageAssistant(vendor.id)}
+            className="flex-1"
+          />
+          <HireButton vendor={vendor} />
+        </>
       }
     >
       {!vendor.published && <Notice message={t('vendors.unpublished')} />}
@@ -54,6 +74,9 @@ export function VendorDetail({ vendor }: { vendor: Vendor }): ReactNode {
         </Text>
       )}
       <VendorContacts vendor={vendor} />
+      <VendorDeals vendorId={vendor.id} />
+      <VendorReviews vendor={vendor} />
+      <VendorWeddings vendorId={vendor.id} />
       <RowGroup>
         <Row icon={MapPin} title={t('vendors.basedIn', { place })} />
         <Row
@@ -63,6 +86,7 @@ export function VendorDetail({ vendor }: { vendor: Vendor }): ReactNode {
           caption={t('vendors.messageHelp.caption')}
         />
       </RowGroup>
+      <RoomForCompareBar />
     </GalleryScreen>
   );
 }

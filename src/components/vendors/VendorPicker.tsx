@@ -23,7 +23,7 @@ interface Props {
 
 export function VendorPicker({ onPick, onClose }: Props): ReactNode {
   const [typed, setTyped] = useState('');
-  const search = useVendorSearch(typed);
+  const search = useVendorSearch({ typed });
   const { height } = useWindowDimensions();
 
   const results = (vendors: VendorSummary[]): ReactNode =>

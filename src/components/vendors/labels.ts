@@ -2,6 +2,7 @@ import { formatMoney, groupDigits } from '@/domain/money';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
 import type { Vendor, VendorCategory, VendorSummary } from '@/types/catalogue';
+import { Constants } from '@/types/database';
 import type { Scene } from '../ui/Art';
 
 /** What stands in for a vendor's photo. */
@@ -19,11 +20,20 @@ export const CATEGORY_SCENES: Record<VendorCategory, Scene> = {
   other: 'bouquet',
 };
 
+export const VENDOR_CATEGORIES = Constants.public.Enums.vendor_category;
+
+export function isVendorCategory(name: unknown): name is VendorCategory {
+  return VENDOR_CATEGORIES.some((category) => category === name);
+}
+
 export function categoryAndParish({ category, parish }: VendorSummary): string {
   return dotted(t(`vendors.categories.${category}`), parish);
 }
 
-export function priceRange({ price_min_jmd: min, price_max_jmd: max }: Vendor): string {
+export function priceRange({
+  price_min_jmd: min,
+  price_max_jmd: max,
+}: Pick<Vendor, 'price_min_jmd' | 'price_max_jmd'>): string {
   if (min === null)
     return max === null
       ? t('vendors.price.ask')

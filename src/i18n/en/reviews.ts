@@ -1,1 +1,30 @@
-export const reviews = {} as const;
+export const reviews = {
+  title: 'Reviews',
+  none: 'No reviews yet. Couples who hire this vendor can write one.',
+  stars_one: '1 star',
+  stars_other: '{{count}} stars',
+  yours: 'Your review',
+  report: 'Report',
+  reportBy: 'Report the review by {{name}}',
+  invitation: 'You hired {{name}}. Tell other couples how it went.',
+  write: 'Write a review',
+  edit: 'Edit your review',
+  rating: 'Rating',
+  hint: 'From 10 to 1,000 characters. Anyone can read it, with your name.',
+  post: 'Post review',
+  saved: 'Thank you! Your review is saved.',
+  hidden: 'Our team has hidden this review, so only you can see it.',
+  delete: 'Delete review',
+  deleteTitle: 'Delete your review?',
+  notHired: {
+    title: 'Hire this vendor first',
+    message: 'Reviews come only from couples who have hired them.',
+    action: 'See the vendor',
+  },
+  errors: {
+    rating_required: 'Choose from 1 to 5 stars.',
+    review_too_short: 'Write at least 10 characters.',
+    review_needs_hire: 'You can review a vendor once you have hired them.',
+    review_vendor_gone: "This vendor is no longer listed, so they can't be reviewed.",
+  },
+} as const;

@@ -1,6 +1,12 @@
 export const shell = {
   tabs: { home: 'Home', plan: 'Plan', profile: 'Profile' },
-  tools: { label: 'Planning tools', checklist: 'Checklist', guests: 'Guests' },
+  tools: {
+    label: 'Planning tools',
+    checklist: 'Checklist',
+    guests: 'Guests',
+    budget: 'Budget',
+    wishlist: 'Wishlist',
+  },
   offlinePlanning: "You're offline. Changes will sync later.",
   refused: {
     title_one: "A change wasn't saved",

@@ -1,4 +1,5 @@
 export const vendors = {
+  title: 'Vendors',
   detailTitle: 'Vendor',
   categories: {
     venue: 'Venue',
@@ -13,7 +14,12 @@ export const vendors = {
     photographer: 'Photographer',
     other: 'Other',
   },
-  price: { from: 'from {{amount}}', upTo: 'up to {{amount}}', ask: 'Ask for a price' },
+  price: {
+    starting: 'from',
+    from: 'from {{amount}}',
+    upTo: 'up to {{amount}}',
+    ask: 'Ask for a price',
+  },
   reviews_one: '1 review',
   reviews_other: '{{count}} reviews',
   rated: 'Rated {{average}} out of 5, from {{reviews}}',
@@ -41,6 +47,64 @@ export const vendors = {
     message: 'Your wedding assistant can suggest others like them.',
     action: 'Ask the assistant',
   },
+  search: {
+    hint: 'Try “cake in MoBay”',
+    found_one: '1 vendor',
+    found_other: '{{total}} vendors',
+    category: 'Category',
+    parish: 'Parish',
+    hasDeal: 'Has deal',
+    deal: 'Deal',
+    unrated: 'New',
+    sortBy: 'Sort by',
+    sorts: {
+      best: 'Best match',
+      rating: 'Top rated',
+      priceLow: 'Lowest price',
+      priceHigh: 'Highest price',
+    },
+    widen: 'Try fewer words or filters. Or ask your wedding assistant, who can look for you.',
+    showAll: 'Show all vendors',
+    none: {
+      title: 'Vendors are on their way',
+      message:
+        "We're adding venues, caterers and more from across Jamaica. Until then, your wedding assistant can help you find them.",
+    },
+  },
+  hire: {
+    action: 'Hire',
+    booked: 'Booked',
+    title: 'Hire {{name}}',
+    bookedTitle: '{{name}} is booked',
+    explanation:
+      "This adds them to your budget. It doesn't contact or pay them, so agree the date with them too.",
+    undoing: 'Record payments in your budget. If plans change, delete them from it.',
+    amount: 'Amount',
+    confirm: 'Add to budget',
+    done: '{{name}} is in your budget.',
+    openBudget: 'Open budget',
+  },
+  compare: {
+    title: 'Compare',
+    add: 'Add to compare: {{name}}',
+    remove: 'Remove from compare: {{name}}',
+    chosen: '{{count}} of {{most}} chosen',
+    full: {
+      title: 'Replace {{oldest}}?',
+      message:
+        'You can compare {{most}} vendors at a time. {{name}} will take the place of the one you chose first.',
+      confirm: 'Replace',
+    },
+    rows: { category: 'Category', price: 'Price range', rating: 'Rating', parish: 'Parish' },
+    another: 'Add another vendor',
+    clear: 'Clear all',
+    none: {
+      title: 'See vendors side by side',
+      message: "Tap the columns button on a vendor's page to compare up to three.",
+    },
+  },
+  browse: 'Browse vendors',
+  unlisted: 'No longer listed',
   picker: {
     title: 'Choose a vendor',
     search: 'Search vendors',

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { t } from '@/i18n';
+import { removeFromCompare } from '@/store/compare';
+import type { ComparedVendor } from '@/types/directory';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { Tap } from '../ui/Tap';
+import { Text } from '../ui/Text';
+import { priceRange } from '../vendors/labels';
+import { Rating } from '../vendors/Rating';
+import { VendorPhoto } from '../vendors/VendorPhoto';
+
+type Column = ComparedVendor & { listed: boolean };
+
+const ROWS = [
+  {
+    name: 'category',
+    cell: ({ category }: Column): ReactNode => <Text>{t(`vendors.categories.${category}`)}</Text>,
+  },
+  {
+    name: 'price',
+    cell: (vendor: Column): ReactNode => (
+      <Text variant="mono" className="text-[13px]">
+        {priceRange(vendor)}
+      </Text>
+    ),
+  },
+  { name: 'rating', cell: (vendor: Column): ReactNode => <Rating vendor={vendor} withCount /> },
+  { name: 'parish', cell: ({ parish }: Column): ReactNode => <Text>{parish}</Text> },
+] as const;
+
+function ColumnHead({ vendor, alone }: { vendor: Column; alone: boolean }): ReactNode {
+  return (
+    <View role="columnheader" className="flex-1">
+      <Tap onPress={() => router.push(`/vendor/${vendor.id}`)} className="gap-1.5">
+        <VendorPhoto
+          vendor={vendor}
+          className={`w-full rounded-xl ${alone ? 'aspect-[2/1]' : 'aspect-square'}`}
+        />
+        <Text variant="strong">{vendor.name}</Text>
+        {!vendor.listed && (
+          <Text variant="caption" tone="warning">
+            {t('vendors.unlisted')}
+          </Text>
+        )}
+      </Tap>
+      <View className="absolute -right-2.5 -top-2.5">
+        <IconButton
+          look="surface"
+          icon={X}
+          label={t('vendors.compare.remove', { name: vendor.name })}
+          onPress={() => removeFromCompare(vendor.id)}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Each row's name sits above its cells, so that three columns fit a small phone. */
+export function CompareTable({ vendors }: { vendors: Column[] }): ReactNode {
+  return (
+    <Card role="table" aria-label={t('vendors.compare.title')}>
+      <View role="row" className="flex-row gap-2.5 p-3">
+        {vendors.map((vendor) => (
+          <ColumnHead key={vendor.id} vendor={vendor} alone={vendors.length === 1} />
+        ))}
+      </View>
+      {ROWS.map(({ name, cell }) => (
+        <View key={name} role="rowgroup" className="gap-1 border-t border-line p-3">
+          <View role="row">
+            <Text role="rowheader" variant="label">
+              {t(`vendors.compare.rows.${name}`)}
+            </Text>
+          </View>
+          <View role="row" className="flex-row gap-2.5">
+            {vendors.map((vendor) => (
+              <View key={vendor.id} role="cell" className="flex-1">
+                {vendor.listed ? cell(vendor) : <Text tone="muted">–</Text>}
+              </View>
+            ))}
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import { useState, type ReactNode } from 'react';
+import { budgetItemForm } from '@/domain/budget';
+import { groupDigits } from '@/domain/money';
+import { useHiredItem } from '@/hooks/budget/useBudget';
+import { useProfile } from '@/hooks/usePlanRows';
+import { useZodForm } from '@/hooks/useZodForm';
+import { t } from '@/i18n';
+import { hireVendor } from '@/store/budget';
+import { toast } from '@/store/feedback';
+import { gate } from '@/store/gate';
+import type { Vendor } from '@/types/catalogue';
+import { Button } from '../ui/Button';
+import { MoneyField } from '../ui/form/TextFields';
+import { FailureNotice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { Tag } from '../ui/Tag';
+import { Text } from '../ui/Text';
+
+const hireForm = budgetItemForm.pick({ planned_jmd: true });
+
+function HireSheet({ vendor, onClose }: { vendor: Vendor; onClose: () => void }): ReactNode {
+  const { name } = vendor;
+  const booked = useHiredItem(vendor.id);
+  const suggested = booked?.planned_jmd ?? vendor.price_min_jmd;
+  const form = useZodForm(
+    hireForm,
+    { planned_jmd: suggested === null ? '' : groupDigits(suggested) },
+    async ({ planned_jmd }) => {
+      await hireVendor(vendor, planned_jmd);
+      onClose();
+      toast(t('vendors.hire.done', { name }));
+    },
+  );
+  return (
+    <Sheet
+      title={t(booked ? 'vendors.hire.bookedTitle' : 'vendors.hire.title', { name })}
+      onClose={onClose}
+    >
+      <Text tone="muted">{t(booked ? 'vendors.hire.undoing' : 'vendors.hire.explanation')}</Text>
+      <MoneyField
+        control={form.control}
+        name="planned_jmd"
+        label={t('vendors.hire.amount')}
+        onSubmitEditing={form.submit}
+      />
+      <FailureNotice error={form.failure} />
+      <Button
+        label={t(booked ? 'common.save' : 'vendors.hire.confirm')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
+      {booked && (
+        <Button
+          look="secondary"
+          label={t('vendors.hire.openBudget')}
+          onPress={() => {
+            onClose();
+            router.dismissTo('/plan?tool=budget');
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function HireButton({ vendor }: { vendor: Vendor }): ReactNode {
+  const [asking, setAsking] = useState(false);
+  const booked = useHiredItem(vendor.id);
+  // Staff have no budget to hire into.
+  if (useProfile()?.role === 'staff') return null;
+  return (
+    <>
+      <Button
+        look={booked ? 'secondary' : 'primary'}
+        icon={booked && Check}
+        label={t(booked ? 'vendors.hire.booked' : 'vendors.hire.action')}
+        onPress={() => gate('wedding', () => setAsking(true))}
+        className="flex-1"
+      />
+      {asking && <HireSheet vendor={vendor} onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
+export function BookedTag({ vendorId }: { vendorId: string }): ReactNode {
+  return useHiredItem(vendorId) && <Tag tint="accent" label={t('vendors.hire.booked')} />;
+}
