@@ -86,6 +86,8 @@ begin
   select * into wanted, closely from private.read_search(sought, false);
   if wanted is not null and (select count(*) from private.vendor_index where words @@ wanted) = 0 then
     select * into wanted, closely from private.read_search(sought, true);
+    -- "Sea grape" for Seagrape.
+    wanted := wanted || private.word_query('own', replace(whole_name, ' ', ''));
   end if;
   wanted := coalesce(private.all_of(wanted, private.all_of(
     private.word_query('category', in_category::text), private.word_query('parish', in_parish))), 'listed');
