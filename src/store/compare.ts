@@ -1,19 +1,28 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { persist } from 'zustand/middleware';
 import { t } from '@/i18n';
-import { CACHE_PREFIX } from '@/lib/userDisk';
 import type { ComparedVendor } from '@/types/directory';
 import { useDevice } from './device';
 import { confirm } from './feedback';
+import { keptOnDevice } from './keptOnDevice';
+
+interface Compare {
+  vendors: ComparedVendor[];
+}
 
 export const MOST_COMPARED = 3;
+const STORED = z.object({
+  vendors: z
+    .object({ id: z.string(), photo_urls: z.string().array(), avg_rating: z.number() })
+    .array(),
+});
 
 /** Oldest first. It stays on the device, so a visitor can compare too. */
-export const useCompare = create<{ vendors: ComparedVendor[] }>()(
-  persist((): { vendors: ComparedVendor[] } => ({ vendors: [] }), {
-    name: `${CACHE_PREFIX}:compare`,
-    storage: createJSONStorage(() => AsyncStorage),
+export const useCompare = create<Compare>()(
+  persist((): Compare => ({ vendors: [] }), {
+    ...keptOnDevice<Compare>('compare', STORED),
+    skipHydration: false,
   }),
 );
 
