@@ -4,6 +4,9 @@ import { Problem } from '@/domain/problem';
 /** Part of every key. Raise it, with a migration, when a stored shape changes. */
 export const CACHE_PREFIX = 'irie:v1';
 
+/** What `list` gives for a value that the device fails to read. No JSON parser accepts it. */
+export const UNREADABLE = 'unreadable';
+
 export type DeviceStorage = Pick<
   AsyncStorageStatic,
   'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'
@@ -29,7 +32,7 @@ export class UserDisk {
   /** The entries whose keys start with `folder`, in key order. */
   async list(folder: string): Promise<[key: string, value: string][]> {
     const keys = (await this.keys()).filter((key) => key.startsWith(folder)).sort();
-    const entries = await this.storage.multiGet(keys.map((key) => this.prefix + key));
+    const entries = await this.readAll(keys.map((key) => this.prefix + key));
     return entries.flatMap(([key, value]) =>
       value === null ? [] : [[key.slice(this.prefix.length), value]],
     );
@@ -61,6 +64,16 @@ export class UserDisk {
     this.closed = true;
     const keys = await this.keys();
     await this.removeItems(keys.filter((key) => !exceptFolder || !key.startsWith(exceptFolder)));
+  }
+
+  /** One bad value fails a whole `multiGet`, and must not hide the others. */
+  private async readAll(keys: string[]): ReturnType<DeviceStorage['multiGet']> {
+    try {
+      return await this.storage.multiGet(keys);
+    } catch {
+      if (keys.length === 1) return keys.map((key) => [key, UNREADABLE]);
+      return (await Promise.all(keys.map((key) => this.readAll([key])))).flat();
+    }
   }
 
   private async keys(): Promise<string[]> {

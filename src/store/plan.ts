@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { Problem } from '@/domain/problem';
-import { t } from '@/i18n';
+import { isProblem, Problem } from '@/domain/problem';
+import { describeError, t } from '@/i18n';
 import type { UserDisk } from '@/lib/userDisk';
 import { exchangePlan } from '@/services/plan';
 import type { Fields, KindName } from '@/sync/kinds';
 import { Replica, type PlanView } from '@/sync/replica';
 import { requireOnline } from './connection';
-import { attempt, offer } from './feedback';
+import { attempt, offer, toast } from './feedback';
 
 interface Plan extends PlanView {
   /** Why the last sync failed, if it did. */
@@ -34,7 +34,7 @@ export async function openPlan(disk: UserDisk): Promise<void> {
     onView: (view) => replica === opened && usePlan.setState(view),
   });
   replica = opened;
-  await opened.load();
+  if ((await opened.load()).wasDamaged) toast(describeError('cache_damaged'));
 }
 
 export function closePlan(): void {
@@ -51,6 +51,8 @@ export async function syncPlan(): Promise<void> {
     await syncing.sync();
   } catch (error) {
     failure = error;
+    const wasFull = isProblem(usePlan.getState().failure, 'storage_full');
+    if (isProblem(error, 'storage_full') && !wasFull) toast(describeError('cache_full'));
     throw error;
   } finally {
     if (replica === syncing) usePlan.setState({ failure });
@@ -77,6 +79,14 @@ export async function updateRecord<Name extends KindName>(
   edits: Partial<Fields<Name>>,
 ): Promise<void> {
   await openReplica().update(kind, id, edits);
+  syncInBackground();
+}
+
+export async function updateRecords<Name extends KindName>(
+  kind: Name,
+  editsById: Record<string, Partial<Fields<Name>>>,
+): Promise<void> {
+  await openReplica().updateMany(kind, editsById);
   syncInBackground();
 }
 

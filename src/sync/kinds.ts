@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { MAX_BUDGET_ITEMS, MAX_PAYMENTS } from '@/domain/budget';
 import { MAX_TASKS } from '@/domain/checklist';
 import { MAX_GUESTS } from '@/domain/guests';
@@ -116,6 +117,14 @@ export type Fields<Name extends KindName> = Pick<
   RowOf<Name>,
   (typeof KINDS)[Name]['columns'][number] & keyof RowOf<Name>
 >;
+
+export const storedChange = z.object({
+  id: z.string(),
+  kind: z.enum(Object.keys(KINDS)),
+  recordId: z.string(),
+  fields: z.object({}).nullable(),
+  editedMs: z.number(),
+});
 
 export function kindOf(name: string): Kind {
   return KINDS[name as KindName];

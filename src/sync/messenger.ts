@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { mergeMessages, recentHistory, type Conversation, type UnsentMessage } from '@/domain/chat';
 import { Problem } from '@/domain/problem';
 import type { UserDisk } from '@/lib/userDisk';
@@ -15,6 +16,13 @@ const REFUSALS = [
   'message_empty',
   'invalid_input',
 ];
+
+const storedMessage = z.object({
+  id: z.string(),
+  threadId: z.string(),
+  text: z.string(),
+  sentAt: z.string(),
+});
 
 export interface ChatView {
   /** By thread id. Null is a thread that has ended. */
@@ -37,8 +45,8 @@ export class Messenger {
   private readonly refused: Outbox<UnsentMessage>;
 
   constructor(private readonly world: Surroundings) {
-    this.waiting = new Outbox(world.disk, 'messages');
-    this.refused = new Outbox(world.disk, 'refused-messages');
+    this.waiting = new Outbox(world.disk, 'messages', storedMessage);
+    this.refused = new Outbox(world.disk, 'refused-messages', storedMessage);
   }
 
   get hasWaiting(): boolean {
@@ -55,11 +63,12 @@ export class Messenger {
       this.world.disk
         .getItem(HISTORY_KEY)
         .then((json) => JSON.parse(json ?? '[]') as Conversation[])
+        .then((stored) => stored.map((kept) => [kept.thread.id, kept] as const))
         .catch(() => []),
       this.waiting.load(),
       this.refused.load(),
     ]);
-    this.conversations = Object.fromEntries(history.map((kept) => [kept.thread.id, kept]));
+    this.conversations = Object.fromEntries(history);
     this.publish();
     return damaged;
   }

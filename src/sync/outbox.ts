@@ -1,4 +1,5 @@
-import type { UserDisk } from '@/lib/userDisk';
+import type { z } from 'zod';
+import { UNREADABLE, type UserDisk } from '@/lib/userDisk';
 
 export const OUTBOX_FOLDER = 'outbox:';
 
@@ -6,11 +7,14 @@ export const OUTBOX_FOLDER = 'outbox:';
 export class Outbox<Entry extends { id: string }> {
   private readonly folder: string;
   private stored: { key: string; entry: Entry }[] = [];
+  /** Keys of entries that have left, but are still on disk. */
+  private readonly lingering: string[] = [];
   private lastPosition = 0;
 
   constructor(
     private readonly disk: UserDisk,
     lane: string,
+    private readonly shape: z.ZodType,
   ) {
     this.folder = `${OUTBOX_FOLDER}${lane}:`;
   }
@@ -19,19 +23,24 @@ export class Outbox<Entry extends { id: string }> {
     return this.stored.map(({ entry }) => entry);
   }
 
-  /** Reads what earlier runs left, and gives the number of entries that were damaged. */
+  /** Reads what earlier runs left, and gives the number of entries that it could not. */
   async load(): Promise<number> {
+    const found = await this.disk.list(this.folder).catch(() => null);
+    if (!found) return 1;
     const damaged: string[] = [];
-    for (const [key, json] of await this.disk.list(this.folder)) {
+    for (const [key, json] of found) {
       try {
-        this.stored.push({ key, entry: JSON.parse(json) as Entry });
+        const entry: unknown = JSON.parse(json);
+        this.shape.parse(entry);
+        this.stored.push({ key, entry: entry as Entry });
         this.lastPosition = parseInt(key.slice(this.folder.length), 10);
       } catch {
-        damaged.push(key);
+        // One that the disk would not hand over may be readable at the next launch.
+        if (json !== UNREADABLE) damaged.push(key);
       }
     }
-    await this.disk.removeItems(damaged);
-    return damaged.length;
+    await this.disk.removeItems(damaged).catch(() => undefined);
+    return found.length - this.stored.length;
   }
 
   /** Keeps all of the entries, or throws and keeps none. */
@@ -58,7 +67,14 @@ export class Outbox<Entry extends { id: string }> {
     const leaving = new Set(ids);
     const keys = this.stored.filter(({ entry }) => leaving.has(entry.id)).map(({ key }) => key);
     this.stored = this.stored.filter(({ entry }) => !leaving.has(entry.id));
-    await resultSaved;
-    await this.disk.removeItems(keys);
+    // A saved result includes all the earlier ones that could not be saved.
+    if (resultSaved) keys.unshift(...this.lingering.splice(0));
+    try {
+      await resultSaved;
+      await this.disk.removeItems(keys);
+    } catch (error) {
+      this.lingering.push(...keys);
+      throw error;
+    }
   }
 }

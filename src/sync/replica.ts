@@ -1,9 +1,10 @@
 import { Problem } from '@/domain/problem';
 import type { UserDisk } from '@/lib/userDisk';
 import type { Change, PlanTables, SyncReply, SyncRequest } from '@/types/plan';
-import { kindOf, type Fields, type KindName } from './kinds';
+import { kindOf, storedChange, type Fields, type KindName } from './kinds';
 import { Outbox } from './outbox';
-import { serialised } from './serialised';
+import { pushAll } from './push';
+import { serialised, takingTurns } from './serialised';
 import {
   EMPTY_SNAPSHOT,
   loadSnapshot,
@@ -11,9 +12,8 @@ import {
   type Refusal,
   type Snapshot,
 } from './snapshot';
-import { currentId, rowsIn, twinAmong, withPending, withPulled, type Row } from './tables';
+import { clearOf, currentId, rowsIn, twinAmong, withPending, withPulled, type Row } from './tables';
 
-const CHANGES_PER_CALL = 200;
 const LONGEST_ROUND_TRIP_MS = 30_000;
 
 type Settle = (choice: 'send' | 'undo') => Promise<void>;
@@ -40,22 +40,29 @@ export class Replica {
   private shown: PlanTables = {};
   private readonly outbox: Outbox<Change>;
   private readonly held = new Set<string>();
-  private lastEdit: Promise<unknown> = Promise.resolve();
+  /** A change holds its whole record, so it must start from the result of the one before. */
+  private readonly inTurn = takingTurns();
+  private readonly afterEarlierSaves = takingTurns();
 
   constructor(private readonly world: Surroundings) {
-    this.outbox = new Outbox(world.disk, 'plan');
+    this.outbox = new Outbox(world.disk, 'plan', storedChange);
   }
 
-  async load(): Promise<void> {
-    const [snapshot, damaged] = await Promise.all([
+  /** Tells whether the stored plan was damaged, in which case the next sync pulls it all again. */
+  async load(): Promise<{ wasDamaged: boolean }> {
+    const [{ snapshot, wasDamaged }, unreadChanges] = await Promise.all([
       loadSnapshot(this.world.disk),
       this.outbox.load(),
     ]);
-    const lost = damaged
-      ? [{ id: this.world.newId(), label: null, reason: 'storage_damaged' }]
-      : [];
-    this.snapshot = { ...snapshot, refusals: [...snapshot.refusals, ...lost] };
+    this.snapshot = snapshot;
+    if (unreadChanges > 0) {
+      const lost = { id: this.world.newId(), label: null, reason: 'storage_damaged' };
+      const warned = { ...snapshot, refusals: [...snapshot.refusals, lost] };
+      // A full disk must not stop the launch, and the warning shows either way.
+      await this.replaceSnapshot(warned, []).catch(() => undefined);
+    }
     this.publish();
+    return { wasDamaged };
   }
 
   /** Gives the records' ids once they are on disk. One that has a twin is written over that. */
@@ -82,10 +89,21 @@ export class Replica {
     id: string,
     edits: Partial<Fields<Name>>,
   ): Promise<void> {
+    return this.updateMany(kind, { [id]: edits });
+  }
+
+  /** Takes the edits by record id, and keeps all of them or none. */
+  updateMany<Name extends KindName>(
+    kind: Name,
+    editsById: Record<string, Partial<Fields<Name>>>,
+  ): Promise<void> {
     return this.inTurn(async () => {
-      const row = this.rowOf(kind, id);
-      if (!row) throw new Problem('record_missing');
-      await this.enqueue([this.change(kind, id, { ...row, ...edits })]);
+      const changes = Object.entries(editsById).map(([id, edits]) => {
+        const row = this.rowOf(kind, id);
+        if (!row) throw new Problem('record_missing');
+        return this.change(kind, id, { ...row, ...edits });
+      });
+      await this.enqueue(changes);
     });
   }
 
@@ -117,20 +135,35 @@ export class Replica {
   }
 
   /** Pushes all that is waiting and pulls what is new. If it throws, the changes are still kept. */
-  readonly sync = serialised(async () => {
-    do {
-      const { disk, exchange, now } = this.world;
-      const changes = this.sendable().slice(0, CHANGES_PER_CALL);
-      const askedMs = now();
-      const reply = await exchange({ owner: disk.userId, since: this.snapshot.revision, changes });
-      // A reply that waited while the app was suspended no longer tells the time.
-      const isStale = now() - askedMs > LONGEST_ROUND_TRIP_MS;
-      const clockOffsetMs = isStale ? this.snapshot.clockOffsetMs : reply.serverMs - now();
-      await this.accept(changes, reply, clockOffsetMs);
-    } while (this.sendable().length > 0);
-  });
+  readonly sync = serialised(() =>
+    pushAll({
+      sendable: (stuck) => this.sendable(stuck),
+      send: (changes) => this.send(changes),
+      refuse: (change, reason) => this.refuse(change, reason),
+    }),
+  );
 
-  private async accept(sent: Change[], reply: SyncReply, clockOffsetMs: number): Promise<void> {
+  private async send(changes: Change[]): Promise<void> {
+    const { disk, exchange, now } = this.world;
+    const askedMs = now();
+    const reply = await exchange({ owner: disk.userId, since: this.snapshot.revision, changes });
+    // A reply that waited while the app was suspended no longer tells the time.
+    const isStale = now() - askedMs > LONGEST_ROUND_TRIP_MS;
+    const clockOffsetMs = isStale ? this.snapshot.clockOffsetMs : reply.serverMs - now();
+    await this.accept(changes, reply, clockOffsetMs);
+  }
+
+  private refuse(change: Change, reason: string): Promise<void> {
+    const { revision, clockOffsetMs } = this.snapshot;
+    const verdicts = [{ id: change.id, outcome: 'refused' as const, reason }];
+    return this.accept([change], { verdicts, rows: {}, deletions: [], revision }, clockOffsetMs);
+  }
+
+  private async accept(
+    sent: Change[],
+    reply: Omit<SyncReply, 'serverMs'>,
+    clockOffsetMs: number,
+  ): Promise<void> {
     const refused = reply.verdicts
       .filter(
         ({ outcome, id }) =>
@@ -171,13 +204,6 @@ export class Replica {
     };
   }
 
-  /** A change holds its whole record, so it must start from the result of the one before. */
-  private inTurn<Result>(edit: () => Promise<Result>): Promise<Result> {
-    const result = this.lastEdit.then(edit);
-    this.lastEdit = result.catch(() => undefined);
-    return result;
-  }
-
   private async enqueue(changes: Change[]): Promise<void> {
     await this.outbox.add(changes);
     this.publish();
@@ -186,7 +212,7 @@ export class Replica {
   private replaceSnapshot(next: Snapshot, changedIds: string[]): Promise<void> {
     const previous = this.snapshot;
     this.snapshot = next;
-    return saveSnapshot(this.world.disk, previous, next, changedIds);
+    return this.afterEarlierSaves(() => saveSnapshot(this.world.disk, previous, next, changedIds));
   }
 
   private publish(): void {
@@ -196,8 +222,9 @@ export class Replica {
     this.world.onView({ tables: this.shown, revision, refusals, waiting: waiting.length });
   }
 
-  private sendable(): Change[] {
-    return this.outbox.entries.filter(({ id }) => !this.held.has(id));
+  private sendable(stuck: Change[]): Change[] {
+    const released = this.outbox.entries.filter(({ id }) => !this.held.has(id));
+    return clearOf(stuck, released, this.snapshot.tables);
   }
 
   private rowOf(kind: string, id: string): Row | undefined {
@@ -205,8 +232,8 @@ export class Replica {
   }
 
   private labelOf(change: Change | undefined): string | null {
-    const row = change && this.rowOf(change.kind, change.recordId);
-    const label = row?.name ?? row?.title ?? row?.label;
+    const row = change && (this.rowOf(change.kind, change.recordId) ?? change.fields);
+    const label = row?.name ?? row?.title ?? row?.label ?? row?.note;
     return typeof label === 'string' ? label : null;
   }
 }

@@ -15,3 +15,13 @@ export function serialised(job: () => Promise<void>): () => Promise<void> {
     return waiting;
   };
 }
+
+/** Gives a function that starts each job once those handed to it before have ended. */
+export function takingTurns(): <Result>(job: () => Promise<Result>) => Promise<Result> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (job) => {
+    const result = last.then(job);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { UserDisk } from '@/lib/userDisk';
 import type { PlanTables } from '@/types/plan';
 import { rowsIn, type Row } from './tables';
@@ -29,20 +30,41 @@ const SHARD_FOLDER = 'plan:rows:';
 // and one edit rewrites a sixteenth of the plan.
 const SHARD_NAMES = [...'0123456789abcdef'];
 
-/** Gives an empty snapshot if the stored one is damaged: the server has all of it. */
-export async function loadSnapshot(disk: UserDisk): Promise<Snapshot> {
-  try {
-    const [head, shards] = await Promise.all([disk.getItem(HEAD_KEY), disk.list(SHARD_FOLDER)]);
-    if (!head || shards.length < SHARD_NAMES.length) return EMPTY_SNAPSHOT;
-    const tables: Shard = {};
-    for (const [, json] of shards) {
-      for (const [name, rows] of Object.entries(JSON.parse(json) as Shard)) {
-        Object.assign((tables[name] ??= {}), rows);
-      }
+const storedHead = z.object({
+  revision: z.int().nonnegative(),
+  clockOffsetMs: z.int(),
+  refusals: z.array(z.object({ id: z.string(), label: z.string().nullable(), reason: z.string() })),
+});
+
+async function loadHead(disk: UserDisk): Promise<Head> {
+  const json = await disk.getItem(HEAD_KEY);
+  return json === null ? EMPTY_SNAPSHOT : storedHead.parse(JSON.parse(json));
+}
+
+async function loadTables(disk: UserDisk): Promise<Shard> {
+  const shards = await disk.list(SHARD_FOLDER);
+  if (shards.length < SHARD_NAMES.length) throw new Error('A shard is missing.');
+  const tables: Shard = {};
+  for (const [, json] of shards) {
+    for (const [name, rows] of Object.entries(JSON.parse(json) as Shard)) {
+      if (Object.entries(rows).some(([id, row]) => row.id !== id)) throw new Error('Not rows.');
+      Object.assign((tables[name] ??= {}), rows);
     }
-    return { ...(JSON.parse(head) as Head), tables };
+  }
+  return tables;
+}
+
+/** Damaged rows are all dropped, as the server has them. Only the head holds more than that. */
+export async function loadSnapshot(
+  disk: UserDisk,
+): Promise<{ snapshot: Snapshot; wasDamaged: boolean }> {
+  let head: Head = EMPTY_SNAPSHOT;
+  try {
+    head = await loadHead(disk);
+    const tables = head.revision > 0 ? await loadTables(disk) : {};
+    return { snapshot: { ...head, tables }, wasDamaged: false };
   } catch {
-    return EMPTY_SNAPSHOT;
+    return { snapshot: { ...head, tables: {}, revision: 0 }, wasDamaged: true };
   }
 }
 
@@ -56,9 +78,12 @@ export async function saveSnapshot(
   next: Snapshot,
   changedIds: string[],
 ): Promise<void> {
+  const stored = await loadHead(disk).catch(() => null);
   // After a failed write, or one by another tab, the disk no longer holds `previous`.
-  const inStep = (await disk.getItem(HEAD_KEY)) === headOf(previous);
-  if (!inStep) await disk.removeItem(HEAD_KEY);
+  const inStep = previous.revision > 0 && stored?.revision === previous.revision;
+  // Rows may be newer than their head, which a pull mends, but never older.
+  if (!stored || stored.revision > next.revision)
+    await disk.setItem(HEAD_KEY, headOf({ ...next, revision: 0 }));
 
   const names = inStep ? changedIds.map((id) => id.charAt(0)) : SHARD_NAMES;
   const shards = new Map(names.map((name): [string, Shard] => [name, {}]));

@@ -80,3 +80,18 @@ export function withPending(tables: PlanTables, changes: readonly Change[]): Pla
   });
   return withoutOrphans(overlaid);
 }
+
+/** Leaves out `stuck`, and each later change to the same record, its twin or its children. */
+export function clearOf(stuck: Change[], changes: Change[], tables: PlanTables): Change[] {
+  const waiting = new Set<string>();
+  return changes.filter((change) => {
+    const { table, unique, parent } = kindOf(change.kind);
+    const id = currentId(tables, change.recordId);
+    const row = change.fields ?? rowsIn(tables, table)[id] ?? {};
+    const names = unique && row[unique] ? [id, `${table}:${String(row[unique])}`] : [id];
+    const needs = parent ? [...names, currentId(tables, String(row[parent.column]))] : names;
+    if (!stuck.includes(change) && !needs.some((name) => waiting.has(name))) return true;
+    for (const name of names) waiting.add(name);
+    return false;
+  });
+}

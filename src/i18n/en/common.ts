@@ -53,6 +53,8 @@ export const common = {
     storage_full: "This device is out of space, so that wasn't stored. Free some up and try again.",
     storage_damaged:
       "Some changes waiting on this device couldn't be read. Please check your latest edits.",
+    cache_full:
+      "This device is out of space, so your latest plan won't show offline. Free some up.",
     cache_damaged:
       "Some of what this device had stored couldn't be read. All that has synced is safe in your account.",
     too_long: 'Use {{value}} characters or fewer.',
