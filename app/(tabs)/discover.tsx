@@ -1,16 +1,23 @@
 import type { ReactNode } from 'react';
-import { DressShelf } from '@/components/dresses/DressShelf';
+import { Highlights } from '@/components/discover/Highlights';
+import { Shortcuts } from '@/components/discover/Shortcuts';
 import { TabScreen } from '@/components/shell/TabScreen';
+import { CartButton } from '@/components/shop/CartButton';
 import { Page } from '@/components/ui/Screen';
 import { AssistantInvitation } from '@/components/vendors/AssistantInvitation';
+import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { t } from '@/i18n';
 
+const TOPICS = ['real_weddings', 'dresses', 'posts'];
+
 export default function DiscoverRoute(): ReactNode {
+  useFreshOnFocus(TOPICS);
   return (
-    <TabScreen title={t('discover.title')}>
+    <TabScreen title={t('discover.title')} right={<CartButton />}>
       <Page>
+        <Shortcuts />
+        <Highlights />
         <AssistantInvitation />
-        <DressShelf />
       </Page>
     </TabScreen>
   );

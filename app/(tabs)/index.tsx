@@ -1,27 +1,39 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { FeaturedDeals } from '@/components/deals/FeaturedDeals';
+import { BudgetTile } from '@/components/home/BudgetTile';
 import { CountdownTile } from '@/components/home/CountdownTile';
+import { HomeWithoutWedding } from '@/components/home/HomeWithoutWedding';
 import { RsvpTile } from '@/components/home/RsvpTile';
+import { SellDressSuggestion } from '@/components/home/SellDressSuggestion';
 import { UpNext } from '@/components/home/UpNext';
 import { TabScreen } from '@/components/shell/TabScreen';
-import { WithWedding } from '@/components/shell/WithWedding';
 import { Page } from '@/components/ui/Screen';
+import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
+import { useWedding } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
 
+const TOPICS = ['deals', 'real_weddings', 'posts'];
+
 export default function HomeRoute(): ReactNode {
+  const wedding = useWedding();
+  useFreshOnFocus(TOPICS);
   return (
-    <TabScreen title={t('common.appName')} offlineMessage={t('shell.offlinePlanning')}>
-      <WithWedding>
-        {(wedding) => (
-          <Page>
-            <CountdownTile wedding={wedding} />
-            <View className="flex-row gap-3">
-              <RsvpTile />
-            </View>
-            <UpNext />
-          </Page>
-        )}
-      </WithWedding>
+    <TabScreen title={t('common.appName')} offlineMessage={wedding && t('shell.offlinePlanning')}>
+      {wedding ? (
+        <Page>
+          <CountdownTile wedding={wedding} />
+          <SellDressSuggestion wedding={wedding} />
+          <View className="flex-row gap-3">
+            <RsvpTile />
+            <BudgetTile />
+          </View>
+          <UpNext />
+          <FeaturedDeals />
+        </Page>
+      ) : (
+        <HomeWithoutWedding />
+      )}
     </TabScreen>
   );
 }

@@ -1,16 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useRealWeddings } from '@/hooks/realWeddings/useRealWeddings';
 import { t } from '@/i18n';
+import type { RealWedding } from '@/types/content';
 import { Section } from '../ui/Section';
 import { WeddingTile } from './WeddingTile';
 
-export function LatestWedding(): ReactNode {
-  const latest = useRealWeddings().data?.[0];
-  if (!latest) return null;
+export function LatestWedding({ weddings }: { weddings: RealWedding[] | undefined }): ReactNode {
+  if (!weddings?.[0]) return null;
   return (
     <Section title={t('realWeddings.title')} onSeeAll={() => router.push('/real-weddings')}>
-      <WeddingTile lead wedding={latest} />
+      <WeddingTile lead wedding={weddings[0]} />
     </Section>
   );
 }

@@ -8,4 +8,32 @@ export const home = {
   noGuests: 'Add your first guest',
   upNext: 'Up next',
   allDone: 'Nothing left to do. Enjoy it!',
+  sell: {
+    title: 'Sell dress',
+    caption: 'Give yours a second big day. It stays listed until it sells.',
+  },
+  greeting: {
+    visitor: {
+      title: 'Your Jamaican wedding starts here',
+      message:
+        'A checklist made for the island, your guests and your budget. Free, and it works offline.',
+      action: 'Sign in to start',
+    },
+    couple: {
+      title: 'Ready to start planning?',
+      message:
+        "Tell us your names and parish, and you'll have a checklist in a minute. The date can wait.",
+      action: 'Set up your wedding',
+    },
+    staff: {
+      title: 'Welcome back',
+      message: 'Answer couples, publish what is new and look into reports.',
+      action: 'Open the console',
+    },
+  },
+  assistant: {
+    title: 'Not sure where to begin?',
+    caption: 'Ask us. A real person answers, for free.',
+  },
+  vendors: { title: 'Browse vendors', caption: 'Venues, cakes, music and more, by parish' },
 } as const;
