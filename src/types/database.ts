@@ -1214,6 +1214,13 @@ export type Database = {
       };
     };
     Functions: {
+      act_on_report: {
+        Args: {
+          action: Database['public']['Enums']['report_action'];
+          report: string;
+        };
+        Returns: undefined;
+      };
       cancel_order: {
         Args: { reason?: string; target: string };
         Returns: undefined;
@@ -1369,6 +1376,7 @@ export type Database = {
         };
         Returns: Json;
       };
+      open_report_count: { Args: Record<PropertyKey, never>; Returns: number };
       payment_standing: {
         Args: {
           kind: Database['public']['Enums']['payment_purpose'];
@@ -1559,6 +1567,15 @@ export type Database = {
         Returns: undefined;
       };
       ship_order: { Args: { target: string }; Returns: undefined };
+      staff_report: { Args: { report: string }; Returns: Json };
+      staff_reports: {
+        Args: {
+          queue: Database['public']['Enums']['report_queue'];
+          skip: number;
+          take: number;
+        };
+        Returns: Json[];
+      };
       staff_threads: { Args: { skip: number; take: number }; Returns: Json[] };
       sync_plan: {
         Args: { changes: Json; owner: string; since: number };
@@ -1639,7 +1656,10 @@ export type Database = {
         | 'gifts'
         | 'lingerie';
       refund_reason: 'cancelled' | 'soldOut' | 'duplicate' | 'deleted' | 'changed';
+      report_action:
+        'dismiss' | 'hideReview' | 'showReview' | 'removeListing' | 'stopAuthor' | 'restoreAuthor';
       report_kind: 'thread' | 'listing' | 'review';
+      report_queue: 'open' | 'closed' | 'stopped';
       report_reason: 'scam' | 'abuse' | 'spam' | 'other';
       report_status: 'open' | 'dismissed' | 'upheld';
       thread_kind: 'assistant' | 'dress';
@@ -1827,7 +1847,16 @@ export const Constants = {
         'lingerie',
       ],
       refund_reason: ['cancelled', 'soldOut', 'duplicate', 'deleted', 'changed'],
+      report_action: [
+        'dismiss',
+        'hideReview',
+        'showReview',
+        'removeListing',
+        'stopAuthor',
+        'restoreAuthor',
+      ],
       report_kind: ['thread', 'listing', 'review'],
+      report_queue: ['open', 'closed', 'stopped'],
       report_reason: ['scam', 'abuse', 'spam', 'other'],
       report_status: ['open', 'dismissed', 'upheld'],
       thread_kind: ['assistant', 'dress'],
