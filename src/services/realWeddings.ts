@@ -3,8 +3,7 @@ import type { PageRequest } from '@/types/catalogue';
 import type { CreditedWedding, RealWedding } from '@/types/content';
 import { dataOf } from './api';
 import { linkedRow } from './rows';
-
-const CREDIT = 'id, name, category, parish, photo_urls, avg_rating, review_count, price_min_jmd';
+import { VENDOR_SUMMARY } from './vendors';
 
 export function fetchRealWeddings(
   { after, size }: PageRequest<RealWedding>,
@@ -25,6 +24,6 @@ export async function fetchRealWedding(id: string): Promise<CreditedWedding | nu
   const wedding = found?.[0];
   if (!wedding) return null;
   const ids = wedding.vendor_ids;
-  const vendors = await dataOf(supabase().from('vendors').select(CREDIT).in('id', ids));
+  const vendors = await dataOf(supabase().from('vendors').select(VENDOR_SUMMARY).in('id', ids));
   return { ...wedding, vendors: vendors.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)) };
 }
