@@ -1,20 +1,35 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { DressTile, DressTileBones, NoDresses } from '@/components/dresses/DressTile';
-import { PagedGrid } from '@/components/ui/PagedGrid';
-import { Screen } from '@/components/ui/Screen';
-import { useLiveListings } from '@/hooks/dresses/useListings';
+import { View } from 'react-native';
+import { Marketplace } from '@/components/dresses/Marketplace';
+import { Button } from '@/components/ui/Button';
+import { Screen, StickyBar } from '@/components/ui/Screen';
 import { t } from '@/i18n';
+import { useDevice } from '@/store/device';
+import { gate } from '@/store/gate';
 
 export default function DressesRoute(): ReactNode {
-  const listings = useLiveListings();
+  const signedIn = useDevice((device) => device.identity !== null);
   return (
     <Screen title={t('dresses.title')}>
-      <PagedGrid
-        query={listings}
-        renderTile={(listing) => <DressTile listing={listing} />}
-        tileSkeleton={<DressTileBones />}
-        empty={<NoDresses />}
-      />
+      <View className="flex-1 overflow-hidden">
+        <Marketplace />
+      </View>
+      <StickyBar className="flex-row gap-3">
+        {signedIn && (
+          <Button
+            look="secondary"
+            label={t('selling.mine')}
+            onPress={() => router.push('/listings')}
+            className="flex-1"
+          />
+        )}
+        <Button
+          label={t('selling.title')}
+          onPress={() => gate('account', () => router.push('/sell'))}
+          className="flex-1"
+        />
+      </StickyBar>
     </Screen>
   );
 }

@@ -15,6 +15,17 @@ create table public.dress_listings (
   parish text not null references public.parishes,
   status public.listing_status not null default 'awaitingFee',
   fee_payment_ref text,
+  -- Goes up with each edit, so that a review can name what was seen.
+  version integer not null default 1,
+  -- Stays until approval, so that whoever reviews it next can see what was asked for.
+  rejection_reason text check (length(rejection_reason) <= 300),
+  -- Tells a listing that its seller deleted from one that staff removed.
+  deleted boolean not null default false check (not deleted or status = 'removed'),
+  -- Folded just as the app folds what is typed.
+  search_text text not null generated always as (lower(regexp_replace(normalize(
+    title || ' ' || coalesce(designer, '') || ' size ' || size || ' ' || replace(parish, 'St ', 'St Saint ')
+    || ' ' || description, nfd), '[\u0300-\u036f''’]', '', 'g'))) stored,
+  submitted_at timestamptz not null default now(),
   created_at timestamptz not null default now(),
   -- Going live shows these files to everyone, so they must be the seller's own.
   constraint photos_not_own
@@ -23,10 +34,12 @@ create table public.dress_listings (
 create index on public.dress_listings (seller_id);
 create index on public.dress_listings (parish);
 create index on public.dress_listings (created_at desc, id) where status = 'live';
+create index on public.dress_listings (submitted_at, id) where status = 'pendingReview';
 
 alter table public.dress_listings enable row level security;
 grant select (id, seller_id, title, designer, size, condition, price_jmd, description, photo_urls,
-  parish, status, created_at) on public.dress_listings to anon, authenticated;
+  parish, status, version, rejection_reason, deleted, search_text, submitted_at, created_at)
+  on public.dress_listings to anon, authenticated;
 create policy "Everyone reads the live" on public.dress_listings for select to anon, authenticated
   using (status = 'live');
 create policy "Sellers and staff read the rest" on public.dress_listings for select to authenticated
@@ -63,12 +76,5 @@ grant execute on function private.statuses_showing to anon, authenticated;
 create policy "Everyone sees live dresses" on storage.objects for select to anon, authenticated
   using (bucket_id = 'dresses' and 'live' = any (private.statuses_showing(name)));
 create policy "Sellers and staff see the rest" on storage.objects for select to authenticated
-  using (bucket_id = 'dresses'
-    and (starts_with(name, (select auth.uid()) || '/') or (select private.is_staff())));
--- A file is uploaded before a listing names it and never replaced, so what staff approved stays.
-create policy "Sellers add dress photos" on storage.objects for insert to authenticated
-  with check (bucket_id = 'dresses' and starts_with(name, (select auth.uid()) || '/')
-    and private.statuses_showing(name) = '{}');
-create policy "Sellers and staff remove dress photos" on storage.objects for delete to authenticated
   using (bucket_id = 'dresses'
     and (starts_with(name, (select auth.uid()) || '/') or (select private.is_staff())));

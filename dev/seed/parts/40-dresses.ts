@@ -31,9 +31,17 @@ const DRESSES = [
     'Airy sleeves and a peach ribbon at the waist. Made for 5 ft 2 in. You are welcome to try it on.'],
 ] as const;
 
+// prettier-ignore
+const AWAITING_REVIEW = [
+  ['Silk A-line with sash', 'aLine', 'Marva Lyn Bridal', '12', 'likeNew', 85, 'Hanover',
+    'Worn for four hours on a dry day. The sash unties, and the hem has never been taken up.'],
+  ['Ruffled garden gown', 'tiered', null, '14', 'good', 42, 'St Thomas',
+    'Soft ruffles and a zip at the side. Cleaned, and kept in its bag since June.'],
+] as const;
+
 export async function seed({ seller, sql }: Demo): Promise<void> {
   const listings = await Promise.all(
-    DRESSES.map(
+    [...DRESSES, ...AWAITING_REVIEW].map(
       async (
         [title, silhouette, designer, size, condition, price, parish, description],
         index,
@@ -47,8 +55,9 @@ export async function seed({ seller, sql }: Demo): Promise<void> {
         description,
         price_jmd: price * 1000,
         photo_urls: await uploadPictures(seller, 'dresses', drawDress(silhouette, index)),
-        status: 'live',
-        created_at: new Date(Date.now() - (index + 1) * 2 * 86_400_000),
+        ...(index < DRESSES.length
+          ? { status: 'live', created_at: new Date(Date.now() - (index + 1) * 2 * 86_400_000) }
+          : { status: 'pendingReview', created_at: new Date() }),
       }),
     ),
   );

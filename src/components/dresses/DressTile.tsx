@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { formatMoney } from '@/domain/money';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
-import type { ListingSummary } from '@/types/catalogue';
+import type { ListingSummary } from '@/types/dresses';
 import { EmptyState } from '../ui/EmptyState';
 import { Photo } from '../ui/Photo';
 import { Bone } from '../ui/Skeleton';

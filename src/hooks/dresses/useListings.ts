@@ -1,12 +1,29 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { fetchListing, fetchLiveListings } from '@/services/dresses';
-import type { Listing, ListingSummary } from '@/types/catalogue';
+import {
+  fetchListing,
+  fetchListingsOf,
+  fetchLiveListings,
+  fetchReviewQueue,
+  fetchToReviewCount,
+} from '@/services/dresses';
+import type { DressSearch, Listing, ListingSummary, TrackedListing } from '@/types/dresses';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
+import { useSettled } from '../useSettled';
 
 const LIVE = ['dresses', 'live'];
 
-export function useLiveListings(): PagedQuery<ListingSummary> {
-  return usePagedQuery(LIVE, fetchLiveListings);
+export const EVERY_DRESS: DressSearch = { typed: '' };
+
+export function useLiveListings(
+  search = EVERY_DRESS,
+): PagedQuery<ListingSummary> & { isNarrowed: boolean } {
+  const settled = { ...search, typed: useSettled(search.typed.trim()) };
+  return {
+    ...usePagedQuery<ListingSummary>([...LIVE, settled], (page) =>
+      fetchLiveListings(settled, page),
+    ),
+    isNarrowed: Object.values(settled).some(Boolean),
+  };
 }
 
 /** Null when the listing isn't live, except to its seller and staff. */
@@ -20,4 +37,18 @@ export function useListing(id: string): UseQueryResult<Listing | null> {
       return listing;
     },
   });
+}
+
+export function useListingsOf(sellerId: string): PagedQuery<TrackedListing> {
+  return usePagedQuery<TrackedListing>(['dresses', 'of', sellerId], (page) =>
+    fetchListingsOf(sellerId, page),
+  );
+}
+
+export function useReviewQueue(): PagedQuery<TrackedListing> {
+  return usePagedQuery(['dresses', 'queue'], fetchReviewQueue);
+}
+
+export function useToReviewCount(): number {
+  return useQuery({ queryKey: ['dresses', 'toReview'], queryFn: fetchToReviewCount }).data ?? 0;
 }

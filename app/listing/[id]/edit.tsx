@@ -1,0 +1,14 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { EditListing } from '@/components/selling/EditListing';
+import { WithOwnListing } from '@/components/selling/WithSeller';
+import { t } from '@/i18n';
+
+export default function EditListingRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <WithOwnListing id={id} screenTitle={t('selling.editTitle')}>
+      {(listing, sellerId) => <EditListing key={id} listing={listing} sellerId={sellerId} />}
+    </WithOwnListing>
+  );
+}

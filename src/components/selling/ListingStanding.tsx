@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { t } from '@/i18n';
+import { offerNotifications } from '@/store/attention';
+import type { Listing } from '@/types/dresses';
+import { ListingRow } from '../dresses/ListingRow';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { Page, Screen, StickyBar } from '../ui/Screen';
+import { leaveForMyListings, SellerActions } from './SellerActions';
+import { RejectionReason, StatusTag } from './StatusParts';
+
+/** Where paying, and a notification, lead: how a listing stands and what comes next. */
+export function ListingStanding({ listing }: { listing: Listing }): ReactNode {
+  const { id, status } = listing;
+  useEffect(() => {
+    if (status === 'pendingReview') offerNotifications();
+  }, [status]);
+
+  return (
+    <Screen title={t('selling.listingTitle')}>
+      <Page>
+        <EmptyState
+          picture="dress"
+          title={t(`selling.statuses.${status}.title`)}
+          message={t(`selling.statuses.${status}.message`)}
+        />
+        <RejectionReason listing={listing} />
+        <Card>
+          <ListingRow
+            listing={listing}
+            trailing={<StatusTag status={status} />}
+            onPress={() => router.push(`/dress/${id}`)}
+          />
+        </Card>
+      </Page>
+      <StickyBar>
+        {status !== 'pendingReview' && (
+          <SellerActions listing={listing} onDeleted={leaveForMyListings} />
+        )}
+        <Button
+          look={status === 'pendingReview' ? 'primary' : 'quiet'}
+          label={t('selling.mine')}
+          onPress={leaveForMyListings}
+        />
+      </StickyBar>
+    </Screen>
+  );
+}
