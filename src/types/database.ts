@@ -122,6 +122,7 @@ export type Database = {
         Row: {
           condition: Database['public']['Enums']['dress_condition'];
           created_at: string;
+          deleted: boolean;
           description: string;
           designer: string | null;
           fee_payment_ref: string | null;
@@ -129,14 +130,19 @@ export type Database = {
           parish: string;
           photo_urls: string[];
           price_jmd: number;
+          rejection_reason: string | null;
+          search_text: string;
           seller_id: string | null;
           size: string;
           status: Database['public']['Enums']['listing_status'];
+          submitted_at: string;
           title: string;
+          version: number;
         };
         Insert: {
           condition: Database['public']['Enums']['dress_condition'];
           created_at?: string;
+          deleted?: boolean;
           description?: string;
           designer?: string | null;
           fee_payment_ref?: string | null;
@@ -144,14 +150,19 @@ export type Database = {
           parish: string;
           photo_urls: string[];
           price_jmd: number;
+          rejection_reason?: string | null;
+          search_text?: never;
           seller_id?: string | null;
           size: string;
           status?: Database['public']['Enums']['listing_status'];
+          submitted_at?: string;
           title: string;
+          version?: number;
         };
         Update: {
           condition?: Database['public']['Enums']['dress_condition'];
           created_at?: string;
+          deleted?: boolean;
           description?: string;
           designer?: string | null;
           fee_payment_ref?: string | null;
@@ -159,10 +170,14 @@ export type Database = {
           parish?: string;
           photo_urls?: string[];
           price_jmd?: number;
+          rejection_reason?: string | null;
+          search_text?: never;
           seller_id?: string | null;
           size?: string;
           status?: Database['public']['Enums']['listing_status'];
+          submitted_at?: string;
           title?: string;
+          version?: number;
         };
         Relationships: [
           {
@@ -1321,6 +1336,7 @@ export type Database = {
         };
         Returns: undefined;
       };
+      delete_listing: { Args: { target: string }; Returns: undefined };
       file_report: {
         Args: {
           id: string;
@@ -1356,6 +1372,7 @@ export type Database = {
           state: Database['public']['Enums']['delivery_state'];
         }[];
       };
+      mark_listing_sold: { Args: { target: string }; Returns: undefined };
       mark_notifications_read: {
         Args: { event?: string; target?: string; up_to?: number };
         Returns: undefined;
@@ -1476,6 +1493,10 @@ export type Database = {
         };
         Returns: Json;
       };
+      review_listing: {
+        Args: { reason?: string; seen_version: number; target: string };
+        Returns: undefined;
+      };
       revoke_push_token: {
         Args: { secret: string; token: string };
         Returns: undefined;
@@ -1511,6 +1532,10 @@ export type Database = {
           vendor_id: string;
           vendor_name: string;
         }[];
+      };
+      save_listing: {
+        Args: { details: Json; target: string };
+        Returns: Database['public']['Enums']['listing_status'];
       };
       save_review: {
         Args: { rating: number; text: string; vendor: string };
