@@ -2,16 +2,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { PARISHES } from '@/domain/parishes';
 import { KINDS } from '@/sync/kinds';
 import { addGuest, invoke, newCouple, sql } from '../support/backend';
-import { startDevice } from '../support/device';
+import { guestNamed, startDevice, syncedDevice } from '../support/device';
 
 const HOUR_MS = 3_600_000;
-const guestNamed = (name) => ({ name, email: null, phone: null, side: 'shared', allowance: 2 });
-
-async function syncedDevice(couple, options) {
-  const device = await startDevice(couple, options);
-  await device.replica.sync();
-  return device;
-}
 
 test('the device and the database agree on kinds of change and on parishes', async () => {
   const kinds = Object.entries(KINDS).map(([name, kind]) => ({

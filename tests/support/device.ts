@@ -1,32 +1,35 @@
 import { randomUUID } from 'node:crypto';
 import { UserDisk } from '@/lib/userDisk';
+import { dataOf } from '@/services/dataOf';
 import { Replica } from '@/sync/replica';
-
-export function memoryStorage() {
-  const items = new Map();
-  return {
-    items,
-    getAllKeys: async () => [...items.keys()],
-    multiGet: async (keys) => keys.map((key) => [key, items.get(key) ?? null]),
-    multiSet: async (entries) => entries.forEach(([key, value]) => items.set(key, value)),
-    multiRemove: async (keys) => keys.forEach((key) => items.delete(key)),
-  };
-}
+import { MemoryStorage } from '../../bench/sync/storage';
 
 /** The app's own sync code with no screens. Starting again on the same storage is a restart. */
 export async function startDevice(
   account,
-  { storage = memoryStorage(), skewMs = 0, wire = (send) => send() } = {},
+  { storage = new MemoryStorage(), skewMs = 0, wire = (send) => send() } = {},
 ) {
   const device = { storage, rows: (table) => Object.values(device.view.tables[table] ?? {}) };
   device.replica = new Replica({
     disk: new UserDisk(storage, account.id),
-    exchange: (request) =>
-      wire(async () => (await account.api.rpc('sync_plan', request).throwOnError()).data),
+    exchange: (request) => wire(() => dataOf(account.api.rpc('sync_plan', request)), request),
     now: () => Date.now() + skewMs,
     newId: () => randomUUID(),
     onView: (view) => (device.view = view),
   });
-  await device.replica.load();
+  return Object.assign(device, await device.replica.load());
+}
+
+export async function syncedDevice(account, options) {
+  const device = await startDevice(account, options);
+  await device.replica.sync();
   return device;
 }
+
+export const guestNamed = (name) => ({
+  name,
+  email: null,
+  phone: null,
+  side: 'shared',
+  allowance: 2,
+});
