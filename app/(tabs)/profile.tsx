@@ -4,6 +4,7 @@ import { AccountRows } from '@/components/profile/AccountRows';
 import { AppearanceChoice } from '@/components/profile/AppearanceChoice';
 import { NotificationRows } from '@/components/profile/NotificationRows';
 import { ProfileHeader } from '@/components/profile/ProfileHeader';
+import { ShoppingRows } from '@/components/profile/ShoppingRows';
 import { StaffRows } from '@/components/profile/StaffRows';
 import { WeddingRows } from '@/components/profile/WeddingRows';
 import { TabScreen } from '@/components/shell/TabScreen';
@@ -21,6 +22,7 @@ export default function ProfileRoute(): ReactNode {
       <Page>
         <ProfileHeader />
         {role === 'couple' && <WeddingRows />}
+        {role === 'couple' && <ShoppingRows />}
         {role === 'staff' && <StaffRows />}
         {signedIn && <NotificationRows />}
         <AppearanceChoice />

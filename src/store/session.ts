@@ -1,16 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { router } from 'expo-router';
 import { isProblem } from '@/domain/problem';
 import { describeError, t } from '@/i18n';
+import { forgetSharedFiles } from '@/lib/files';
 import { keepQueriesOn, queryClient } from '@/lib/queryClient';
 import { UserDisk } from '@/lib/userDisk';
-import { onSignInLost, signOutHere, type Identity } from '@/services/auth';
+import { deleteAccountOnServer } from '@/services/account';
+import { changePassword, onSignInLost, signOutHere, type Identity } from '@/services/auth';
 import { OUTBOX_FOLDER } from '@/sync/outbox';
-import { watchConnection } from './connection';
+import { requireOnline, watchConnection } from './connection';
 import { useDevice } from './device';
 import { attempt, confirm, dismissToast, toast } from './feedback';
 import { startHeartbeat } from './heartbeat';
 import { flushLanes, lanes } from './lanes';
-import { usePlan } from './plan';
+import { syncPlan, usePlan } from './plan';
 
 let session: { disk: UserDisk; stops: (() => void)[] } | null = null;
 
@@ -39,6 +42,39 @@ async function endSession(unsent: 'keep' | 'discard'): Promise<void> {
   useDevice.setState({ identity: null, welcomed: false });
   queryClient.clear();
   signOutHere();
+  forgetSharedFiles();
+}
+
+async function leaveDeletedAccount(): Promise<void> {
+  if (!session) return;
+  await endSession('discard');
+  router.dismissTo('/');
+  toast(describeError('account_deleted'));
+}
+
+export async function deleteAccount(): Promise<void> {
+  requireOnline();
+  const agreed = await confirm({
+    title: t('profile.deletion.question'),
+    message: t('profile.deletion.warning', { email: useDevice.getState().identity?.email ?? '' }),
+    confirmLabel: t('profile.deletion.confirm'),
+    cancelLabel: t('profile.deletion.keep'),
+    destructive: true,
+  });
+  if (!agreed || !session) return;
+  try {
+    await deleteAccountOnServer(session.disk.userId);
+  } catch (error) {
+    // Only the reply may have been lost, which a sync finds out.
+    const found: unknown = await syncPlan().catch((failure: unknown) => failure);
+    if (!isProblem(found, 'account_deleted')) throw error;
+  }
+  await leaveDeletedAccount();
+}
+
+export async function setPassword(password: string): Promise<void> {
+  requireOnline();
+  await changePassword(password);
 }
 
 /** Sends what is waiting first, and asks before discarding any that remains. */
@@ -73,7 +109,7 @@ export async function launch(): Promise<() => void> {
       attempt(endSession('keep'));
     }),
     usePlan.subscribe(({ failure }) => {
-      if (isProblem(failure, 'account_deleted')) attempt(endSession('discard'));
+      if (isProblem(failure, 'account_deleted')) attempt(leaveDeletedAccount());
     }),
   ];
   return () => stops.forEach((stop) => stop());

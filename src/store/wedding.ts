@@ -1,12 +1,13 @@
-import { dayOf } from '@/domain/dates';
+import { dayOf, type Day } from '@/domain/dates';
 import { statusOf } from '@/domain/guests';
 import type { WeddingDetails } from '@/domain/wedding';
 import { t } from '@/i18n';
+import { replaceRsvpToken } from '@/services/account';
 import { createWedding } from '@/services/plan';
 import type { Wedding } from '@/types/plan';
 import { offerNotifications } from './attention';
 import { requireOnline } from './connection';
-import { confirm } from './feedback';
+import { confirm, toast } from './feedback';
 import { sendInvitations } from './mailing';
 import { syncPlan, usePlan } from './plan';
 
@@ -19,9 +20,8 @@ export async function startWedding(details: WeddingDetails): Promise<void> {
   offerNotifications();
 }
 
-/** After a change to what the invitation says, offers to mail those who have had it. */
-export async function offerToSendAgain(before: Wedding, after: WeddingDetails): Promise<void> {
-  if (ON_THE_INVITATION.every((detail) => before[detail] === after[detail])) return;
+/** Offers to mail those who have had an invitation. */
+async function offerToMailInvited(date: Day | null, why: (count: number) => string): Promise<void> {
   const told = Object.values(usePlan.getState().tables.guests ?? {}).filter(
     (guest) => guest.email && statusOf(guest) !== 'notInvited',
   );
@@ -29,13 +29,34 @@ export async function offerToSendAgain(before: Wedding, after: WeddingDetails): 
 
   const agreed = await confirm({
     title: t('invitations.changed.title'),
-    message: t('invitations.changed.message', { count: told.length }),
+    message: why(told.length),
     confirmLabel: t('invitations.sendAgain'),
     cancelLabel: t('common.notNow'),
   });
   if (agreed)
     await sendInvitations(
       told.map(({ id }) => id),
-      after.date,
+      date,
     );
+}
+
+export async function offerToSendAgain(before: Wedding, after: WeddingDetails): Promise<void> {
+  if (ON_THE_INVITATION.every((detail) => before[detail] === after[detail])) return;
+  await offerToMailInvited(after.date, (count) => t('invitations.changed.message', { count }));
+}
+
+/** Ends every link given out so far. Answers stay. */
+export async function resetLinks({ date }: Wedding): Promise<void> {
+  requireOnline();
+  const agreed = await confirm({
+    title: t('profile.links.question'),
+    message: t('profile.links.message'),
+    confirmLabel: t('profile.links.confirm'),
+    destructive: true,
+  });
+  if (!agreed) return;
+  await replaceRsvpToken();
+  await syncPlan();
+  toast(t('profile.links.done'));
+  await offerToMailInvited(date, (count) => t('profile.links.sendAgain', { count }));
 }

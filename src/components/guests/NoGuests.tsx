@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 import { t } from '@/i18n';
@@ -15,6 +16,7 @@ export function NoGuests(): ReactNode {
         message={t('guests.empty.message')}
       >
         <Button icon={UserPlus} label={t('guests.add')} onPress={() => router.push('/guest/new')} />
+<Button look="secondary" icon={ClipboardPaste} label={t('lists.guests.open')} onPress={() => router.push('/guest/import')} />
       </EmptyState>
     </Page>
   );

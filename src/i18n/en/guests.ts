@@ -26,7 +26,7 @@ export const guests = {
   shown_other: '{{count}} guests',
   empty: {
     title: "Who's coming?",
-    message: 'Add your guests, then invite them by email or WhatsApp.',
+    message: 'Add guests one by one, or bring the list you already have.',
   },
   noMatch: {
     title: 'Nobody matches',

@@ -1,0 +1,85 @@
+// Guests as people jot them down: "2. Andre Smith +1, cell 555-0102".
+import { Problem } from '../problem';
+import { badCell, looksLikeEmail, looksLikePhone, mostly, oneLine, readText, sampleColumns } from './cells';
+import type { Cells, Line, ListField } from './kind';
+
+const MAX_NOTE_LENGTH = 400;
+
+const BULLET = /^(?:(?:\(?\d{1,4}(?:[.):]+| [-–])|#\d{1,4}|\[[ x]?\]|[-–—*•·◦▪‣●○>☐☑✓✔✅]\ufe0f?) ?)+/i;
+const EMAIL = /(?:\be-?mail\b:? |mailto:)?([^\s@<>()[\],;:]{1,64}@[^\s<>()[\],;]+)/i;
+const PHONE =
+  /(?:\b(?:tel|phone|ph|cell|mobile|whatsapp)\b[.:# ]{0,3})?((?:\+\d{1,3}[ .-]?|1[ -]?)?(?:\(\d{1,4}\)[ .-]?)?\d(?:[ .\-–]?\d){6,})/i;
+// Before ten more digits, "+1" is a country code.
+const PLUS_SOME =
+  /(?:\+|\bplus\b)[ -]?(?![17][ .-]?(?:\(\d{3}\)|\d{3})(?:[ .-]?\d){7})(\d|\d\d(?![ .-]?[\d(])|one|two|three|four)\b(?: (?:guests?|kids?|child|children|more))?/i;
+const PLUS_SOMEONE = /(?:[+&]|\b(?:and|plus|with)) ?(?:a )?(guest|partner|date|wife|husband|spouse)(?= ?(?:$|[^\w ]))/i;
+const PARTY =
+  /[([](\d{1,3})[)\]]|(?:\bx|×|\b(?:party|table) of) ?(\d{1,3})\b|\b(\d{1,3}) (?:people|persons?|ppl|pax|guests?|seats?)\b|(?:[,;:=]| [-–—]) ?(\d{1,3})(?= ?(?:[,;]|$))/i;
+const MISTYPED_EMAIL = /@|\.(?:com|net|org|edu|jm|uk)\b/i;
+
+/** Takes the details out of a line, and leaves the name. */
+export function readNote(note: string): Cells {
+  let rest = readText(oneLine(note), MAX_NOTE_LENGTH).replace(BULLET, '');
+  function take(pattern: RegExp): string | undefined {
+    const [whole, ...groups] = pattern.exec(rest) ?? [];
+    if (whole) rest = oneLine(rest.replace(pattern, ' '));
+    return groups.find(Boolean);
+  }
+  // With no word in it, there is no name for the details to belong to.
+  if (!/\p{L}/u.test(rest) && !looksLikePhone(rest)) return { name: /^\d*$/.test(rest) ? '' : rest };
+
+  const email = take(EMAIL);
+  const plusSome = take(PLUS_SOME);
+  const phone = take(PHONE);
+  const plusOne = plusSome ?? take(PLUS_SOMEONE);
+  const allowance = take(PARTY);
+  const parts = rest
+    .replace(/[(<[][ ,;/]*[)>\]]/g, '')
+    .split(/[,;]/)
+    .map((part) => part.replace(/^[ \-–—:|/]+|[ \-–—:|/]{1,12}$/g, ''))
+    .filter(Boolean);
+
+  for (const part of parts) {
+    if (email && EMAIL.test(part)) throw new Problem('row_several_guests');
+    if (MISTYPED_EMAIL.test(part)) throw badCell('cell_email', part);
+    if (/\d{3}[ -]?\d{2}/.test(part)) throw badCell('cell_stray_number', part);
+  }
+  if (parts.length > 2 && !/&| and /.test(rest)) throw new Problem('row_several_guests');
+  return { name: parts.join(', '), email, phone, plusOne, allowance };
+}
+
+const CONTENTS: [ListField, (cell: string) => boolean][] = [
+  ['email', looksLikeEmail],
+  ['phone', looksLikePhone],
+  ['allowance', (cell) => /^\d{1,4}([.,]0+)?$/.test(cell)],
+  ['plusOne', (cell) => /^(\+ ?\d|plus one)$/i.test(cell)],
+  ['side', (cell) => /^(bride|groom|both|shared)(['’]s)?$| side$/i.test(cell)],
+];
+
+function contentOf(cell: string): ListField | undefined {
+  return CONTENTS.find(([, test]) => test(cell))?.[0];
+}
+
+/** What most of a column's cells are, unless they are just text. */
+export function contentOfColumn(samples: string[]): ListField | undefined {
+  return CONTENTS.find(([, test]) => mostly(test)(samples))?.[0];
+}
+
+function holdsOneThing(samples: string[]): boolean {
+  const content = contentOfColumn(samples);
+  return samples.every((cell) => [undefined, content].includes(contentOf(cell)));
+}
+
+/** Cells that do not line up in columns are put back together, as one note a guest. */
+export function regroupNotes(lines: Line[], hasProseCommas: boolean): Line[] {
+  const filled = lines.map(({ line, cells }) => ({ line, cells: cells.filter(Boolean) }));
+  const [only] = filled;
+  if (filled.length === 1 && only && only.cells.length > 2 && !only.cells.some(contentOf))
+    return only.cells.map((cell) => ({ line: only.line, cells: [cell] }));
+
+  const isTable =
+    !hasProseCommas &&
+    filled.some(({ cells }) => cells.length > 1) &&
+    sampleColumns(lines).every(holdsOneThing);
+  return isTable ? lines : filled.map(({ line, cells }) => ({ line, cells: [cells.join(', ')] }));
+}

@@ -1,0 +1,78 @@
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useRef, useState } from 'react';
+import type { ListField, ListKind } from '@/domain/lists/kind';
+import { layOut, type Layout } from '@/domain/lists/layout';
+import { readRows, type Reading } from '@/domain/lists/reader';
+import { pickList } from '@/store/lists';
+
+export interface Preview<Row> extends Layout, Reading<Row> {
+  unticked: Record<string, boolean>;
+  tick: (key: string, ticked: boolean) => void;
+  readColumnAs: (column: number, field: ListField | null) => void;
+}
+
+interface ListImport<Row> {
+  /** Null until a list has been given. */
+  preview: Preview<Row> | null;
+  readPasted: (text: string) => void;
+  readFile: () => void;
+  startOver: () => void;
+  /** Saves once, however often it is tapped. */
+  finishWith: (save: () => Promise<void>) => void;
+  isFinishing: () => boolean;
+  busy: boolean;
+  failure: unknown;
+}
+
+export function useListImport<Row>(kind: ListKind<Row>): ListImport<Row> {
+  const [layout, setLayout] = useState<Layout | null>(null);
+  const [unticked, setUnticked] = useState<Record<string, boolean>>({});
+  const reading = useMemo(() => layout && readRows(kind, layout), [kind, layout]);
+  const finishing = useRef(false);
+  const step = useMutation({
+    mutationFn: (work: () => Promise<void>) => work(),
+    onError: () => {
+      finishing.current = false;
+    },
+  });
+
+  const read = (text: () => Promise<string | null> | string): void =>
+    step.mutate(async () => {
+      const given = await text();
+      if (given === null) return;
+      setLayout(layOut(kind, given));
+      setUnticked({});
+    });
+
+  return {
+    preview: layout && reading && {
+      ...layout,
+      ...reading,
+      unticked,
+      tick: (key, ticked) => setUnticked((others) => ({ ...others, [key]: !ticked })),
+      readColumnAs: (chosen, field) =>
+        setLayout({
+          ...layout,
+          columns: layout.columns.map((column, index) => {
+            if (index === chosen) return { ...column, field };
+            return column.field === field ? { ...column, field: null } : column;
+          }),
+        }),
+    },
+    readPasted: (text) => read(() => text),
+    readFile: () => read(() => pickList(kind.maxMegabytes)),
+    startOver: () => {
+      if (finishing.current) return;
+      step.reset();
+      setLayout(null);
+    },
+    finishWith: (save) => {
+      if (finishing.current) return;
+      finishing.current = true;
+      step.mutate(save);
+    },
+    isFinishing: () => finishing.current,
+    busy: step.isPending && layout !== null,
+    failure: step.error,
+  };
+}
