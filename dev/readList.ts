@@ -15,7 +15,10 @@ function print<Row>(kind: ListKind<Row>, file: string, shown: (row: Row) => obje
   requireSize(statSync(path).size, kind.maxMegabytes);
   const reading = readRows(kind, layOut(kind, decodeList(readFileSync(path))));
   const rows = reading.rows.map(({ row }) => shown(row));
-  const problems = reading.problems.map(({ line, code }) => ({ line, message: describeError(code) }));
+  const problems = reading.problems.map(({ line, code }) => ({
+    line,
+    message: describeError(code),
+  }));
   console.log(JSON.stringify({ rows, problems }, null, 2));
 }
 

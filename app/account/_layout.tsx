@@ -3,5 +3,10 @@ import type { ReactNode } from 'react';
 import { AccountScreen } from '@/components/profile/AccountScreen';
 
 export default function AccountLayout(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} screenLayout={({ children }) => <AccountScreen>{children}</AccountScreen>} />;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <AccountScreen>{children}</AccountScreen>}
+    />
+  );
 }

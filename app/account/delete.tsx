@@ -21,7 +21,13 @@ import { deleteAccount } from '@/store/session';
 const ICONS = { plans: Heart, words: MessageCircle, dresses: Tag, orders: Package };
 
 function Outcome({ of }: { of: keyof typeof ICONS }): ReactNode {
-  return <Row icon={ICONS[of]} title={t(`profile.deletion.${of}.title`)} caption={t(`profile.deletion.${of}.caption`)} />;
+  return (
+    <Row
+      icon={ICONS[of]}
+      title={t(`profile.deletion.${of}.title`)}
+      caption={t(`profile.deletion.${of}.caption`)}
+    />
+  );
 }
 
 export default function DeleteAccountRoute(): ReactNode {
@@ -43,12 +49,22 @@ export default function DeleteAccountRoute(): ReactNode {
           <Outcome of="orders" />
         </RowGroup>
         {wedding && guests.length > 0 && (
-          <Button look="secondary" icon={Share} label={t('profile.deletion.exportFirst')} onPress={() => attempt(exportGuests(guests, wedding))} />
+          <Button
+            look="secondary"
+            icon={Share}
+            label={t('profile.deletion.exportFirst')}
+            onPress={() => attempt(exportGuests(guests, wedding))}
+          />
         )}
       </Page>
       <StickyBar>
         <FailureNotice error={deleting.error} />
-        <Button look="danger" label={t('profile.deletion.action')} busy={deleting.isPending} onPress={() => deleting.mutate()} />
+        <Button
+          look="danger"
+          label={t('profile.deletion.action')}
+          busy={deleting.isPending}
+          onPress={() => deleting.mutate()}
+        />
       </StickyBar>
     </Screen>
   );

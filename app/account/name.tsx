@@ -15,7 +15,11 @@ export default function DisplayNameRoute(): ReactNode {
     goBack('/profile');
   });
   return (
-    <FormScreen form={form} title={t('profile.name.title')} offlineMessage={t('shell.offlinePlanning')}>
+    <FormScreen
+      form={form}
+      title={t('profile.name.title')}
+      offlineMessage={t('shell.offlinePlanning')}
+    >
       <TextField
         control={form.control}
         name="display_name"

@@ -26,7 +26,15 @@ const TOWNS: Record<Parish, string[]> = {
   Kingston: ['Downtown', 'Port Royal'],
   Manchester: ['Mandeville', 'Christiana', 'Porus'],
   Portland: ['Port Antonio', 'Buff Bay'],
-  'St Andrew': ['New Kingston', 'Half Way Tree', 'Liguanea', 'Constant Spring', 'Stony Hill', 'Papine', 'Irish Town'],
+  'St Andrew': [
+    'New Kingston',
+    'Half Way Tree',
+    'Liguanea',
+    'Constant Spring',
+    'Stony Hill',
+    'Papine',
+    'Irish Town',
+  ],
   'St Ann': ['Ocho Rios', 'Runaway Bay', "St Ann's Bay", 'Discovery Bay', "Brown's Town"],
   'St Catherine': ['Spanish Town', 'Portmore', 'Old Harbour', 'Linstead', 'Bog Walk'],
   'St Elizabeth': ['Black River', 'Santa Cruz', 'Treasure Beach'],
@@ -64,14 +72,20 @@ export interface Place {
 }
 
 function placeWords(typed: string): string[] {
-  return fold(typed).replace(/\bsaint\b/g, 'st').split(/[^a-z]+/).filter((word) => !FILLER.test(word));
+  return fold(typed)
+    .replace(/\bsaint\b/g, 'st')
+    .split(/[^a-z]+/)
+    .filter((word) => !FILLER.test(word));
 }
 
 const PLACES = new Map<string, Place>(
   [...PARISHES, ...Object.values(TOWNS).flat()].flatMap((name) => {
     const parishes = PARISHES.filter((parish) => parish === name || TOWNS[parish].includes(name));
     const place = { parishes, town: parishes[0] === name ? null : name };
-    return [name, ...(ALSO_WRITTEN[name] ?? [])].map((written): [string, Place] => [placeWords(written).join(''), place]);
+    return [name, ...(ALSO_WRITTEN[name] ?? [])].map((written): [string, Place] => [
+      placeWords(written).join(''),
+      place,
+    ]);
   }),
 );
 
@@ -90,7 +104,11 @@ export function findPlace(typed: string): Place {
   const town = places.find((place) => place.town);
   // Much of St Andrew has a Kingston address.
   const isUptown = town?.parishes[0] === 'St Andrew';
-  const named = places.filter((place) => !place.town && !(isUptown && place.parishes[0] === 'Kingston'));
-  const parishes = (named.length ? named : places.filter((place) => place.town)).flatMap((place) => place.parishes);
+  const named = places.filter(
+    (place) => !place.town && !(isUptown && place.parishes[0] === 'Kingston'),
+  );
+  const parishes = (named.length ? named : places.filter((place) => place.town)).flatMap(
+    (place) => place.parishes,
+  );
   return { parishes: [...new Set(parishes)], town: town?.town ?? null };
 }

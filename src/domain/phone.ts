@@ -8,7 +8,7 @@ export function parsePhone(typed: string): string | null {
     .replace(/[\s().\-\u2010-\u2015\u200e\u202a-\u202e]/g, '');
   if (INTERNATIONAL_PREFIX.test(compact)) {
     const digits = compact.replace(INTERNATIONAL_PREFIX, '');
-    return /^(1\d{10}|[2-9]\d{7,14})$/.test(digits) ? `+${digits}` : null;
+    return /^(1[2-9]\d{9}|[2-9]\d{7,14})$/.test(digits) ? `+${digits}` : null;
   }
   if (/^[2-9]\d{6}$/.test(compact)) return `+1876${compact}`;
   return /^1?[2-9]\d{9}$/.test(compact) ? `+1${compact.slice(-10)}` : null;

@@ -12,7 +12,10 @@ export function withPickedFile<Result>(
 export async function shareCsv(name: string, csv: string): Promise<void> {
   forgetSharedFiles();
   downloadUrl = URL.createObjectURL(new Blob([csv], { type: 'text/csv' }));
-  Object.assign(document.createElement('a'), { href: downloadUrl, download: `${name}.csv` }).click();
+  Object.assign(document.createElement('a'), {
+    href: downloadUrl,
+    download: `${name}.csv`,
+  }).click();
 }
 
 export function forgetSharedFiles(): void {

@@ -4,6 +4,7 @@ import { GUEST_SIDES, GUEST_STATUSES } from '@/domain/guests';
 import type { GuestFilter } from '@/hooks/guests/useGuestFilter';
 import { t } from '@/i18n';
 import type { Wedding } from '@/types/plan';
+import { GuestListActions } from '../lists/GuestListActions';
 import { Chip, ChipRow } from '../ui/Chip';
 import { SearchField } from '../ui/SearchField';
 import { sideLabel } from './labels';
@@ -18,11 +19,16 @@ export function GuestFilters({ wedding, filter, onChange }: Props): ReactNode {
   const change = (part: Partial<GuestFilter>): void => onChange({ ...filter, ...part });
   return (
     <View className="gap-1.5">
-      <SearchField
-        label={t('guests.search')}
-        value={filter.search}
-        onChange={(search) => change({ search })}
-      />
+      <View className="flex-row items-center gap-1.5">
+        <View className="flex-1">
+          <SearchField
+            label={t('guests.search')}
+            value={filter.search}
+            onChange={(search) => change({ search })}
+          />
+        </View>
+        <GuestListActions wedding={wedding} />
+      </View>
       <ChipRow>
         <Chip
           label={t('common.all')}

@@ -16,7 +16,12 @@ export function NoGuests(): ReactNode {
         message={t('guests.empty.message')}
       >
         <Button icon={UserPlus} label={t('guests.add')} onPress={() => router.push('/guest/new')} />
-<Button look="secondary" icon={ClipboardPaste} label={t('lists.guests.open')} onPress={() => router.push('/guest/import')} />
+        <Button
+          look="secondary"
+          icon={ClipboardPaste}
+          label={t('lists.guests.open')}
+          onPress={() => router.push('/guest/import')}
+        />
       </EmptyState>
     </Page>
   );

@@ -33,7 +33,9 @@ export function ColumnChoice({ column, number, fields, onChange }: Props): React
       <Tap aria-label={`${heading}: ${fieldLabel(column.field)}`} onPress={() => setChoosing(true)}>
         <Card className="w-40">
           <View className="px-3 py-2.5">
-            <Text variant="control" numberOfLines={1}>{heading}</Text>
+            <Text variant="control" numberOfLines={1}>
+              {heading}
+            </Text>
             {[0, 1].map((index) => (
               <Text key={index} variant="caption" numberOfLines={1}>
                 {column.samples[index] ?? '\u00a0'}
@@ -41,7 +43,9 @@ export function ColumnChoice({ column, number, fields, onChange }: Props): React
             ))}
           </View>
           <View className={twJoin('flex-row items-center gap-1 px-3 py-2', ground)}>
-            <Text variant="control" tone={tone} className="flex-1">{fieldLabel(column.field)}</Text>
+            <Text variant="control" tone={tone} className="flex-1">
+              {fieldLabel(column.field)}
+            </Text>
             <Icon glyph={ChevronDown} tone={tone} size={16} />
           </View>
         </Card>

@@ -37,7 +37,10 @@ export function GuestImport({ wedding }: { wedding: Wedding }): ReactNode {
   const guests = usePlanRows('guests');
   const [bride, setBride] = useState<GuestSide>('shared');
   const partnerNames = wedding.partner_names;
-  const kind = useMemo(() => guestList(guests, { partnerNames, bride }), [guests, partnerNames, bride]);
+  const kind = useMemo(
+    () => guestList(guests, { partnerNames, bride }),
+    [guests, partnerNames, bride],
+  );
 
   return (
     <ImportScreen
@@ -47,7 +50,9 @@ export function GuestImport({ wedding }: { wedding: Wedding }): ReactNode {
       offlineMessage={t('shell.offlinePlanning')}
       describe={(guest) => ({ title: guest.name, caption: captionOf(guest, wedding) })}
       choices={({ columns }) =>
-        columns.some(({ field, samples }) => field === 'side' && samples.some(saysBrideOrGroom)) && (
+        columns.some(
+          ({ field, samples }) => field === 'side' && samples.some(saysBrideOrGroom),
+        ) && (
           <FieldFrame label={t('lists.guests.whoIsBride')}>
             <Segments
               label={t('lists.guests.whoIsBride')}

@@ -22,8 +22,18 @@ export function GuestListActions({ wedding }: { wedding: Wedding }): ReactNode {
           title={t('lists.guests.actions')}
           onClose={() => setOpen(false)}
           actions={[
-            { icon: ClipboardPaste, title: t('lists.guests.open'), caption: t('lists.guests.openHint'), onPress: () => router.push('/guest/import') },
-            { icon: Share, title: t('lists.guests.export'), caption: t('lists.guests.exportHint'), onPress: () => attempt(exportGuests(guests, wedding)) },
+            {
+              icon: ClipboardPaste,
+              title: t('lists.guests.open'),
+              caption: t('lists.guests.openHint'),
+              onPress: () => router.push('/guest/import'),
+            },
+            {
+              icon: Share,
+              title: t('lists.guests.export'),
+              caption: t('lists.guests.exportHint'),
+              onPress: () => attempt(exportGuests(guests, wedding)),
+            },
           ]}
         />
       )}

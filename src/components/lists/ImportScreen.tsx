@@ -31,7 +31,15 @@ interface Props<Row> extends Omit<PreviewProps<Row>, 'preview' | 'fields'> {
 }
 
 /** Takes a file or a paste, shows how it was read, and saves what the user agrees to. */
-export function ImportScreen<Row>({ kind, updates, room = Infinity, offlineMessage, progress, save, ...look }: Props<Row>): ReactNode {
+export function ImportScreen<Row>({
+  kind,
+  updates,
+  room = Infinity,
+  offlineMessage,
+  progress,
+  save,
+  ...look
+}: Props<Row>): ReactNode {
   const { subject } = look;
   const [pasted, setPasted] = useState('');
   const { preview, ...list } = useListImport(kind);
@@ -39,16 +47,30 @@ export function ImportScreen<Row>({ kind, updates, room = Infinity, offlineMessa
 
   if (!preview) {
     return (
-      <Screen title={t(`lists.${subject}.title`)} left={<CloseButton />} offlineMessage={offlineMessage}>
+      <Screen
+        title={t(`lists.${subject}.title`)}
+        left={<CloseButton />}
+        offlineMessage={offlineMessage}
+      >
         <Page className="gap-4">
           <View className="gap-1">
-            <Text variant="heading" level={2}>{t(`lists.${subject}.heading`)}</Text>
+            <Text variant="heading" level={2}>
+              {t(`lists.${subject}.heading`)}
+            </Text>
             <Text tone="muted">{t(`lists.${subject}.message`)}</Text>
           </View>
-          <Button look="secondary" icon={FileUp} label={t('lists.chooseFile')} onPress={list.readFile} />
+          <Button
+            look="secondary"
+            icon={FileUp}
+            label={t('lists.chooseFile')}
+            onPress={list.readFile}
+          />
           <FieldFrame
             label={t('lists.paste')}
-            hint={t('lists.limits', { rows: groupDigits(kind.maxRows), megabytes: kind.maxMegabytes })}
+            hint={t('lists.limits', {
+              rows: groupDigits(kind.maxRows),
+              megabytes: kind.maxMegabytes,
+            })}
           >
             <Input
               multiline
@@ -82,14 +104,20 @@ export function ImportScreen<Row>({ kind, updates, room = Infinity, offlineMessa
       <ListPreview preview={preview} fields={kind.fields} {...look} />
       <StickyBar>
         {progress}
-        <FailureNotice error={overflows && !list.busy ? `list_no_room:${groupDigits(room)}` : list.failure} />
+        <FailureNotice
+          error={overflows && !list.busy ? `list_no_room:${groupDigits(room)}` : list.failure}
+        />
         {preview.problems.length > 0 && (
           <Text variant="caption" tone="warning" className="text-center">
             {t('lists.leftOut', counted(preview.problems.length))}
           </Text>
         )}
         <Button
-          label={chosen.length ? t(`lists.${subject}.add`, counted(chosen.length)) : t('lists.nothingToAdd')}
+          label={
+            chosen.length
+              ? t(`lists.${subject}.add`, counted(chosen.length))
+              : t('lists.nothingToAdd')
+          }
           busy={list.busy}
           disabled={chosen.length === 0 || overflows}
           onPress={() => list.finishWith(() => save(chosen))}

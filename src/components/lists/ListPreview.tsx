@@ -40,12 +40,22 @@ function Unread({ line, cells, code }: UnreadLine): ReactNode {
       <Text variant="strong" numberOfLines={2}>
         {t('lists.row', { line, cells: oneLine(dotted(...cells).slice(0, QUOTED_LENGTH)) })}
       </Text>
-      {!!code && <Text variant="caption" tone="danger">{describeError(code)}</Text>}
+      {!!code && (
+        <Text variant="caption" tone="danger">
+          {describeError(code)}
+        </Text>
+      )}
     </View>
   );
 }
 
-export function ListPreview<Listed>({ subject, preview, fields, describe, choices }: PreviewProps<Listed>): ReactNode {
+export function ListPreview<Listed>({
+  subject,
+  preview,
+  fields,
+  describe,
+  choices,
+}: PreviewProps<Listed>): ReactNode {
   const { columns, rows, problems, skipped } = preview;
   const [wanted, setWanted] = useState<Group>('fresh');
   const groups: Record<Group, (ReadRow<Listed> | UnreadLine)[]> = {
@@ -65,7 +75,11 @@ export function ListPreview<Listed>({ subject, preview, fields, describe, choice
         {...words}
         className="gap-0.5 pl-1"
         leading={
-          <CheckCircle label={words.title} checked={!preview.unticked[key]} onChange={(ticked) => preview.tick(key, ticked)} />
+          <CheckCircle
+            label={words.title}
+            checked={!preview.unticked[key]}
+            onChange={(ticked) => preview.tick(key, ticked)}
+          />
         }
       />
     );
@@ -87,11 +101,19 @@ export function ListPreview<Listed>({ subject, preview, fields, describe, choice
             {columns.map(
               (column, index) =>
                 (column.field !== null || column.samples.length > 0) && (
-                  <ColumnChoice key={index} column={column} number={index + 1} fields={fields} onChange={(field) => preview.readColumnAs(index, field)} />
+                  <ColumnChoice
+                    key={index}
+                    column={column}
+                    number={index + 1}
+                    fields={fields}
+                    onChange={(field) => preview.readColumnAs(index, field)}
+                  />
                 ),
             )}
           </ChipRow>
-          {!columns.some(({ field }) => isNameField(field)) && <Notice message={t('lists.noNames')} />}
+          {!columns.some(({ field }) => isNameField(field)) && (
+            <Notice message={t('lists.noNames')} />
+          )}
           {choices(preview)}
           <View>
             <GroupLabel label={t('lists.groupsLabel')} />
@@ -106,7 +128,9 @@ export function ListPreview<Listed>({ subject, preview, fields, describe, choice
                 />
               ))}
             </View>
-            <Text variant="caption">{t(shown === 'known' ? `lists.${subject}.known` : `lists.advice.${shown}`)}</Text>
+            <Text variant="caption">
+              {t(shown === 'known' ? `lists.${subject}.known` : `lists.advice.${shown}`)}
+            </Text>
           </View>
         </View>
       }

@@ -14,7 +14,11 @@ import { Text } from '../ui/Text';
 import { priceRange } from '../vendors/labels';
 import { ImportScreen } from './ImportScreen';
 
-function captionOf({ price_min_jmd = null, price_max_jmd = null, ...vendor }: ListedVendor): string {
+function captionOf({
+  price_min_jmd = null,
+  price_max_jmd = null,
+  ...vendor
+}: ListedVendor): string {
   return dotted(
     vendor.category && t(`vendors.categories.${vendor.category}`),
     vendor.town,
@@ -33,7 +37,12 @@ export function VendorImport({ known }: { known: KnownVendor[] }): ReactNode {
   async function save(vendors: ListedVendor[]): Promise<void> {
     const added = await run(vendors, publish);
     goBack('/staff');
-    toast(t('lists.vendors.imported', { added: groupDigits(added), updated: groupDigits(vendors.length - added) }));
+    toast(
+      t('lists.vendors.imported', {
+        added: groupDigits(added),
+        updated: groupDigits(vendors.length - added),
+      }),
+    );
   }
 
   return (
@@ -44,7 +53,12 @@ export function VendorImport({ known }: { known: KnownVendor[] }): ReactNode {
       describe={(vendor) => ({ title: vendor.name, caption: captionOf(vendor) })}
       choices={() => (
         <Card>
-          <SwitchRow title={t('lists.vendors.publish')} caption={t('lists.vendors.publishHint')} value={publish} onChange={setPublish} />
+          <SwitchRow
+            title={t('lists.vendors.publish')}
+            caption={t('lists.vendors.publishHint')}
+            value={publish}
+            onChange={setPublish}
+          />
         </Card>
       )}
       progress={
@@ -52,7 +66,10 @@ export function VendorImport({ known }: { known: KnownVendor[] }): ReactNode {
           <>
             <Meter total={progress.total} parts={{ accent: progress.done }} />
             <Text variant="caption" aria-live="polite" className="text-center">
-              {t('lists.vendors.progress', { done: groupDigits(progress.done), total: groupDigits(progress.total) })}
+              {t('lists.vendors.progress', {
+                done: groupDigits(progress.done),
+                total: groupDigits(progress.total),
+              })}
             </Text>
           </>
         )

@@ -22,8 +22,17 @@ export function AccountRows(): ReactNode {
       <GroupLabel label={t('profile.account')} />
       <RowGroup>
         <SyncRow />
-        <Row icon={UserRound} title={t('profile.name.title')} caption={profile?.display_name} onPress={() => router.push('/account/name')} />
-        <Row icon={KeyRound} title={t('profile.password.title')} onPress={() => router.push('/account/password')} />
+        <Row
+          icon={UserRound}
+          title={t('profile.name.title')}
+          caption={profile?.display_name}
+          onPress={() => router.push('/account/name')}
+        />
+        <Row
+          icon={KeyRound}
+          title={t('profile.password.title')}
+          onPress={() => router.push('/account/password')}
+        />
       </RowGroup>
       <RowGroup>
         <Row
@@ -33,7 +42,12 @@ export function AccountRows(): ReactNode {
           trailing={null}
           onPress={() => attempt(leaving.mutateAsync())}
         />
-        <Row icon={Trash} tint="danger" title={t('profile.deletion.title')} onPress={() => router.push('/account/delete')} />
+        <Row
+          icon={Trash}
+          tint="danger"
+          title={t('profile.deletion.title')}
+          onPress={() => router.push('/account/delete')}
+        />
       </RowGroup>
     </>
   );

@@ -34,7 +34,15 @@ export function WeddingRows(): ReactNode {
           }
           onPress={() => router.push(wedding ? '/wedding' : '/first-run')}
         />
-{wedding && <Row icon={Unlink} title={t('profile.links.title')} caption={t('profile.links.hint')} trailing={null} onPress={() => resetting.isPending || attempt(resetting.mutateAsync(wedding))} />}
+        {wedding && (
+          <Row
+            icon={Unlink}
+            title={t('profile.links.title')}
+            caption={t('profile.links.hint')}
+            trailing={null}
+            onPress={() => resetting.isPending || attempt(resetting.mutateAsync(wedding))}
+          />
+        )}
       </RowGroup>
     </>
   );

@@ -77,7 +77,11 @@ export function readName(cell: string): string {
   return name;
 }
 
-export function readOptional<Value>(rule: z.ZodType<Value, string>, cell: string, code: string): Value | null {
+export function readOptional<Value>(
+  rule: z.ZodType<Value, string>,
+  cell: string,
+  code: string,
+): Value | null {
   if (saysNothing(cell)) return null;
   const result = rule.safeParse(cell);
   if (!result.success) throw badCell(code, cell);
@@ -85,12 +89,20 @@ export function readOptional<Value>(rule: z.ZodType<Value, string>, cell: string
 }
 
 export function readEmail(cell = ''): string | null {
-  return readOptional(email, cell.replace(/^[^<@]*<([^<>]+)>$|^mailto:|[,;.]$/gi, '$1'), 'cell_email');
+  return readOptional(
+    email,
+    cell.replace(/^[^<@]*<([^<>]+)>$|^mailto:|[,;.]$/gi, '$1'),
+    'cell_email',
+  );
 }
 
 /** Of two numbers in one cell, the first is the main one. */
 export function readPhone(cell = ''): string | null {
   const [first = ''] = cell.split(/[/;,\n]| or /);
   // A spreadsheet that took it for a quantity adds ".0".
-  return readOptional(phone, looksLikePhone(first) ? first.replace(/\.0$/, '') : cell, 'cell_phone');
+  return readOptional(
+    phone,
+    looksLikePhone(first) ? first.replace(/\.0$/, '') : cell,
+    'cell_phone',
+  );
 }

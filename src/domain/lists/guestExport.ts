@@ -3,7 +3,16 @@ import { formatPhone } from '../phone';
 import type { ListedGuest } from './guestList';
 import { writeTable } from './table';
 
-const EXPORTED = ['name', 'email', 'phone', 'side', 'allowance', 'reply', 'party', 'dietary'] as const;
+const EXPORTED = [
+  'name',
+  'email',
+  'phone',
+  'side',
+  'allowance',
+  'reply',
+  'party',
+  'dietary',
+] as const;
 
 interface Words {
   heading: (field: (typeof EXPORTED)[number]) => string;
@@ -11,7 +20,10 @@ interface Words {
   status: (status: GuestStatus) => string;
 }
 
-export function guestsAsCsv(guests: (ListedGuest & Parameters<typeof statusOf>[0])[], words: Words): string {
+export function guestsAsCsv(
+  guests: (ListedGuest & Parameters<typeof statusOf>[0])[],
+  words: Words,
+): string {
   const { compare } = new Intl.Collator('en');
   const rows = [...guests]
     .sort((first, second) => compare(first.name, second.name))

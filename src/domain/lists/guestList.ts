@@ -1,13 +1,25 @@
 import { MAX_GUESTS, type GuestSide } from '../guests';
 import { MAX_ALLOWANCE, MAX_DIETARY_LENGTH } from '../invitation';
-import { badCell, looksLikeEmail, looksLikePhone, nameKey, readEmail, readName, readPhone, readText, saysNothing, wordsOf } from './cells';
+import {
+  badCell,
+  looksLikeEmail,
+  looksLikePhone,
+  nameKey,
+  readEmail,
+  readName,
+  readPhone,
+  readText,
+  saysNothing,
+  wordsOf,
+} from './cells';
 import { guessGuestFields, GUEST_HEADINGS } from './guestColumns';
 import { readNote, regroupNotes } from './guestNotes';
 import { GUEST_FIELDS, type Cells, type ListKind } from './kind';
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
 const YES = /^(y|yes|true|attending|coming|going|accept(ed|s)?|confirmed|will attend)$/;
-const NO = /^(n|no|false|declin(ed?|es|ing)|regrets|not (attending|coming|going)|cant (come|make it))$/;
+const NO =
+  /^(n|no|false|declin(ed?|es|ing)|regrets|not (attending|coming|going)|cant (come|make it))$/;
 
 export interface ListedGuest {
   name: string;
@@ -40,14 +52,17 @@ function readSide(cell: string, { partnerNames, bride }: Couple): GuestSide {
   const names = (name: string): boolean => said === name || said === `${name}s`;
   if (names('bride')) return bride;
   if (names('groom')) return OTHER_SIDE[bride];
-  const [isA, isB] = partnerNames.map(wordsOf).map((name) => names(name) || names(name.replace(/ .*/, '')));
+  const [isA, isB] = partnerNames
+    .map(wordsOf)
+    .map((name) => names(name) || names(name.replace(/ .*/, '')));
   if (isA === isB) return 'shared';
   return isA ? 'partnerA' : 'partnerB';
 }
 
 function readCount(cell = ''): number | null {
   if (cell !== '0' && saysNothing(cell)) return null;
-  const [, digits] = /^(\d{1,4})(?:[.,]00?)?(?: (?:people|persons?|guests?|seats?|pax))?$/i.exec(cell) ?? [];
+  const [, digits] =
+    /^(\d{1,4})(?:[.,]00?)?(?: (?:people|persons?|guests?|seats?|pax))?$/i.exec(cell) ?? [];
   const count = digits ? Number(digits) : NUMBER_WORDS.indexOf(cell.toLowerCase());
   if (count < 0) throw badCell('cell_count', cell);
   return count;
@@ -55,16 +70,23 @@ function readCount(cell = ''): number | null {
 
 /** The column holds a count, a yes or no, or the companion's name. */
 function readCompanions(cell = ''): number {
-  if (/\?|^(maybe|perhaps|possibly|not sure|tb[acd])$/i.test(cell)) throw badCell('cell_plus_one', cell);
+  if (/\?|^(maybe|perhaps|possibly|not sure|tb[acd])$/i.test(cell))
+    throw badCell('cell_plus_one', cell);
   if (saysNothing(cell) || /^(n|false|not? .*|[✗✘❌☐])$/i.test(cell)) return 0;
   const count = cell.replace(/^(\+|plus) ?/i, '');
-  return /^-?\d/.test(count) || NUMBER_WORDS.includes(count.toLowerCase()) ? (readCount(count) ?? 0) : 1;
+  return /^-?\d/.test(count) || NUMBER_WORDS.includes(count.toLowerCase())
+    ? (readCount(count) ?? 0)
+    : 1;
 }
 
 function readAllowance({ allowance, adults, plusOne, children }: Cells, least: number): number {
   const stated = allowance?.startsWith('+') ? 1 + readCompanions(allowance) : readCount(allowance);
   const seats =
-    stated ?? Math.max(least, (readCount(adults) ?? 1 + readCompanions(plusOne)) + (readCount(children) ?? 0));
+    stated ??
+    Math.max(
+      least,
+      (readCount(adults) ?? 1 + readCompanions(plusOne)) + (readCount(children) ?? 0),
+    );
   if (seats < 1 || seats > MAX_ALLOWANCE) throw badCell('cell_allowance', String(seats));
   return seats;
 }

@@ -1,18 +1,28 @@
 // Guests as people jot them down: "2. Andre Smith +1, cell 555-0102".
 import { Problem } from '../problem';
-import { badCell, looksLikeEmail, looksLikePhone, mostly, oneLine, readText, sampleColumns } from './cells';
+import {
+  badCell,
+  looksLikeEmail,
+  looksLikePhone,
+  mostly,
+  oneLine,
+  readText,
+  sampleColumns,
+} from './cells';
 import type { Cells, Line, ListField } from './kind';
 
 const MAX_NOTE_LENGTH = 400;
 
-const BULLET = /^(?:(?:\(?\d{1,4}(?:[.):]+| [-–])|#\d{1,4}|\[[ x]?\]|[-–—*•·◦▪‣●○>☐☑✓✔✅]\ufe0f?) ?)+/i;
+const BULLET =
+  /^(?:(?:\(?\d{1,4}(?:[.):]+| [-–])|#\d{1,4}|\[[ x]?\]|[-–—*•·◦▪‣●○>☐☑✓✔✅]\ufe0f?) ?)+/i;
 const EMAIL = /(?:\be-?mail\b:? |mailto:)?([^\s@<>()[\],;:]{1,64}@[^\s<>()[\],;]+)/i;
 const PHONE =
   /(?:\b(?:tel|phone|ph|cell|mobile|whatsapp)\b[.:# ]{0,3})?((?:\+\d{1,3}[ .-]?|1[ -]?)?(?:\(\d{1,4}\)[ .-]?)?\d(?:[ .\-–]?\d){6,})/i;
 // Before ten more digits, "+1" is a country code.
 const PLUS_SOME =
   /(?:\+|\bplus\b)[ -]?(?![17][ .-]?(?:\(\d{3}\)|\d{3})(?:[ .-]?\d){7})(\d|\d\d(?![ .-]?[\d(])|one|two|three|four)\b(?: (?:guests?|kids?|child|children|more))?/i;
-const PLUS_SOMEONE = /(?:[+&]|\b(?:and|plus|with)) ?(?:a )?(guest|partner|date|wife|husband|spouse)(?= ?(?:$|[^\w ]))/i;
+const PLUS_SOMEONE =
+  /(?:[+&]|\b(?:and|plus|with)) ?(?:a )?(guest|partner|date|wife|husband|spouse)(?= ?(?:$|[^\w ]))/i;
 const PARTY =
   /[([](\d{1,3})[)\]]|(?:\bx|×|\b(?:party|table) of) ?(\d{1,3})\b|\b(\d{1,3}) (?:people|persons?|ppl|pax|guests?|seats?)\b|(?:[,;:=]| [-–—]) ?(\d{1,3})(?= ?(?:[,;]|$))/i;
 const MISTYPED_EMAIL = /@|\.(?:com|net|org|edu|jm|uk)\b/i;
@@ -26,7 +36,8 @@ export function readNote(note: string): Cells {
     return groups.find(Boolean);
   }
   // With no word in it, there is no name for the details to belong to.
-  if (!/\p{L}/u.test(rest) && !looksLikePhone(rest)) return { name: /^\d*$/.test(rest) ? '' : rest };
+  if (!/\p{L}/u.test(rest) && !looksLikePhone(rest))
+    return { name: /^\d*$/.test(rest) ? '' : rest };
 
   const email = take(EMAIL);
   const plusSome = take(PLUS_SOME);

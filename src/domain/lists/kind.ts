@@ -1,11 +1,33 @@
 /** What a column can be read as. */
 export const GUEST_FIELDS = [
-  'name', 'firstName', 'lastName', 'email', 'phone', 'side', 'allowance', 'plusOne', 'adults', 'children',
-  'reply', 'party', 'dietary',
+  'name',
+  'firstName',
+  'lastName',
+  'email',
+  'phone',
+  'side',
+  'allowance',
+  'plusOne',
+  'adults',
+  'children',
+  'reply',
+  'party',
+  'dietary',
 ] as const;
 export const VENDOR_FIELDS = [
-  'name', 'category', 'parish', 'town', 'priceMin', 'priceMax', 'priceRange', 'description', 'phone',
-  'whatsapp', 'email', 'website', 'instagram',
+  'name',
+  'category',
+  'parish',
+  'town',
+  'priceMin',
+  'priceMax',
+  'priceRange',
+  'description',
+  'phone',
+  'whatsapp',
+  'email',
+  'website',
+  'instagram',
 ] as const;
 
 export type ListField = (typeof GUEST_FIELDS | typeof VENDOR_FIELDS)[number];

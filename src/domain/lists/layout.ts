@@ -10,10 +10,11 @@ const HEADINGS_WITHIN_LINES = 30;
 const RULED_LINE = /^(```\w*|[-–—=_*~:]+)$/;
 const TOTAL =
   /^((grand |sub ?)?totals?|sum|(head ?)?count)( (number )?(of )?(guests?|vendors?|people|invited|seats|count))?( \d+)?( guests| vendors| people)?$/;
+const FIGURE = /^(J?\$)?[\d,. ]+( guests| vendors| people)?$/;
+const TITLE = /\b(guests?|invite|invitation|vendors?) ?list\b|\bwedding( guests| list| \d.*)?$/;
 const CAPTION = new RegExp(
   [
-    '\\b(guests?|invite|invitation|vendors?) ?list\\b',
-    '\\b(wedding( guests| list| \\d{4})?|\\w+s side)$',
+    '^\\w+s side$',
     '^(guests?|invitees|(guests? |full )?names?|family|friends|work|church|overseas)$',
     '^(bride|groom)s? (side|family|friends|guests)$',
     '^(page \\d+|(exported|generated|printed|(last )?updated) (on|by|at|from|\\d+))\\b',
@@ -61,16 +62,23 @@ function findHeadings(rules: HeadingRule[], lines: Line[]): Line | undefined {
   return counts[0] && !first?.cells.some((cell) => /^\d+$/.test(cell)) ? first : undefined;
 }
 
-function isFurniture({ cells }: Line, headings: string[]): boolean {
-  const [first = '', ...others] = cells.filter(Boolean);
-  if (RULED_LINE.test(first) && others.every((cell) => RULED_LINE.test(cell))) return true;
+function isFurniture({ cells }: Line, headings: string[], atTop: boolean): boolean {
+  const filled = cells.filter(Boolean);
+  if (filled.every((cell) => RULED_LINE.test(cell))) return true;
   if (cells.every((cell, index) => cell === (headings[index] ?? ''))) return true;
-  if (others.some((cell) => !/^(J?\$)?[\d,. ]+( guests| vendors| people)?$/.test(cell))) return false;
-  const words = wordsOf(first);
-  return TOTAL.test(words) || (!others.length && (/^#+ |:$/.test(first) || CAPTION.test(words)));
+  const [label, another] = filled.filter((cell) => !FIGURE.test(cell));
+  if (!label || another) return false;
+  const words = wordsOf(label);
+  if (TOTAL.test(words)) return true;
+  if (filled.length > 1) return false;
+  return /^#+ |:$/.test(label) || CAPTION.test(words) || (atTop && TITLE.test(words));
 }
 
-function fieldsByHeading<Row>(kind: ListKind<Row>, headings: string[], samples: string[][]): (ListField | null)[] {
+function fieldsByHeading<Row>(
+  kind: ListKind<Row>,
+  headings: string[],
+  samples: string[][],
+): (ListField | null)[] {
   const words = headings.map(wordsOf);
   const fields = words.map((): ListField | null => null);
   for (const [field, pattern, holds] of kind.headings) {
@@ -98,14 +106,18 @@ export function layOut<Row>(kind: ListKind<Row>, text: string): Layout {
   for (const line of table.lines) {
     if (line === headings) continue;
     const isAbove = line.line < (headings?.line ?? 0);
-    (isAbove || isFurniture(line, headings?.cells ?? []) ? skipped : body).push(line);
+    (isAbove || isFurniture(line, headings?.cells ?? [], body.length === 0) ? skipped : body).push(
+      line,
+    );
   }
   const lines = headings || !kind.regroup ? body : kind.regroup(body, table.hasProseCommas);
   if (lines.length === 0) throw new Problem('list_empty');
   if (lines.length > kind.maxRows) throw tooManyRows(kind.maxRows);
 
   const samples = sampleColumns(lines);
-  const fields = headings ? fieldsByHeading(kind, headings.cells, samples) : kind.guessFields(samples);
+  const fields = headings
+    ? fieldsByHeading(kind, headings.cells, samples)
+    : kind.guessFields(samples);
   return {
     columns: samples.map((cells, index) => ({
       heading: headings?.cells[index] ?? '',

@@ -25,8 +25,14 @@ function byField(columns: Column[], cells: string[]): Cells {
 }
 
 /** Every line of the layout comes out as a row or as a problem. */
-export function readRows<Row>(kind: ListKind<Row>, { columns, width, lines }: Layout): Reading<Row> {
-  const headings = byField(columns, columns.map(({ heading }) => heading));
+export function readRows<Row>(
+  kind: ListKind<Row>,
+  { columns, width, lines }: Layout,
+): Reading<Row> {
+  const headings = byField(
+    columns,
+    columns.map(({ heading }) => heading),
+  );
   const hasNames = columns.some(({ field }) => isNameField(field));
   const firstLines = new Map<string, number>();
   const reading: Reading<Row> = { rows: [], problems: [] };

@@ -5,7 +5,8 @@ import { badCell, oneLine, readText, saysNothing, wordsOf } from './cells';
 const CATEGORY_WORDS = {
   venue: /\b(venues?|hotels?|resorts?|villas?|halls?|great houses?|locations?)\b/,
   catering: /\b(cater(ing|ers?)?|food|chefs?)\b/,
-  music: /\b(music(ians?)?|d ?js?|disc jockeys?|(steel ?)?bands?|singers?|sound systems?|selectors?|steel ?pan|entertainment)\b/,
+  music:
+    /\b(music(ians?)?|d ?js?|disc jockeys?|(steel ?)?bands?|singers?|sound systems?|selectors?|steel ?pan|entertainment)\b/,
   cake: /\b((cup)?cakes?|baker(s|y|ies)?|pastr(y|ies)|desserts?)\b/,
   decor: /\b(decor(ations?|ators?|ating)?|draping)\b/,
   makeup: /\b(make ?up|muas?|beauty|beauticians?|hair)\b/,
@@ -15,7 +16,8 @@ const CATEGORY_WORDS = {
   photographer: /\b(photo|video)(s|graphy|graphers?)?\b/,
   other: /^(others?|misc|miscellaneous)( services?)?$/,
 };
-const ON_REQUEST = /^(poa|varies|negotiable|(price )?(up)?on request|(call|ask|contact)( us| for \D+)?|quote)$/i;
+const ON_REQUEST =
+  /^(poa|varies|negotiable|(price )?(up)?on request|(call|ask|contact)( us| for \D+)?|quote)$/i;
 
 export type ListedCategory = keyof typeof CATEGORY_WORDS;
 
@@ -41,19 +43,25 @@ export function readPrice(cell: string, heading = ''): number | null {
   const inThousands = /thousands|000|\b[k]\)/i.test(heading) && /\d$/.test(cell);
   const parsed = parseAmount(readText(cell, 40) + (inThousands ? 'k' : ''));
   if ('amount' in parsed) return parsed.amount;
-  const isExplained = ['amount_foreign', 'amount_ambiguous', 'amount_cents'].includes(parsed.problem);
+  const isExplained = ['amount_foreign', 'amount_ambiguous', 'amount_cents'].includes(
+    parsed.problem,
+  );
   throw badCell(isExplained ? `cell_${parsed.problem}` : 'cell_amount', cell);
 }
 
 /** "25k – 150k", "from 25k", "25k+" or "up to 150k". A lone price is where prices start. */
 export function readPriceRange(cell: string, heading?: string): (number | null)[] {
   if (saysNothing(cell)) return [null, null];
-  const range = readText(oneLine(cell), 80).replace(/^(from|starting (at|from)) |\+$| and up$/gi, '');
+  const range = readText(oneLine(cell), 80).replace(
+    /^(from|starting (at|from)) |\+$| and up$/gi,
+    '',
+  );
   const [, upTo] = /^(?:up to|under|max) (.+)/i.exec(range) ?? [];
   if (upTo) return [null, readPrice(upTo, heading)];
 
   const [, from = range, to = ''] = /^(.+?) ?(?:[-–—]| to ) ?(.+)$/i.exec(range) ?? [];
   // "25-150k" may start at 25 or at 25,000.
-  if (/^\D*\d{1,3}(\.\d+)?$/.test(from) && /[km]$|,\d{3}$/i.test(to)) throw badCell('cell_amount_ambiguous', cell);
+  if (/^\D*\d{1,3}(\.\d+)?$/.test(from) && /[km]$|,\d{3}$/i.test(to))
+    throw badCell('cell_amount_ambiguous', cell);
   return [readPrice(from, heading), readPrice(to, heading)];
 }

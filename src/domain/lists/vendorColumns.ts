@@ -17,20 +17,35 @@ const arePhones = mostly((cell) => /^[+(\d][\d ()-]*[ -]\d{4}$|^\+?\d{10,}$/.tes
 const arePrices = mostly((cell) => 'amount' in parseAmount(cell) && !/^\d{1,3}$/.test(cell));
 
 export const VENDOR_HEADINGS: HeadingRule[] = [
-  ['name', /^(business|company|vendor|supplier|trading|(service )?provider)s?( ?name)?$|^name of (the )?(business|company|vendor|supplier)$/],
+  [
+    'name',
+    /^(business|company|vendor|supplier|trading|(service )?provider)s?( ?name)?$|^name of (the )?(business|company|vendor|supplier)$/,
+  ],
   ['name', /^(full )?names?$/],
   ['category', /^((vendor|business|service|main) )?categor(y|ies)$/],
-  ['category', /^((vendor|business|service) )?(type|kind)( of (vendor|business|service))?$|^(services?|trade|speciali?ty)$/],
+  [
+    'category',
+    /^((vendor|business|service) )?(type|kind)( of (vendor|business|service))?$|^(services?|trade|speciali?ty)$/,
+  ],
   ['parish', /^parish(es| name)?$/],
-  ['parish', /^(location|region|area|place|where|based( in)?|located in|(town|city|location) parish|parish (town|area|location))$/],
+  [
+    'parish',
+    /^(location|region|area|place|where|based( in)?|located in|(town|city|location) parish|parish (town|area|location))$/,
+  ],
   ['town', /^(town|city|district|community|town city|city town|location|area)$/],
   ['parish', /^((business|street|full) )?address$/, arePlaces],
   ['priceMin', priceHeading('from|min|minimum|low|lowest|start(s|ing)?( at| from)?')],
   ['priceMax', priceHeading('to|up to|max|maximum|high|highest|top')],
   ['priceRange', new RegExp(`^${PRICE}( range)?${UNIT}$`)],
-  ['description', /^((short|business|vendor) )?(description|desc|about( us)?|bio|summary|blurb|details)$/],
+  [
+    'description',
+    /^((short|business|vendor) )?(description|desc|about( us)?|bio|summary|blurb|details)$/,
+  ],
   ['whatsapp', /^whats ?app( number| no)?$/],
-  ['phone', /^((business|contact|office) )?((tele|cell ?|mobile )?phone|tel|mobile|cell)( number| no| whats ?app)?( \d)?$/],
+  [
+    'phone',
+    /^((business|contact|office) )?((tele|cell ?|mobile )?phone|tel|mobile|cell)( number| no| whats ?app)?( \d)?$/,
+  ],
   ['email', /^((business|contact) )?e ?mail( address)?$/],
   ['website', /^(web ?site|web|site|url|web ?page)( address| url| link)?$/],
   ['instagram', /^(instagram|insta|ig)( handle| name| url| link)?$/],

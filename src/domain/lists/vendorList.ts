@@ -1,7 +1,16 @@
 import { findPlace } from '../parishes';
 import { Problem } from '../problem';
 import { instagram, website } from '../webAddresses';
-import { badCell, nameKey, oneLine, readEmail, readName, readOptional, readPhone, readText } from './cells';
+import {
+  badCell,
+  nameKey,
+  oneLine,
+  readEmail,
+  readName,
+  readOptional,
+  readPhone,
+  readText,
+} from './cells';
 import { VENDOR_FIELDS, type Cells, type ListKind } from './kind';
 import { readCategory, readPrice, readPriceRange, type ListedCategory } from './vendorCells';
 import { guessVendorFields, VENDOR_HEADINGS } from './vendorColumns';
@@ -14,15 +23,21 @@ export type KnownVendor = {
 };
 
 /** What the list has no column for is undefined, and an import leaves it alone. */
-export type ListedVendor = KnownVendor & { category?: ListedCategory; description?: string } & Partial<
-  Record<'town' | 'phone' | 'whatsapp' | 'email' | 'website' | 'instagram', string | null>
->;
+export type ListedVendor = KnownVendor & {
+  category?: ListedCategory;
+  description?: string;
+} & Partial<
+    Record<'town' | 'phone' | 'whatsapp' | 'email' | 'website' | 'instagram', string | null>
+  >;
 
 function keyOf({ name, parish }: KnownVendor): string {
   return `${nameKey(name)}\n${parish}`;
 }
 
-function ifListed<Value>(cell: string | undefined, read: (cell: string) => Value): Value | undefined {
+function ifListed<Value>(
+  cell: string | undefined,
+  read: (cell: string) => Value,
+): Value | undefined {
   return cell === undefined ? undefined : read(cell);
 }
 
@@ -56,7 +71,9 @@ function readVendor(cells: Cells, headings: Cells, known: Map<string, KnownVendo
   const prices = readPrices(cells, headings);
   const [lowest = existing?.price_min_jmd, highest = existing?.price_max_jmd] = prices;
   if ((lowest ?? 0) > (highest ?? Infinity))
-    throw new Problem(prices.includes(undefined) ? 'row_price_passes_saved' : 'row_prices_reversed');
+    throw new Problem(
+      prices.includes(undefined) ? 'row_price_passes_saved' : 'row_prices_reversed',
+    );
 
   return {
     ...identity,
@@ -67,7 +84,9 @@ function readVendor(cells: Cells, headings: Cells, known: Map<string, KnownVendo
     price_max_jmd: prices[1],
     description: ifListed(cells.description, (cell) => readText(cell, 4000)),
     phone: ifListed(cells.phone, readPhone),
-    whatsapp: ifListed(cells.whatsapp, (cell) => readPhone(/^(y|yes|same)$/i.test(cell) ? cells.phone || cell : cell)),
+    whatsapp: ifListed(cells.whatsapp, (cell) =>
+      readPhone(/^(y|yes|same)$/i.test(cell) ? cells.phone || cell : cell),
+    ),
     email: ifListed(cells.email, readEmail),
     website: ifListed(cells.website, (cell) => readOptional(website, cell, 'cell_website')),
     instagram: ifListed(cells.instagram, (cell) => readOptional(instagram, cell, 'cell_instagram')),

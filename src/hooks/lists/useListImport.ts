@@ -45,20 +45,21 @@ export function useListImport<Row>(kind: ListKind<Row>): ListImport<Row> {
     });
 
   return {
-    preview: layout && reading && {
-      ...layout,
-      ...reading,
-      unticked,
-      tick: (key, ticked) => setUnticked((others) => ({ ...others, [key]: !ticked })),
-      readColumnAs: (chosen, field) =>
-        setLayout({
-          ...layout,
-          columns: layout.columns.map((column, index) => {
-            if (index === chosen) return { ...column, field };
-            return column.field === field ? { ...column, field: null } : column;
+    preview: layout &&
+      reading && {
+        ...layout,
+        ...reading,
+        unticked,
+        tick: (key, ticked) => setUnticked((others) => ({ ...others, [key]: !ticked })),
+        readColumnAs: (chosen, field) =>
+          setLayout({
+            ...layout,
+            columns: layout.columns.map((column, index) => {
+              if (index === chosen) return { ...column, field };
+              return column.field === field ? { ...column, field: null } : column;
+            }),
           }),
-        }),
-    },
+      },
     readPasted: (text) => read(() => text),
     readFile: () => read(() => pickList(kind.maxMegabytes)),
     startOver: () => {

@@ -44,7 +44,8 @@ export const lists = {
   },
   advice: {
     fresh: 'Untick any that you want to leave out.',
-    problems: 'These are left out. Correct them in your list and import it again: nothing is added twice.',
+    problems:
+      'These are left out. Correct them in your list and import it again: nothing is added twice.',
     skipped: 'These look like titles, headings or totals.',
   },
   leftOut_one: '1 row has a problem and will be left out.',
@@ -73,9 +74,11 @@ export const lists = {
   vendors: {
     title: 'Import vendors',
     heading: 'Load the directory',
-    message: 'Each vendor needs a name, a category and a parish or town. Prices, a description and contacts are optional.',
+    message:
+      'Each vendor needs a name, a category and a parish or town. Prices, a description and contacts are optional.',
     example: 'Name, Category, Parish, Price from\nAlmond Terrace, Venue, St Ann, 250k',
-    known: 'These have the same name and parish as a vendor in the directory, and will be updated. A blank cell clears that detail; details with no column stay.',
+    known:
+      'These have the same name and parish as a vendor in the directory, and will be updated. A blank cell clears that detail; details with no column stay.',
     publish: 'Publish new vendors',
     publishHint: 'Off keeps them as drafts for you to check',
     add_one: 'Import 1 vendor',
@@ -84,25 +87,31 @@ export const lists = {
     imported: '{{added}} added, {{updated}} updated',
   },
   errors: {
-    list_not_utf8: 'We can\'t read that file as text. Save it as "CSV UTF-8", or copy its cells and paste them here.',
+    list_not_utf8:
+      'We can\'t read that file as text. Save it as "CSV UTF-8", or copy its cells and paste them here.',
     list_unopened: "We couldn't open that file. Try again, or paste its cells here.",
     list_unshared: "We couldn't make the file. Check that this device has space, and try again.",
-    list_too_large: 'That list is over {{value}} MB. Remove columns that you don\'t need, or split it.',
+    list_too_large:
+      "That list is over {{value}} MB. Remove columns that you don't need, or split it.",
     list_too_long: 'That list has more than {{value}} rows, which is the most we can take.',
     list_too_wide: 'That list has more than {{value}} columns. Put each entry on its own line.',
     list_empty: 'There are no rows to read. Choose a file or paste a list with at least one.',
     list_no_room: 'A wedding holds 2,000 guests, and yours has room for {{value}} more.',
     row_no_name_column: 'No column is read as the name.',
-    row_too_wide: 'It has more cells than there are headings. Put quotes around any cell with a comma in it.',
+    row_too_wide:
+      'It has more cells than there are headings. Put quotes around any cell with a comma in it.',
     row_repeated: 'It repeats row {{value}}.',
     row_several_guests: 'It seems to hold several guests. Put each on their own line.',
     row_prices_reversed: 'Its lowest price is above its highest.',
-    row_price_passes_saved: 'With the price already saved, its lowest would be above its highest. Give both.',
+    row_price_passes_saved:
+      'With the price already saved, its lowest would be above its highest. Give both.',
     cell_no_name: 'It has no name.',
     cell_too_long: '“{{value}}” is too long.',
     cell_email: "“{{value}}” isn't one email address, like name@example.com.",
-    cell_phone: "“{{value}}” isn't a number like 876 555 0123. Start one from abroad with + and its country code.",
-    cell_stray_number: "The number in “{{value}}” isn't a phone number or a count that we can read.",
+    cell_phone:
+      "“{{value}}” isn't a number like 876 555 0123. Start one from abroad with + and its country code.",
+    cell_stray_number:
+      "The number in “{{value}}” isn't a phone number or a count that we can read.",
     cell_count: "“{{value}}” isn't a number of people.",
     cell_plus_one: "“{{value}}” doesn't settle whether they have a plus one. Write yes or no.",
     cell_allowance: 'An allowance is from 1 to 10 people, not {{value}}.',
@@ -115,7 +124,8 @@ export const lists = {
     cell_two_parishes: '“{{value}}” could be more than one parish. Name the one that it is in.',
     cell_amount: "“{{value}}” isn't a price from 0 to 2,000,000,000, like 150,000 or 150k.",
     cell_amount_foreign: "“{{value}}” isn't in Jamaican dollars.",
-    cell_amount_ambiguous: '“{{value}}” could be read two ways. Write each price in full, like 150,000.',
+    cell_amount_ambiguous:
+      '“{{value}}” could be read two ways. Write each price in full, like 150,000.',
     cell_amount_cents: "“{{value}}” isn't in whole dollars.",
     cell_website: "“{{value}}” isn't a web address.",
     cell_instagram: "“{{value}}” isn't an Instagram handle.",

@@ -11,7 +11,10 @@ export const profile = {
   shopping: 'Buying and selling',
   orders: 'Orders',
   listings: 'My listings',
-  name: { title: 'Display name', hint: 'Shown with your messages, reviews and listings. Nobody sees your email there.' },
+  name: {
+    title: 'Display name',
+    hint: 'Shown with your messages, reviews and listings. Nobody sees your email there.',
+  },
   password: {
     title: 'Change password',
     message: 'Choose the password to use from now on. You can still sign in with an emailed code.',
@@ -21,7 +24,8 @@ export const profile = {
     title: 'Reset all links',
     hint: 'If an invitation has reached the wrong people',
     question: 'Reset all invitation links?',
-    message: 'Every link sent so far stops working, so each guest will need their new one. Answers already given are kept.',
+    message:
+      'Every link sent so far stops working, so each guest will need their new one. Answers already given are kept.',
     confirm: 'Reset links',
     done: 'The old links no longer work',
     sendAgain_one: '1 invited guest has an email address. Send them their new link?',
@@ -44,13 +48,23 @@ export const profile = {
     title: 'Delete account',
     message: "This deletes your account from every device, straight away. It can't be undone.",
     goes: 'What goes',
-    plans: { title: 'Your wedding', caption: 'Checklist, guests, budget and wishlist. Invitation links stop working.' },
-    words: { title: 'Chats, reviews and notifications', caption: 'Your conversations end for the other person too.' },
-    dresses: { title: 'Dress listings and their photos', caption: 'Any that are for sale come off the marketplace.' },
+    plans: {
+      title: 'Your wedding',
+      caption: 'Checklist, guests, budget and wishlist. Invitation links stop working.',
+    },
+    words: {
+      title: 'Chats, reviews and notifications',
+      caption: 'Your conversations end for the other person too.',
+    },
+    dresses: {
+      title: 'Dress listings and their photos',
+      caption: 'Any that are for sale come off the marketplace.',
+    },
     stays: 'What stays',
     orders: {
       title: 'Orders, payments and reports',
-      caption: 'No longer linked to you. A paid order is still delivered, and its address is erased once it ships or is cancelled.',
+      caption:
+        'No longer linked to you. A paid order is still delivered, and its address is erased once it ships or is cancelled.',
     },
     exportFirst: 'Export my guest list first',
     action: 'Delete my account',
@@ -68,5 +82,8 @@ export const profile = {
   discardAndSignOut: 'Discard and sign out',
   staySignedIn: 'Stay signed in',
   version: 'Irie Do {{version}}',
-  errors: { reauthentication_needed: 'For your safety, sign out and in again before changing your password.' },
+  errors: {
+    reauthentication_needed:
+      'For your safety, sign out and in again before changing your password.',
+  },
 } as const;

@@ -30,7 +30,17 @@ export function mayDiscard(): Promise<boolean> {
   });
 }
 
-/** Fields over a sticky action. Leaving with unsaved changes, by any route, asks first. */
+/** Leaving with unsaved work, by any route, asks first. */
+export function useDiscardGuard(unsaved: boolean, isFinishing: () => boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(unsaved, ({ data }) => {
+    if (isFinishing()) navigation.dispatch(data.action);
+    else void mayDiscard().then((yes) => yes && navigation.dispatch(data.action));
+  });
+  useBrowserExitGuard(unsaved, mayDiscard);
+}
+
+/** Fields over a sticky action. */
 export function FormScreen({
   form,
   submitLabel,
@@ -39,12 +49,7 @@ export function FormScreen({
   children,
   ...screen
 }: FormScreenProps): ReactNode {
-  const navigation = useNavigation();
-  usePreventRemove(form.dirty && !leaveFreely, ({ data }) => {
-    if (form.isFinishing()) navigation.dispatch(data.action);
-    else void mayDiscard().then((yes) => yes && navigation.dispatch(data.action));
-  });
-  useBrowserExitGuard(form.dirty && !leaveFreely, mayDiscard);
+  useDiscardGuard(form.dirty && !leaveFreely, form.isFinishing);
 
   const label = isProblem(form.failure, 'timeout', 'unreachable')
     ? t('common.tryAgain')
