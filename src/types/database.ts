@@ -1229,6 +1229,7 @@ export type Database = {
       };
     };
     Functions: {
+      account_files: { Args: { account: string }; Returns: string[] };
       act_on_report: {
         Args: {
           action: Database['public']['Enums']['report_action'];
@@ -1336,6 +1337,7 @@ export type Database = {
         };
         Returns: undefined;
       };
+      delete_account: { Args: { account: string }; Returns: undefined };
       delete_listing: { Args: { target: string }; Returns: undefined };
       file_report: {
         Args: {
@@ -1347,6 +1349,10 @@ export type Database = {
         };
         Returns: undefined;
       };
+      import_vendors: {
+        Args: { listed: Json; publish: boolean };
+        Returns: number;
+      };
       invitation_report: {
         Args: { send: string; wedding: string };
         Returns: {
@@ -1355,6 +1361,7 @@ export type Database = {
         }[];
       };
       is_staff_member: { Args: { person: string }; Returns: boolean };
+      known_vendors: { Args: Record<PropertyKey, never>; Returns: Json };
       list_push_deliveries: {
         Args: {
           before?: number;
@@ -1493,6 +1500,7 @@ export type Database = {
         };
         Returns: Json;
       };
+      reset_rsvp_links: { Args: Record<PropertyKey, never>; Returns: undefined };
       review_listing: {
         Args: { reason?: string; seen_version: number; target: string };
         Returns: undefined;
