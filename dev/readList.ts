@@ -19,6 +19,7 @@ function print<Row>(kind: ListKind<Row>, file: string, shown: (row: Row) => obje
     line,
     message: describeError(code),
   }));
+  for (const { line, cells } of reading.skipped) console.error(`Skipped row ${line}:`, ...cells);
   console.log(JSON.stringify({ rows, problems }, null, 2));
 }
 

@@ -27,7 +27,12 @@ export function nameKey(name: string): string {
 
 /** A short cell as plain words: "# of Guests (max)" is "number of guests". */
 export function wordsOf(cell: string): string {
-  return fold(cell.slice(0, SAMPLE_LENGTH).replace(/([a-z])([A-Z])/g, '$1 $2'))
+  return fold(
+    cell
+      .slice(0, SAMPLE_LENGTH)
+      .normalize('NFKC')
+      .replace(/([a-z])([A-Z])/g, '$1 $2'),
+  )
     .replace(/(.)\([^()]*\)/g, '$1')
     .replaceAll('#', ' number ')
     .replaceAll('+', ' plus ')

@@ -17,6 +17,7 @@ import { readNote, regroupNotes } from './guestNotes';
 import { GUEST_FIELDS, type Cells, type ListKind } from './kind';
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
+const PLAIN_NAME = /^(?!.*\b(plus|and|with)\b)[\p{L} .'’]*$/iu;
 const YES = /^(y|yes|true|attending|coming|going|accept(ed|s)?|confirmed|will attend)$/;
 const NO =
   /^(n|no|false|declin(ed?|es|ing)|regrets|not (attending|coming|going)|cant (come|make it))$/;
@@ -107,7 +108,8 @@ function fullName({ name = '', firstName, lastName = '' }: Cells): string {
 function sorted(cells: Cells, headings: Cells): Cells {
   const name = fullName(cells);
   // A table that counts seats has no need of "+1", so its names stand as written.
-  const note = cells.allowance && headings.allowance ? { name } : readNote(name);
+  const isCounted = cells.allowance && headings.allowance;
+  const note = isCounted || PLAIN_NAME.test(name) ? { name } : readNote(name);
   const { email = '', phone = '' } = cells;
   const swapped = looksLikePhone(email) ? !looksLikePhone(phone) : looksLikeEmail(phone) && !email;
   return {

@@ -14,7 +14,7 @@ import type { Cells, Line, ListField } from './kind';
 const MAX_NOTE_LENGTH = 400;
 
 const BULLET =
-  /^(?:(?:\(?\d{1,4}(?:[.):]+| [-–])|#\d{1,4}|\[[ x]?\]|[-–—*•·◦▪‣●○>☐☑✓✔✅]\ufe0f?) ?)+/i;
+  /^(?:(?:\(?\d{1,4}(?:[.):]+| [-–])|#\d{1,4}|\[[ x]?\]|[-–—•·◦▪‣●○>☐☑✓✔✅]\ufe0f?) ?)+/i;
 const EMAIL = /(?:\be-?mail\b:? |mailto:)?([^\s@<>()[\],;:]{1,64}@[^\s<>()[\],;]+)/i;
 const PHONE =
   /(?:\b(?:tel|phone|ph|cell|mobile|whatsapp)\b[.:# ]{0,3})?((?:\+\d{1,3}[ .-]?|1[ -]?)?(?:\(\d{1,4}\)[ .-]?)?\d(?:[ .\-–]?\d){6,})/i;
@@ -29,10 +29,14 @@ const MISTYPED_EMAIL = /@|\.(?:com|net|org|edu|jm|uk)\b/i;
 
 /** Takes the details out of a line, and leaves the name. */
 export function readNote(note: string): Cells {
-  let rest = readText(oneLine(note), MAX_NOTE_LENGTH).replace(BULLET, '');
+  // Asterisks are bullets or WhatsApp's bold, and a run of spaces lines up a column.
+  const plain = readText(note, MAX_NOTE_LENGTH)
+    .replaceAll('*', '')
+    .replace(/ {2,}(?=\d)/g, ', ');
+  let rest = oneLine(plain).replace(BULLET, '');
   function take(pattern: RegExp): string | undefined {
     const [whole, ...groups] = pattern.exec(rest) ?? [];
-    if (whole) rest = oneLine(rest.replace(pattern, ' '));
+    if (whole) rest = oneLine(rest.replace(pattern, ', '));
     return groups.find(Boolean);
   }
   // With no word in it, there is no name for the details to belong to.
@@ -55,7 +59,8 @@ export function readNote(note: string): Cells {
     if (MISTYPED_EMAIL.test(part)) throw badCell('cell_email', part);
     if (/\d{3}[ -]?\d{2}/.test(part)) throw badCell('cell_stray_number', part);
   }
-  if (parts.length > 2 && !/&| and /.test(rest)) throw new Problem('row_several_guests');
+  const fullNames = parts.filter((part) => /^\p{Lu}\S* \p{Lu}/u.test(part));
+  if (fullNames.length > 2) throw new Problem('row_several_guests');
   return { name: parts.join(', '), email, phone, plusOne, allowance };
 }
 
@@ -81,16 +86,26 @@ function holdsOneThing(samples: string[]): boolean {
   return samples.every((cell) => [undefined, content].includes(contentOf(cell)));
 }
 
+/** Names run together on one line, or copied from a mail's recipients. */
+function isWholeList(cells: string[]): boolean {
+  return cells.length > 2 ? !cells.some(contentOf) : cells.every((cell) => / <.+>$/.test(cell));
+}
+
 /** Cells that do not line up in columns are put back together, as one note a guest. */
 export function regroupNotes(lines: Line[], hasProseCommas: boolean): Line[] {
   const filled = lines.map(({ line, cells }) => ({ line, cells: cells.filter(Boolean) }));
   const [only] = filled;
-  if (filled.length === 1 && only && only.cells.length > 2 && !only.cells.some(contentOf))
+  if (filled.length === 1 && only && isWholeList(only.cells))
     return only.cells.map((cell) => ({ line: only.line, cells: [cell] }));
 
   const isTable =
     !hasProseCommas &&
     filled.some(({ cells }) => cells.length > 1) &&
     sampleColumns(lines).every(holdsOneThing);
-  return isTable ? lines : filled.map(({ line, cells }) => ({ line, cells: [cells.join(', ')] }));
+  if (isTable) return lines;
+  const isNumbered = filled.every(({ cells }, index) => parseInt(cells[0] ?? '', 10) === index + 1);
+  return filled.map(({ line, cells }) => {
+    const note = cells.join(', ');
+    return { line, cells: [isNumbered ? note.replace(/^\d+,? /, '') : note] };
+  });
 }

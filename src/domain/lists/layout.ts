@@ -22,6 +22,12 @@ const CAPTION = new RegExp(
 );
 const NEVER_A_NAME = /note|comment|remark|address|relation|group|table|meal|gift|contact|owner/;
 
+/** Too loose to find a row of headings by, but sure enough within one. */
+const MENTIONS: HeadingRule[] = [
+  ['email', /\be ?mail/, (samples) => samples.some(looksLikeEmail)],
+  ['phone', /phone|\b(tel|cell|mobile)\b/, (samples) => samples.some(looksLikePhone)],
+];
+
 export interface Column {
   /** Empty in a list with no headings. */
   heading: string;
@@ -62,6 +68,19 @@ function findHeadings(rules: HeadingRule[], lines: Line[]): Line | undefined {
   return counts[0] && !first?.cells.some((cell) => /^\d+$/.test(cell)) ? first : undefined;
 }
 
+/** With no headings to go by, a lone cell set apart above full rows is a title. */
+function lineBelowTitle([first, ...others]: Line[]): number {
+  const isFull = ({ cells }: Line): boolean => cells.filter(Boolean).length > 1;
+  const next = others[0]?.line ?? 0;
+  return first &&
+    !isFull(first) &&
+    next > first.line + 1 &&
+    others.length > 1 &&
+    others.every(isFull)
+    ? next
+    : 0;
+}
+
 function isFurniture({ cells }: Line, headings: string[], atTop: boolean): boolean {
   const filled = cells.filter(Boolean);
   if (filled.every((cell) => RULED_LINE.test(cell))) return true;
@@ -81,7 +100,7 @@ function fieldsByHeading<Row>(
 ): (ListField | null)[] {
   const words = headings.map(wordsOf);
   const fields = words.map((): ListField | null => null);
-  for (const [field, pattern, holds] of kind.headings) {
+  for (const [field, pattern, holds] of [...kind.headings, ...MENTIONS]) {
     if (fields.includes(field)) continue;
     words.forEach((heading, index) => {
       if (pattern.test(heading) && (holds?.(samples[index] ?? []) ?? true)) fields[index] ??= field;
@@ -101,11 +120,12 @@ export function layOut<Row>(kind: ListKind<Row>, text: string): Layout {
   if (table.lines.length === most) throw tooManyRows(kind.maxRows);
 
   const headings = findHeadings(kind.headings, table.lines);
+  const firstLine = headings?.line ?? lineBelowTitle(table.lines);
   const body: Line[] = [];
   const skipped: Line[] = [];
   for (const line of table.lines) {
     if (line === headings) continue;
-    const isAbove = line.line < (headings?.line ?? 0);
+    const isAbove = line.line < firstLine;
     (isAbove || isFurniture(line, headings?.cells ?? [], body.length === 0) ? skipped : body).push(
       line,
     );

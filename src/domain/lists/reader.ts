@@ -13,6 +13,7 @@ export interface ReadRow<Row> {
 export interface Reading<Row> {
   rows: ReadRow<Row>[];
   problems: (Line & { code: string })[];
+  skipped: Line[];
 }
 
 /** Where several columns are read as one field, the first with something in it counts. */
@@ -24,10 +25,10 @@ function byField(columns: Column[], cells: string[]): Cells {
   return found;
 }
 
-/** Every line of the layout comes out as a row or as a problem. */
+/** Every line of the layout comes out as a row, a problem or a skipped line. */
 export function readRows<Row>(
   kind: ListKind<Row>,
-  { columns, width, lines }: Layout,
+  { columns, width, lines, skipped }: Layout,
 ): Reading<Row> {
   const headings = byField(
     columns,
@@ -35,13 +36,19 @@ export function readRows<Row>(
   );
   const hasNames = columns.some(({ field }) => isNameField(field));
   const firstLines = new Map<string, number>();
-  const reading: Reading<Row> = { rows: [], problems: [] };
+  const reading: Reading<Row> = { rows: [], problems: [], skipped: [...skipped] };
 
   for (const { line, cells } of lines) {
+    const found = byField(columns, cells);
+    // A template's unused rows hold just their number.
+    if (hasNames && !Object.values(found).some(Boolean) && cells.filter(Boolean).length === 1) {
+      reading.skipped.push({ line, cells });
+      continue;
+    }
     try {
       if (!hasNames) throw new Problem('row_no_name_column');
       if (cells.slice(width).some(Boolean)) throw new Problem('row_too_wide');
-      const row = kind.readRow(byField(columns, cells), headings);
+      const row = kind.readRow(found, headings);
       const key = kind.keyOf(row);
       if (firstLines.has(key)) throw new Problem(`row_repeated:${firstLines.get(key)}`);
       firstLines.set(key, line);

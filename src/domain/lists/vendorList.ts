@@ -15,6 +15,8 @@ import { VENDOR_FIELDS, type Cells, type ListKind } from './kind';
 import { readCategory, readPrice, readPriceRange, type ListedCategory } from './vendorCells';
 import { guessVendorFields, VENDOR_HEADINGS } from './vendorColumns';
 
+export const VENDORS_PER_CALL = 250;
+
 export type KnownVendor = {
   name: string;
   parish: string;

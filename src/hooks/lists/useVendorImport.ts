@@ -1,11 +1,9 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { KnownVendor, ListedVendor } from '@/domain/lists/vendorList';
+import { VENDORS_PER_CALL, type KnownVendor, type ListedVendor } from '@/domain/lists/vendorList';
 import { queryClient } from '@/lib/queryClient';
 import { fetchKnownVendors, importVendors } from '@/services/vendorImport';
 import { requireOnline } from '@/store/connection';
-
-const VENDORS_PER_CALL = 250;
 
 interface VendorImport {
   /** Gives how many were new. After a failure, running it again duplicates nothing. */
