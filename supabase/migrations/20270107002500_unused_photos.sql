@@ -10,6 +10,7 @@ begin
       select unnest(photo_urls) from public.vendors
       union all select unnest(photo_urls) from public.real_weddings
       union all select unnest(photo_urls) from public.products
+      union all select jsonb_array_elements(lines) ->> 'photoUrl' from public.orders
       union all select cover_url from public.posts
       union all select (regexp_matches(body, '[\w-]+(?:/[\w-]+)*\.(?:jpe?g|png|webp)', 'g'))[1]
         from public.posts;

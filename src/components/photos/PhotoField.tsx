@@ -3,6 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Linking, useWindowDimensions, View } from 'react-native';
+import type { FormPhoto } from '@/domain/photos';
 import { isProblem } from '@/domain/problem';
 import { usePhotoTray } from '@/hooks/photos/usePhotoTray';
 import { t } from '@/i18n';
@@ -20,6 +21,7 @@ import { PhotoTile } from './PhotoTile';
 interface Props extends TrayRules {
   /** Whether order matters, with the first photo as the cover. */
   ordered?: boolean;
+  onChange?: (photos: FormPhoto[]) => void;
 }
 
 /**
@@ -32,10 +34,18 @@ export function PhotoField<Values extends FieldValues, Output>({
   label,
   hint,
   ordered = true,
+  onChange,
   ...rules
 }: Omit<FieldProps<Values, Output>, 'optional'> & Props): ReactNode {
   const { field, fieldState, formState } = useController({ control, name });
-  const tray = usePhotoTray(rules, { ...field, saving: formState.isSubmitting });
+  const tray = usePhotoTray(rules, {
+    value: field.value,
+    saving: formState.isSubmitting,
+    onChange: (photos) => {
+      onChange?.(photos);
+      field.onChange(photos);
+    },
+  });
   const [chosen, setChosen] = useState<string | null>(null);
   const { width } = useWindowDimensions();
   const cell = { width: width < 560 ? '33.33%' : '25%', aspectRatio: 0.92, padding: 5 } as const;

@@ -1,10 +1,21 @@
 import { router, type Href } from 'expo-router';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Send from 'lucide-react-native/icons/send';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Camera from 'lucide-react-native/icons/camera';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Flag from 'lucide-react-native/icons/flag';
+import Package from 'lucide-react-native/icons/package';
+import Shirt from 'lucide-react-native/icons/shirt';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Store from 'lucide-react-native/icons/store';
+import PriceTag from 'lucide-react-native/icons/tag';
 import { Fragment, type ReactNode } from 'react';
 import { useThreadCounts } from '@/hooks/chat/useThreads';
 import { t } from '@/i18n';
 import type { staff } from '@/i18n/en/staff';
+import type { EditorKind } from '@/types/editor';
 import { RowGroup } from '../ui/Card';
 import type { Glyph } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -31,9 +42,38 @@ const CHATS: Tool = {
   useWaiting: useWaitingChats,
 };
 
+function editor(kind: EditorKind, icon: Glyph): Tool {
+  return { name: kind, icon, href: `/staff/catalogue/${kind}` };
+}
+
 const GROUPS: { name: keyof typeof staff.groups; tools: Tool[] }[] = [
-  { name: 'couples', tools: [CHATS] },
-  { name: 'service', tools: [{ name: 'deliveries', icon: Send, href: '/staff/deliveries' }] },
+  {
+    name: 'waiting',
+    tools: [
+      CHATS,
+      { name: 'orders', icon: Package, href: '/staff/orders' },
+      { name: 'moderation', icon: Shirt, href: '/staff/moderation' },
+      { name: 'reports', icon: Flag, href: '/staff/reports' },
+    ],
+  },
+  {
+    name: 'catalogue',
+    tools: [
+      editor('vendors', Store),
+      editor('deals', PriceTag),
+      editor('real_weddings', Camera),
+      editor('posts', BookOpen),
+      editor('products', ShoppingBag),
+    ],
+  },
+  {
+    name: 'service',
+    tools: [
+      { name: 'vendorImport', icon: FileUp, href: '/staff/vendor-import' },
+      { name: 'shopSettings', icon: SlidersHorizontal, href: '/staff/shop-settings' },
+      { name: 'deliveries', icon: Send, href: '/staff/deliveries' },
+    ],
+  },
 ];
 
 function ToolRow({ name, icon, href, useWaiting = () => 0 }: Tool): ReactNode {
