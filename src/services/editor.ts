@@ -14,7 +14,7 @@ export async function fetchEntries<Kind extends EditorKind>(
 ): Promise<Entry<Kind>[]> {
   const entries = await dataOf(
     supabase().rpc('catalogue_entries', {
-      kind,
+      kind: kind as EditorKind,
       ...filter,
       take: size,
       after: after ? { created_at: after.created_at, title: after.title, id: after.id } : null,

@@ -4,7 +4,7 @@ import { PICTURE } from './catalogue';
 export const library = { allowed: true, chosen: [], saved: [], beforeSecondHalf: async () => {} };
 const mockLibrary = library;
 
-jest.mock('expo-image-picker/build/ExponentImagePicker', () => ({
+jest.mock('expo-image-picker/src/ExponentImagePicker', () => ({
   requestMediaLibraryPermissionsAsync: async () => ({ granted: mockLibrary.allowed }),
   launchImageLibraryAsync: async () => ({
     canceled: false,

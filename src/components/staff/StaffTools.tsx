@@ -13,6 +13,7 @@ import Store from 'lucide-react-native/icons/store';
 import PriceTag from 'lucide-react-native/icons/tag';
 import { Fragment, type ReactNode } from 'react';
 import { useThreadCounts } from '@/hooks/chat/useThreads';
+import { useToShipCount } from '@/hooks/orders/useOrders';
 import { t } from '@/i18n';
 import type { staff } from '@/i18n/en/staff';
 import type { EditorKind } from '@/types/editor';
@@ -51,7 +52,7 @@ const GROUPS: { name: keyof typeof staff.groups; tools: Tool[] }[] = [
     name: 'waiting',
     tools: [
       CHATS,
-      { name: 'orders', icon: Package, href: '/staff/orders' },
+      { name: 'orders', icon: Package, href: '/staff/orders', useWaiting: useToShipCount },
       { name: 'moderation', icon: Shirt, href: '/staff/moderation' },
       { name: 'reports', icon: Flag, href: '/staff/reports' },
     ],
