@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
+import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { groupDigits } from '@/domain/money';
@@ -21,7 +22,6 @@ import { Text } from '../ui/Text';
 import { EntryMenu } from './EntryMenu';
 import { EntryRow } from './EntryRow';
 import { EDITORS } from './kinds';
-import { NoMatches } from './NoMatches';
 
 const FILTERS = ['all', 'published', 'unpublished'] as const;
 
@@ -36,7 +36,11 @@ export function EntryList({ kind }: { kind: EditorKind }): ReactNode {
 
   const empty =
     typed || filter !== 'all' ? (
-      <NoMatches message={t(`editor.noMatches.${filter === 'all' ? 'search' : 'filter'}`)} />
+      <EmptyState
+        picture={SearchX}
+        title={t('editor.noMatches.title')}
+        message={t(`editor.noMatches.${filter === 'all' ? 'search' : 'filter'}`)}
+      />
     ) : (
       <EmptyState
         picture={EDITORS[kind].scene}

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useNavigation } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
@@ -26,11 +27,13 @@ function stepFrom(wasPublished: unknown, published: unknown): Step {
 /** Edits `record`, or without one makes a new one. */
 export function RecordForm({ kind, record }: { kind: EditorKind; record?: Columns }): ReactNode {
   const fields: FieldSpec[] = EDITORS[kind].fields;
+  const navigation = useNavigation();
   const [id] = useState(() => String(record?.id ?? randomUUID()));
   const [save] = useState(() => recordSaver(kind, id, record));
 
   function leave(done: Step | 'delete'): void {
-    goBack(`/staff/catalogue/${kind}`);
+    // The form may have been closed while its save was on the way.
+    if (navigation.isFocused()) goBack(`/staff/catalogue/${kind}`);
     toast(t(`editor.done.${done}`));
   }
 

@@ -25,7 +25,9 @@ export function PhotoTile({ bucket, photo, number, isCover, onPress }: Props): R
     <View className="flex-1 overflow-hidden rounded-input bg-sunken">
       <Tap aria-label={t(`photos.tile.${state}`, { number })} onPress={onPress} className="flex-1">
         {files ? (
-          <View aria-hidden className="absolute inset-0"><Image alt="" source={files.thumbnail} style={StyleSheet.absoluteFill} /></View>
+          <View aria-hidden className="absolute inset-0">
+            <Image alt="" source={files.thumbnail} style={StyleSheet.absoluteFill} />
+          </View>
         ) : (
           state === 'stored' && (
             <Photo bucket={bucket} path={path} fallback="bouquet" className="absolute inset-0" />

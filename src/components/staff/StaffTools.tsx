@@ -13,7 +13,9 @@ import Store from 'lucide-react-native/icons/store';
 import PriceTag from 'lucide-react-native/icons/tag';
 import { Fragment, type ReactNode } from 'react';
 import { useThreadCounts } from '@/hooks/chat/useThreads';
+import { useToReviewCount } from '@/hooks/dresses/useListings';
 import { useToShipCount } from '@/hooks/orders/useOrders';
+import { useOpenReportCount } from '@/hooks/reports/useReports';
 import { t } from '@/i18n';
 import type { staff } from '@/i18n/en/staff';
 import type { EditorKind } from '@/types/editor';
@@ -53,8 +55,8 @@ const GROUPS: { name: keyof typeof staff.groups; tools: Tool[] }[] = [
     tools: [
       CHATS,
       { name: 'orders', icon: Package, href: '/staff/orders', useWaiting: useToShipCount },
-      { name: 'moderation', icon: Shirt, href: '/staff/moderation' },
-      { name: 'reports', icon: Flag, href: '/staff/reports' },
+      { name: 'moderation', icon: Shirt, href: '/staff/moderation', useWaiting: useToReviewCount },
+      { name: 'reports', icon: Flag, href: '/staff/reports', useWaiting: useOpenReportCount },
     ],
   },
   {

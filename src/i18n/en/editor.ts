@@ -138,7 +138,6 @@ export const editor = {
     choose: 'Choose a vendor',
     add: 'Credit a vendor',
     remove: 'Remove {{name}}',
-    more: 'Show more',
     none: 'Add the vendor to the directory first.',
   },
   markdown: {
