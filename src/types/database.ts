@@ -1241,6 +1241,25 @@ export type Database = {
         Args: { reason?: string; target: string };
         Returns: undefined;
       };
+      catalogue_entries: {
+        Args: {
+          after?: Json;
+          ids?: string[];
+          is_published?: boolean;
+          kind: string;
+          take: number;
+          typed?: string;
+        };
+        Returns: {
+          created_at: string;
+          facts: Json;
+          id: string;
+          photo: string;
+          published: boolean;
+          title: string;
+          total: number;
+        }[];
+      };
       claim_invitation: {
         Args: { send: string; wedding: string };
         Returns: {
