@@ -12,6 +12,7 @@ import { MEN, VERDICTS, WOMEN } from './words';
 
 type Seeder = Pick<Demo, 'sql' | 'staff'>;
 
+const NAMES: string[] = NAMED_VENDORS.map(([name]) => name);
 const PAST_COUPLES = 150;
 const DAY_MS = 86_400_000;
 
@@ -31,7 +32,7 @@ function inventReviews(
   { next, between, pick }: Chance,
 ): TablesInsert<'reviews'>[] {
   // The named vendors have the most and the best, so the directory opens on them.
-  const named = NAMED_VENDORS.some(([name]) => name === vendor.name);
+  const named = NAMES.includes(vendor.name);
   const count = named ? between(28, 44) : Math.floor(next() ** 2 * 11);
   const roughness = named ? 1.5 : 1.5 + next() ** 2 * 3;
   const first = between(0, authors.length - count);
@@ -65,7 +66,8 @@ async function publishWithPictures(
   await sql`
     with places as (
       select id, row_number() over (
-        partition by category order by (avg_rating - 3.5) * review_count / (review_count + 3) desc, id) - 1 as place
+        partition by category order by array_position(${NAMES}::text[], name),
+          (avg_rating - 3.5) * review_count / (review_count + 3) desc, id) - 1 as place
       from vendors where id = any (${vendors.map(({ id }) => id)}::uuid[]))
     update vendors set published = true,
       photo_urls = array(select pool[(place + step) % cardinality(pool) + 1] from generate_series(0, 2 + place % 3) step)

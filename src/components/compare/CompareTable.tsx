@@ -18,7 +18,11 @@ type Column = ComparedVendor & { listed: boolean };
 const ROWS = [
   {
     name: 'category',
-    cell: ({ category }: Column): ReactNode => <Text>{t(`vendors.categories.${category}`)}</Text>,
+    cell: ({ category }: Column): ReactNode => (
+      <Text variant="caption" tone="ink">
+        {t(`vendors.categories.${category}`)}
+      </Text>
+    ),
   },
   {
     name: 'price',
@@ -28,8 +32,22 @@ const ROWS = [
       </Text>
     ),
   },
-  { name: 'rating', cell: (vendor: Column): ReactNode => <Rating vendor={vendor} withCount /> },
-  { name: 'parish', cell: ({ parish }: Column): ReactNode => <Text>{parish}</Text> },
+  {
+    name: 'rating',
+    cell: (vendor: Column): ReactNode => (
+      <View className="max-w-[88px]">
+        <Rating vendor={vendor} withCount />
+      </View>
+    ),
+  },
+  {
+    name: 'parish',
+    cell: ({ parish }: Column): ReactNode => (
+      <Text variant="caption" tone="ink">
+        {parish}
+      </Text>
+    ),
+  },
 ] as const;
 
 function ColumnHead({ vendor, alone }: { vendor: Column; alone: boolean }): ReactNode {
@@ -47,7 +65,7 @@ function ColumnHead({ vendor, alone }: { vendor: Column; alone: boolean }): Reac
           </Text>
         )}
       </Tap>
-      <View className="absolute -right-2.5 -top-2.5">
+      <View className="absolute -right-2 -top-2">
         <IconButton
           look="surface"
           icon={X}
@@ -63,19 +81,19 @@ function ColumnHead({ vendor, alone }: { vendor: Column; alone: boolean }): Reac
 export function CompareTable({ vendors }: { vendors: Column[] }): ReactNode {
   return (
     <Card role="table" aria-label={t('vendors.compare.title')}>
-      <View role="row" className="flex-row gap-2.5 p-3">
+      <View role="row" className="flex-row gap-1.5 p-2">
         {vendors.map((vendor) => (
           <ColumnHead key={vendor.id} vendor={vendor} alone={vendors.length === 1} />
         ))}
       </View>
       {ROWS.map(({ name, cell }) => (
-        <View key={name} role="rowgroup" className="gap-1 border-t border-line p-3">
+        <View key={name} role="rowgroup" className="gap-1 border-t border-line px-2 py-3">
           <View role="row">
             <Text role="rowheader" variant="label">
               {t(`vendors.compare.rows.${name}`)}
             </Text>
           </View>
-          <View role="row" className="flex-row gap-2.5">
+          <View role="row" className="flex-row gap-1.5">
             {vendors.map((vendor) => (
               <View key={vendor.id} role="cell" className="flex-1">
                 {vendor.listed ? cell(vendor) : <Text tone="muted">–</Text>}

@@ -1,7 +1,7 @@
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { t } from '@/i18n';
 import { messageAssistant } from '@/store/chat/openThread';
 import type { Vendor } from '@/types/catalogue';
@@ -19,12 +19,13 @@ import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { SaveButton } from '../wishlist/SaveButton';
-import { HireButton } from './HireButton';
+import { HireButton, HireSheet } from './Hire';
 import { CATEGORY_SCENES, categoryAndParish, priceRange } from './labels';
 import { Rating } from './Rating';
 import { VendorContacts } from './VendorContacts';
 
 export function VendorDetail({ vendor }: { vendor: Vendor }): ReactNode {
+  const [hiring, setHiring] = useState(false);
   const place = vendor.town ? `${vendor.town}, ${vendor.parish}` : vendor.parish;
   return (
     <GalleryScreen
@@ -63,7 +64,7 @@ export function VendorDetail({ vendor }: { vendor: Vendor }): ReactNode {
             onPress={() => messageAssistant(vendor.id)}
             className="flex-1"
           />
-          <HireButton vendor={vendor} />
+          <HireButton vendorId={vendor.id} onAsk={() => setHiring(true)} />
         </>
       }
     >
@@ -87,6 +88,7 @@ export function VendorDetail({ vendor }: { vendor: Vendor }): ReactNode {
         />
       </RowGroup>
       <RoomForCompareBar />
+      {hiring && <HireSheet vendor={vendor} onClose={() => setHiring(false)} />}
     </GalleryScreen>
   );
 }

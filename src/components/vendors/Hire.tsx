@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { budgetItemForm } from '@/domain/budget';
 import { groupDigits } from '@/domain/money';
 import { useHiredItem } from '@/hooks/budget/useBudget';
@@ -20,7 +20,7 @@ import { Text } from '../ui/Text';
 
 const hireForm = budgetItemForm.pick({ planned_jmd: true });
 
-function HireSheet({ vendor, onClose }: { vendor: Vendor; onClose: () => void }): ReactNode {
+export function HireSheet({ vendor, onClose }: { vendor: Vendor; onClose: () => void }): ReactNode {
   const { name } = vendor;
   const booked = useHiredItem(vendor.id);
   const suggested = booked?.planned_jmd ?? vendor.price_min_jmd;
@@ -65,22 +65,24 @@ function HireSheet({ vendor, onClose }: { vendor: Vendor; onClose: () => void })
   );
 }
 
-export function HireButton({ vendor }: { vendor: Vendor }): ReactNode {
-  const [asking, setAsking] = useState(false);
-  const booked = useHiredItem(vendor.id);
+export function HireButton({
+  vendorId,
+  onAsk,
+}: {
+  vendorId: string;
+  onAsk: () => void;
+}): ReactNode {
+  const booked = useHiredItem(vendorId);
   // Staff have no budget to hire into.
   if (useProfile()?.role === 'staff') return null;
   return (
-    <>
-      <Button
-        look={booked ? 'secondary' : 'primary'}
-        icon={booked && Check}
-        label={t(booked ? 'vendors.hire.booked' : 'vendors.hire.action')}
-        onPress={() => gate('wedding', () => setAsking(true))}
-        className="flex-1"
-      />
-      {asking && <HireSheet vendor={vendor} onClose={() => setAsking(false)} />}
-    </>
+    <Button
+      look={booked ? 'secondary' : 'primary'}
+      icon={booked && Check}
+      label={t(booked ? 'vendors.hire.booked' : 'vendors.hire.action')}
+      onPress={() => gate('wedding', onAsk)}
+      className="flex-1"
+    />
   );
 }
 
