@@ -24,7 +24,7 @@ test('check 5: a saved vendor is in the wishlist after a restart offline', async
   await page.goto('/');
   await tab(page, 'Plan').click();
   await tab(page, 'Wishlist').click();
-  await expect(text(page, /You're offline/)).toBeVisible();
+  await expect(page.getByRole('status').getByText(/You're offline/)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Venue' })).toBeVisible();
   await expect(tile(page, 'Seagrape Lawn')).toBeVisible();
 });

@@ -13,15 +13,9 @@ import {
 import { compare, openVendor, SEARCHES, searchFor, tile } from '../support/directory';
 import { photograph } from '../support/photograph';
 
-test('the directory, compare and the wishlist', async ({ page }) => {
-  await openAs(page, await newCouple(), '/plan?tool=wishlist');
-  await button(page, 'Browse vendors').waitFor();
-  await photograph(page, 'wishlist-empty');
-  await button(page, 'Browse vendors').click();
-  for (const name of ['Pimento Hill', 'Seagrape Lawn', 'Golden Hour Studio']) {
-    await compare(page, [name]);
-    await button(page, `Save ${name}`).click();
-  }
+test('the directory and compare', async ({ page }) => {
+  await openAs(page, await newCouple(), '/vendors');
+  await compare(page, ['Pimento Hill', 'Seagrape Lawn', 'Golden Hour Studio']);
   await button(page, 'Clear search').click();
   await tile(page, 'Petal & Palm').waitFor();
   await photograph(page, 'vendors');
@@ -29,11 +23,20 @@ test('the directory, compare and the wishlist', async ({ page }) => {
   await photograph(page, 'compare');
   await button(page, 'Clear all').click();
   await photograph(page, 'compare-empty');
-
   await button(page, 'Browse vendors').click();
+  await expect(page.getByRole('searchbox')).toBeVisible();
+});
+
+test('the wishlist', async ({ page }) => {
+  await openAs(page, await newCouple(), '/plan?tool=wishlist');
+  await button(page, 'Browse vendors').waitFor();
+  await photograph(page, 'wishlist-empty');
+  await button(page, 'Browse vendors').click();
+  await button(page, 'Save Petal & Palm').click();
   await button(page, 'Category').click();
   await page.getByRole('radio', { name: 'Venue' }).click();
   await expect(tile(page, 'Petal & Palm')).toBeHidden();
+  for (const name of ['Pimento Hill', 'Seagrape Lawn']) await button(page, `Save ${name}`).click();
   await photograph(page, 'vendors-filtered');
   await tab(page, 'Plan').click();
   await photograph(page, 'wishlist');
@@ -75,7 +78,7 @@ test('a directory that is loading, failing, empty, without a match or offline', 
   await photograph(page, 'vendors-empty');
 
   await page.unroute(SEARCHES);
-  await searchFor(page, 'igloo');
+  await searchFor(page, 'submarine');
   await expect(text(page, 'No vendors found')).toBeVisible();
   await photograph(page, 'vendors-no-match');
   await goOffline(page);
