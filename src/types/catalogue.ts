@@ -16,14 +16,6 @@ export type VendorSummary = Pick<
   | 'price_min_jmd'
 >;
 
-export type Listing = Omit<Tables<'dress_listings'>, 'fee_payment_ref'> & {
-  seller_name: string | null;
-};
-export type ListingSummary = Pick<
-  Listing,
-  'id' | 'title' | 'size' | 'price_jmd' | 'parish' | 'photo_urls' | 'created_at'
->;
-
 /** The next page of a list, by position or by the item that it follows. */
 export interface PageRequest<Item> {
   size: number;
