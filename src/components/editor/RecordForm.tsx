@@ -13,6 +13,7 @@ import type { EditorKind } from '@/types/editor';
 import { Button } from '../ui/Button';
 import { FormScreen } from '../ui/form/FormScreen';
 import { SwitchField } from '../ui/form/SwitchField';
+import { CloseButton } from '../ui/Header';
 import { mayDelete } from './EntryMenu';
 import { EditorField, startingValues, type FieldSpec } from './fieldTypes';
 import { EDITORS } from './kinds';
@@ -31,9 +32,10 @@ export function RecordForm({ kind, record }: { kind: EditorKind; record?: Column
   const [id] = useState(() => String(record?.id ?? randomUUID()));
   const [save] = useState(() => recordSaver(kind, id, record));
 
+  const backToList = (): void => goBack(`/staff/catalogue/${kind}`);
   function leave(done: Step | 'delete'): void {
     // The form may have been closed while its save was on the way.
-    if (navigation.isFocused()) goBack(`/staff/catalogue/${kind}`);
+    if (navigation.isFocused()) backToList();
     toast(t(`editor.done.${done}`));
   }
 
@@ -63,6 +65,7 @@ export function RecordForm({ kind, record }: { kind: EditorKind; record?: Column
     <FormScreen
       form={{ ...form, failure }}
       title={t(`editor.kinds.${kind}.${record ? 'edit' : 'new'}`)}
+      left={<CloseButton onPress={backToList} />}
       submitLabel={t(`editor.steps.${stepFrom(record?.published, published)}`)}
     >
       {fields.map((field) => (
