@@ -1,9 +1,10 @@
 import { create } from 'zustand';
+import { switchOf } from '@/domain/push';
 import type { InboxEntry } from '@/services/notifications';
 import { useAttention } from '@/store/attention';
 import { checkForChanges } from '@/store/heartbeat';
 import type { Profile } from '@/types/plan';
-import { ownPayload, SWITCHED_KINDS, type Payload } from './kinds';
+import { ownPayload, type Payload } from './kinds';
 import type { Arrival } from './types';
 
 export interface Banner {
@@ -44,11 +45,8 @@ export function announceArrival({ title, body, data }: Arrival): boolean {
 
 /** Keeps to the settings that a push would have kept to. */
 export function announceEntry(entry: InboxEntry, profile: Profile): void {
-  if (entry.kind === 'test' || entry.muted) return;
-  const switchedOff = SWITCHED_KINDS.some(
-    (kind) => kind === entry.kind && !profile[`notify_${kind}`],
-  );
-  if (!profile.push_enabled || switchedOff) return;
+  const name = switchOf(entry.kind);
+  if (!name || entry.muted || !profile.push_enabled || !profile[`notify_${name}`]) return;
   const discreet = profile.show_message_text ? null : entry;
   announce({
     title: discreet?.discreet_title ?? entry.title,

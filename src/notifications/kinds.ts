@@ -16,11 +16,12 @@ const ROUTES: Record<Kind, (subject: Subject) => Href> = {
   dress: ({ targetId }) => `/thread/${targetId}`,
   rsvp: ({ targetId }) => (targetId ? `/guest/${targetId}` : '/notifications?show=rsvps'),
   task: ({ targetId, day }) => (targetId ? `/task/${targetId}` : `/plan?tool=checklist&day=${day}`),
+  order: ({ targetId }) => `/order/${targetId}`,
+  listing: () => '/listings',
+  sale: () => '/staff/orders',
+  moderation: () => '/staff/moderation',
   test: () => '/notifications/settings',
 };
-
-/** The kinds that have a switch, which is `notify_<kind>` on the user's row. */
-export const SWITCHED_KINDS = ['chat', 'rsvp', 'dress', 'task'] as const;
 
 // Only ids and dates get through, so a payload cannot steer the app to a path of its choosing.
 const payload = z.object({

@@ -1,3 +1,4 @@
+import { SWITCHES } from '@/domain/push';
 import { useAttention } from '@/store/attention';
 import { useConnection } from '@/store/connection';
 import { useDevice } from '@/store/device';
@@ -6,7 +7,6 @@ import { slowHeartbeatWhile } from '@/store/heartbeat';
 import { usePlan } from '@/store/plan';
 import { adapter } from './adapter';
 import { announceArrival, dismissBanner } from './banner';
-import { SWITCHED_KINDS } from './kinds';
 import { refreshPermission } from './permission';
 import { forgetToken, isRegistered, reconcileRegistration } from './registration';
 import { reconcileReminders } from './reminders';
@@ -46,7 +46,7 @@ function isEverythingPushed(): boolean {
   return (
     isRegistered() &&
     !!profile?.push_enabled &&
-    SWITCHED_KINDS.every((kind) => kind === 'task' || profile[`notify_${kind}`])
+    SWITCHES.every((kind) => kind === 'task' || profile[`notify_${kind}`])
   );
 }
 

@@ -33,6 +33,7 @@ export const KINDS = {
       'notify_rsvp',
       'notify_dress',
       'notify_task',
+      'notify_order',
       'show_message_text',
       'quiet_hours',
       'quiet_from',

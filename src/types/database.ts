@@ -958,6 +958,7 @@ export type Database = {
           id: string;
           notify_chat: boolean;
           notify_dress: boolean;
+          notify_order: boolean;
           notify_rsvp: boolean;
           notify_task: boolean;
           push_enabled: boolean;
@@ -979,6 +980,7 @@ export type Database = {
           id: string;
           notify_chat?: boolean;
           notify_dress?: boolean;
+          notify_order?: boolean;
           notify_rsvp?: boolean;
           notify_task?: boolean;
           push_enabled?: boolean;
@@ -1000,6 +1002,7 @@ export type Database = {
           id?: string;
           notify_chat?: boolean;
           notify_dress?: boolean;
+          notify_order?: boolean;
           notify_rsvp?: boolean;
           notify_task?: boolean;
           push_enabled?: boolean;
@@ -1327,7 +1330,10 @@ export type Database = {
         }[];
       };
       claim_pushes: {
-        Args: { grouped?: Database['public']['Enums']['notification_kind'][] };
+        Args: {
+          grouped?: Database['public']['Enums']['notification_kind'][];
+          switches?: Json;
+        };
         Returns: Json;
       };
       close_lapsed_orders: {
@@ -1692,7 +1698,8 @@ export type Database = {
       guest_status: 'notInvited' | 'invited' | 'attending' | 'declined';
       listing_status: 'awaitingFee' | 'pendingReview' | 'live' | 'sold' | 'rejected' | 'removed';
       mail_outcome: 'queued' | 'sending' | 'sent' | 'skipped' | 'retry';
-      notification_kind: 'chat' | 'rsvp' | 'dress' | 'test';
+      notification_kind:
+        'chat' | 'rsvp' | 'dress' | 'order' | 'listing' | 'sale' | 'moderation' | 'test';
       order_status: 'pending' | 'paid' | 'failed' | 'shipped' | 'cancelled';
       payment_purpose: 'order' | 'listing';
       post_topic: 'planning' | 'paperwork' | 'budget' | 'guests' | 'traditions' | 'trends';
@@ -1882,7 +1889,16 @@ export const Constants = {
       guest_status: ['notInvited', 'invited', 'attending', 'declined'],
       listing_status: ['awaitingFee', 'pendingReview', 'live', 'sold', 'rejected', 'removed'],
       mail_outcome: ['queued', 'sending', 'sent', 'skipped', 'retry'],
-      notification_kind: ['chat', 'rsvp', 'dress', 'test'],
+      notification_kind: [
+        'chat',
+        'rsvp',
+        'dress',
+        'order',
+        'listing',
+        'sale',
+        'moderation',
+        'test',
+      ],
       order_status: ['pending', 'paid', 'failed', 'shipped', 'cancelled'],
       payment_purpose: ['order', 'listing'],
       post_topic: ['planning', 'paperwork', 'budget', 'guests', 'traditions', 'trends'],

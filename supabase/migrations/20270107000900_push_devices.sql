@@ -1,10 +1,11 @@
 alter table public.users
   add push_enabled boolean not null default true,
-  -- A kind's switch is the column `notify_<kind>`. A kind without one is always on.
+  -- One for each of the `SWITCHES` in src/domain/push.ts.
   add notify_chat boolean not null default true,
   add notify_rsvp boolean not null default true,
   add notify_dress boolean not null default true,
   add notify_task boolean not null default true,
+  add notify_order boolean not null default true,
   add show_message_text boolean not null default true,
   add quiet_hours boolean not null default false,
   add quiet_from text not null default '22:00' check (quiet_from ~ '^([01]\d|2[0-3]):[0-5]\d$'),
@@ -14,12 +15,12 @@ alter table public.users
   add push_tokens jsonb not null default '{}';
 create index on public.users using gin (push_tokens);
 
-grant update (push_enabled, notify_chat, notify_rsvp, notify_dress, notify_task, show_message_text,
-  quiet_hours, quiet_from, quiet_until, settings_edited_ms) on public.users to authenticated;
+grant update (push_enabled, notify_chat, notify_rsvp, notify_dress, notify_task, notify_order,
+  show_message_text, quiet_hours, quiet_from, quiet_until, settings_edited_ms) on public.users to authenticated;
 insert into private.change_kinds (name, table_name, stamp_column, columns) values (
   'notificationSettings', 'users', 'settings_edited_ms',
-  '{push_enabled, notify_chat, notify_rsvp, notify_dress, notify_task, show_message_text,
-    quiet_hours, quiet_from, quiet_until}');
+  '{push_enabled, notify_chat, notify_rsvp, notify_dress, notify_task, notify_order,
+    show_message_text, quiet_hours, quiet_from, quiet_until}');
 update private.plan_tables set unsent_columns = unsent_columns || '{push_tokens}' where name = 'users';
 
 create function private.is_quiet_time(starts time, ends time, zone text, moment timestamptz default now())

@@ -1,5 +1,6 @@
 -- A new kind is a value here, its rules in src/domain/push.ts, and a call to private.notify.
-create type public.notification_kind as enum ('chat', 'rsvp', 'dress', 'test');
+create type public.notification_kind as enum (
+  'chat', 'rsvp', 'dress', 'order', 'listing', 'sale', 'moderation', 'test');
 
 -- The inbox: one row for each event and person told.
 create table public.notifications (

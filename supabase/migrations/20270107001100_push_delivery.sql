@@ -1,10 +1,11 @@
 create function private.reason_to_skip(
-  delivery private.push_deliveries, recipient public.users, notification public.notifications) returns text
+  delivery private.push_deliveries, recipient public.users, notification public.notifications, switches jsonb)
+returns text
 language sql stable set search_path = '' as $$
   select case
     when not recipient.push_tokens ? delivery.token then 'signed_out'
     when not recipient.push_enabled then 'switched_off'
-    when to_jsonb(recipient) -> ('notify_' || delivery.kind) = 'false' then 'kind_switched_off'
+    when to_jsonb(recipient) -> ('notify_' || (switches ->> delivery.kind::text)) = 'false' then 'kind_switched_off'
     when notification.id is null then 'withdrawn'
     when notification.read_at is not null then 'already_read'
   end
@@ -44,8 +45,9 @@ begin
 end $$;
 
 -- Leases one request's worth of due deliveries. `more` says that the limit may have left some behind.
--- `grouped` names the kinds whose events share one tray entry.
-create function public.claim_pushes(grouped public.notification_kind[] default '{}') returns jsonb
+-- `grouped` names the kinds whose events share one tray entry, and `switches` each kind's switch.
+create function public.claim_pushes(grouped public.notification_kind[] default '{}', switches jsonb default '{}')
+returns jsonb
 language plpgsql security definer set search_path = '' as $$
 declare
   per_request constant integer := 100;
@@ -74,7 +76,7 @@ begin
           and earlier.state in ('queued', 'sending') and earlier.due_at > moment)
     order by id limit room for update skip locked
   ), judged as (
-    select due.id, private.reason_to_skip(whole, recipient, event) as unwanted, case
+    select due.id, private.reason_to_skip(whole, recipient, event, switches) as unwanted, case
       when (whole).attempts >= 2 then 'interrupted'
       when (whole).created_at < moment - interval '1 day' then 'expired' end as fault
     from due

@@ -53,6 +53,9 @@ begin
     when result = 'cancelled' or attempt.expires_at <= now() then 'abandoned'
     else attempt.state end;
 
+  if attempt.state = 'open' and outcome not in ('open', 'approved') then
+    perform public.release_order(attempt.user_id, attempt.order_id);
+  end if;
   update public.payment_attempts set state = outcome, refund_reason = reason,
     amount_jmd = coalesce(charged_jmd, amount_jmd),
     due_at = case
@@ -60,9 +63,6 @@ begin
       when outcome = 'refundDue' then now() + interval '1 minute'
       when result = 'processing' or result = 'unpaid' and created_at > now() - interval '2 days' then due_at end
   where id = attempt_id;
-  if attempt.state = 'open' and outcome not in ('open', 'approved') then
-    perform public.release_order(attempt.user_id, attempt.order_id);
-  end if;
   return outcome;
 end $$;
 

@@ -2,10 +2,10 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactNode } from 'react';
 import { formatDay, formatTime } from '@/domain/dates';
+import { SWITCHES } from '@/domain/push';
 import { REMINDER_TIME, wantedReminders } from '@/domain/reminders';
 import { useSchedule } from '@/hooks/checklist/useSchedule';
 import { t } from '@/i18n';
-import { SWITCHED_KINDS } from '@/notifications/kinds';
 import { attempt } from '@/store/feedback';
 import { updateRecord } from '@/store/plan';
 import type { Fields } from '@/sync/kinds';
@@ -49,7 +49,7 @@ export function Settings({ profile }: { profile: Profile }): ReactNode {
         <>
           <GroupLabel label={t('notifications.settings.kinds')} />
           <RowGroup>
-            {SWITCHED_KINDS.map((kind) => (
+            {SWITCHES.map((kind) => (
               <SwitchRow
                 key={kind}
                 icon={KIND_ICONS[kind]}

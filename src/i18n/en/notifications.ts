@@ -6,6 +6,7 @@ export const notifications = {
     rsvp: 'RSVPs',
     dress: 'Dress messages',
     task: 'Task reminders',
+    order: 'Orders and listings',
     quiet: 'Delivered quietly',
   },
   actions: {

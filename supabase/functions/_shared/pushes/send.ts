@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { PUSH_KINDS, type PushKind } from '../push.ts';
+import { PUSH_KINDS, switchOf, type PushKind } from '../push.ts';
 import { dataOf, service } from '../supabase.ts';
 import { sendMessages } from './expo.ts';
 import { composePushes, type Delivery } from './message.ts';
@@ -18,7 +18,8 @@ interface Claim {
 async function claim(): Promise<Claim> {
   const kinds = Object.keys(PUSH_KINDS) as PushKind[];
   const grouped = kinds.filter((kind) => PUSH_KINDS[kind].groupTitle);
-  const claimed: unknown = await dataOf(service.rpc('claim_pushes', { grouped }));
+  const switches = Object.fromEntries(kinds.map((kind) => [kind, switchOf(kind)]));
+  const claimed: unknown = await dataOf(service.rpc('claim_pushes', { grouped, switches }));
   return claimed as Claim;
 }
 
