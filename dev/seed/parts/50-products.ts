@@ -48,8 +48,8 @@ const PRODUCTS = [
     'Floor-length stretch crepe that suits every one of your squad.'],
   ['Just married cabin case', 'honeymoon', 'honeymoon', 18_500, [], 6,
     'A hard case with leather straps that fits an overhead locker.'],
-  ['Taste of Jamaica favour', 'favours', 'favours', 1200, ['Guava jam', 'Pepper jelly'], 200,
-    'Sorrel syrup, a small preserve and a pouch of Blue Mountain coffee for one guest.'],
+  ['Taste of Jamaica, set of 10', 'favours', 'favours', 12_500, ['Guava jam', 'Pepper jelly'], 40,
+    'Sorrel syrup, a small preserve and a pouch of Blue Mountain coffee for each guest.'],
   ['Newlyweds gift tower', 'gifts', 'gifts', 12_000, [], 11,
     'Three boxes: coffee for two, a pimento candle and a linen photo album.'],
 ] as const;
@@ -78,4 +78,5 @@ export async function seed({ staff, sql }: Demo): Promise<void> {
     ),
   );
   await sql`insert into products ${sql(products)}`;
+  await sql`update shop_settings set delivery_note = 'Arrives in 3 to 5 working days, island-wide.'`;
 }
