@@ -54,8 +54,9 @@ test('a changed price and stock are told before any card page opens', async ({ p
   const { product, statuses } = await reachCheckout(page);
   await sql`update products set price_jmd = 5000, stock = 1 where id = ${product.id}`;
   await payButton(page).click();
-  await expect(text(page, `${product.name} is now J$5,000. It was J$4,500.`)).toBeInViewport();
-  await expect(text(page, /has only 1 left/)).toBeVisible();
+  await expect(page.getByRole('dialog')).toContainText(`${product.name} is now J$5,000. It was J$4,500.`);
+  await expect(page.getByRole('dialog')).toContainText('has only 1 left');
+  await button(page, 'Review my order').click();
   expect(await statuses()).toEqual([]);
 
   const shown = Number((await payButton(page).innerText()).replace(/\D/g, ''));

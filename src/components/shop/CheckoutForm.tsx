@@ -16,7 +16,7 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { PARISH_OPTIONS } from '../wedding/WeddingFields';
 import { Bill } from './Bill';
-import { CartChanges } from './CartChanges';
+import { NewCartChanges } from './CartChanges';
 
 export function CheckoutForm({ settings }: { settings: ShopSettings }): ReactNode {
   const { lines, address } = useCart();
@@ -42,7 +42,7 @@ export function CheckoutForm({ settings }: { settings: ShopSettings }): ReactNod
       title={t('shop.checkout.title')}
       submitLabel={t('payments.pay', { amount })}
     >
-      <CartChanges />
+      <NewCartChanges />
       <Section title={t('shop.checkout.deliverTo')}>
         <Text tone="muted">{settings.delivery_note ?? t('shop.checkout.islandWide')}</Text>
       </Section>

@@ -53,6 +53,8 @@ export const shop = {
     },
   },
   changes: {
+    title: 'Your order has changed',
+    review: 'Review my order',
     price: '{{name}} is now {{to}}. It was {{from}}.',
     fewer: '{{name}} has only {{left}} left, so your cart now has that many.',
     soldOut: '{{name}} has sold out, so we took it out of your cart.',
@@ -87,7 +89,7 @@ export const shop = {
     too_many_lines: 'One order can hold {{value}} different items. Check out, then start another.',
     too_many_units: 'One order can hold {{value}} items in all. Check out, then start another.',
     cart_changed:
-      "A price or the stock has changed. You haven't paid yet, so check your order above.",
+      "A price or the stock has changed. You haven't paid yet, so check the new total.",
     delivery_changed: "Delivery is now {{value}}. You haven't paid yet, so check the new total.",
     street_required: 'Enter a street or district.',
     town_required: 'Enter the nearest town.',
