@@ -1,3 +1,5 @@
+// First, so that it is in place when the app loads expo-web-browser.
+import { cardPageNumber, closeCardPage, opened } from '../support/cardBrowser';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { lineOf } from '@/domain/cart';
@@ -5,7 +7,6 @@ import { queryClient } from '@/lib/queryClient';
 import { addToCart, useCart } from '@/store/cart';
 import { beginPayment } from '@/store/payment';
 import { newCouple, sql } from '../support/backend';
-import { cardPageNumber, closeCardPage, opened } from '../support/cardBrowser';
 import { addListing } from '../support/catalogue';
 import { addProduct, ADDRESS, CARDS, chargeAt, payAt, shopSettings } from '../support/payments';
 import { openApp, press, rememberSignIn } from '../support/phone';

@@ -1,7 +1,6 @@
 // The phone's side of expo-web-browser. iOS answers the call that opened the page. Android answers
 // at once, and the app learns of the return from a link and from coming to the front.
 import { waitFor } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
 import { Linking, Platform } from 'react-native';
 import { events } from './notificationCentre';
 
@@ -14,7 +13,7 @@ Linking.addEventListener = (name, listener) => {
   return { remove: () => events.off(name, listener) };
 };
 
-Object.assign(requireNativeModule('ExpoWebBrowser'), {
+globalThis.expo.modules.ExpoWebBrowser = {
   openAuthSessionAsync: (url) => {
     opened.push(url);
     return new Promise((resolve) => (endSession = resolve));
@@ -24,7 +23,7 @@ Object.assign(requireNativeModule('ExpoWebBrowser'), {
     events.emit('appState:change', 'background');
     return { type: 'opened' };
   },
-});
+};
 
 beforeEach(() => {
   opened.length = 0;
