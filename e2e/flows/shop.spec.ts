@@ -1,12 +1,35 @@
 import { API_URL, newCouple, newStaff, newUser, PASSWORD, sql } from '../../tests/support/backend';
-import { addProduct, answerLate, chargeAt, paidOrder, payAt, steerGateway } from '../../tests/support/payments';
-import { button, expect, field, goOffline, goOnline, openAs, openAsVisitor, tab, test, text } from '../support/app';
-import { cardPage, payButton, payByCard, reachCheckout } from '../support/shop';
+import {
+  addProduct,
+  answerLate,
+  chargeAt,
+  paidOrder,
+  payAt,
+  steerGateway,
+} from '../../tests/support/payments';
+import {
+  button,
+  expect,
+  field,
+  goOffline,
+  goOnline,
+  openAs,
+  openAsVisitor,
+  tab,
+  test,
+  text,
+} from '../support/app';
+import { cardPage, fillAddress, payButton, payByCard, reachCheckout } from '../support/shop';
 
 const THANKS = 'Thank you for your order';
 
-test("a visitor's choice waits for sign-in, stays within stock and outlasts a restart", async ({ page }) => {
-  const [buyer, product] = await Promise.all([newCouple(), addProduct({ options: ['S', 'M'], stock: 2 })]);
+test("a visitor's choice waits for sign-in, stays within stock and outlasts a restart", async ({
+  page,
+}) => {
+  const [buyer, product] = await Promise.all([
+    newCouple(),
+    addProduct({ options: ['S', 'M'], stock: 2 }),
+  ]);
   await openAsVisitor(page, `/product/${product.id}`);
   await button(page, 'Add to cart').click();
   await page.getByRole('radio', { name: 'M', exact: true }).click();
@@ -26,7 +49,9 @@ test("a visitor's choice waits for sign-in, stays within stock and outlasts a re
   await expect(button(page, `Remove: ${product.name} · S`)).toBeVisible();
 });
 
-test('a declined card keeps the cart and address, and the next card buys it once', async ({ page }) => {
+test('a declined card keeps the cart and address, and the next card buys it once', async ({
+  page,
+}) => {
   const { buyer, product, statuses } = await reachCheckout(page);
   await payButton(page).dblclick();
   await payByCard(page, 'declined');
@@ -47,14 +72,18 @@ test('a declined card keeps the cart and address, and the next card buys it once
   await expect(button(page, /^Order #.*2 items.*Paid/)).toBeVisible();
   await page.goto('/profile');
   await button(page, 'Sign out').click();
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(new RegExp(`Hibiscus|${product.id}|${buyer.id}`));
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(new RegExp(`Hibiscus|${product.id}|${buyer.id}`));
 });
 
 test('a changed price and stock are told before any card page opens', async ({ page }) => {
   const { product, statuses } = await reachCheckout(page);
   await sql`update products set price_jmd = 5000, stock = 1 where id = ${product.id}`;
   await payButton(page).click();
-  await expect(page.getByRole('dialog')).toContainText(`${product.name} is now J$5,000. It was J$4,500.`);
+  await expect(page.getByRole('dialog')).toContainText(
+    `${product.name} is now J$5,000. It was J$4,500.`,
+  );
   await expect(page.getByRole('dialog')).toContainText('has only 1 left');
   await button(page, 'Review my order').click();
   expect(await statuses()).toEqual([]);
@@ -64,7 +93,9 @@ test('a changed price and stock are told before any card page opens', async ({ p
   expect((await chargeAt(await cardPage(page))).amountJmd).toBe(shown);
 });
 
-test('a card page that is left can be taken up again, or given up with the cart kept', async ({ page }) => {
+test('a card page that is left can be taken up again, or given up with the cart kept', async ({
+  page,
+}) => {
   const { product, statuses } = await reachCheckout(page);
   await payButton(page).click();
   const url = await cardPage(page);
@@ -84,7 +115,7 @@ test('a card page that is left can be taken up again, or given up with the cart 
   await expect(text(page, "The payment wasn't finished")).toBeVisible();
 });
 
-test("a late answer is waited for through a reload and a lost connection", async ({ page }) => {
+test('a late answer is waited for through a reload and a lost connection', async ({ page }) => {
   const { statuses } = await reachCheckout(page);
   await payButton(page).click();
   await steerGateway(await cardPage(page), { holdsLateAnswer: true });
@@ -109,7 +140,25 @@ test('an order paid for with the app closed empties the cart', async ({ page }) 
   expect(await statuses()).toEqual(['paid']);
 });
 
-test('checkout refuses offline or with no processor, and keeps what was typed', async ({ page }) => {
+test('a second tab cannot pay again for a cart that the first has paid for', async ({
+  page,
+  context,
+}) => {
+  const { statuses } = await reachCheckout(page);
+  const other = await context.newPage();
+  await other.goto('/checkout');
+  await fillAddress(other);
+  await payButton(other).click();
+  await payByCard(other, 'approved');
+  await expect(text(other, THANKS)).toBeVisible();
+  await payButton(page).click();
+  await expect(text(page, 'Your cart is empty')).toBeVisible();
+  expect(await statuses()).toEqual(['paid']);
+});
+
+test('checkout refuses offline or with no processor, and keeps what was typed', async ({
+  page,
+}) => {
   const { statuses } = await reachCheckout(page);
   await goOffline(page);
   await payButton(page).click();

@@ -1,5 +1,14 @@
 import { API_URL, newCouple, newStaff, newUser, sql } from '../../tests/support/backend';
-import { addProduct, answerLate, cartOf, lapse, lineOf, paidOrder, payAt, steerGateway } from '../../tests/support/payments';
+import {
+  addProduct,
+  answerLate,
+  cartOf,
+  lapse,
+  lineOf,
+  paidOrder,
+  payAt,
+  steerGateway,
+} from '../../tests/support/payments';
 import { button, expect, openAs, tab, test, text } from '../support/app';
 import { photograph } from '../support/photograph';
 import { cardPage, fillAddress, payButton, payByCard } from '../support/shop';

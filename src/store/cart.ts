@@ -1,10 +1,10 @@
-import { QueryObserver } from '@tanstack/react-query';
+import { QueryObserver, replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { reconcile, withAdded, without, type CartChange, type CartLine } from '@/domain/cart';
 import { formatMoney } from '@/domain/money';
 import { isPlaced } from '@/domain/orders';
-import type { Address } from '@/domain/payments';
+import type { Address, RequestedLine } from '@/domain/payments';
 import { Problem } from '@/domain/problem';
 import { queryClient } from '@/lib/queryClient';
 import type { UserDisk } from '@/lib/userDisk';
@@ -32,43 +32,79 @@ const EMPTY: Cart = { lines: [], changes: [], address: null, orderId: null };
 export const useCart = create<Cart>(() => EMPTY);
 
 let disk: UserDisk | null = null;
+let lastEdit: Promise<unknown> = Promise.resolve();
 let stopFollowing: (() => void) | undefined;
 
-async function keep(change: Partial<Cart>): Promise<void> {
-  if (!disk) throw new Problem('signed_out');
-  useCart.setState(change);
-  await disk.setItem(KEY, JSON.stringify(useCart.getState()));
+function read(from: UserDisk): Promise<Cart> {
+  const stored = from.getItem(KEY).then((text) => (text ? (JSON.parse(text) as Cart) : EMPTY));
+  return stored.catch(() => EMPTY);
+}
+
+/** Edits take turns and start from the disk, which another browser tab may have changed. */
+function edit(change: (cart: Cart) => Partial<Cart>): Promise<Cart> {
+  const owner = disk;
+  const edited = lastEdit.then(async () => {
+    if (!owner) throw new Problem('signed_out');
+    const stored = await read(owner);
+    const cart = { ...stored, ...change(stored) };
+    await owner.setItem(KEY, JSON.stringify(cart));
+    if (owner === disk) show(cart);
+    return cart;
+  });
+  lastEdit = edited.catch(() => undefined);
+  return edited;
+}
+
+function show(cart: Cart): void {
+  const shown = useCart.getState();
+  useCart.setState(replaceEqualDeep(shown, cart));
+  if (cart.orderId === shown.orderId) return;
+  stopFollowing?.();
+  stopFollowing = cart.orderId ? follow(cart.orderId) : undefined;
 }
 
 /** However the news comes that the order is paid, what it bought leaves the cart. */
-function follow(orderId: string): void {
-  stopFollowing?.();
-  stopFollowing = new QueryObserver(queryClient, orderQuery(orderId)).subscribe(({ data }) => {
-    if (!data || !isPlaced(data)) return;
-    stopFollowing?.();
-    const lines = without(useCart.getState().lines, data.lines);
-    attempt(keep({ lines, changes: [], orderId: null }));
+function follow(id: string): () => void {
+  return new QueryObserver(queryClient, orderQuery(id)).subscribe(({ data: order }) => {
+    if (!order || !isPlaced(order)) return;
+    attempt(
+      edit(({ orderId, lines }) =>
+        orderId === id ? { lines: without(lines, order.lines), changes: [], orderId: null } : {},
+      ),
+    );
   });
 }
 
 export async function addToCart(line: CartLine): Promise<void> {
-  await keep({ lines: withAdded(useCart.getState().lines, line), changes: [] });
+  await edit(({ lines }) => ({ lines: withAdded(lines, line), changes: [] }));
 }
 
-export function takeFromCart(line: CartLine): Promise<void> {
-  return keep({ lines: without(useCart.getState().lines, [line]), changes: [] });
+export async function takeFromCart(line: CartLine): Promise<void> {
+  await edit(({ lines }) => ({ lines: without(lines, [line]), changes: [] }));
 }
 
 /** Brings the cart up to today's prices and stock, noting what that alters. */
 export async function refreshCart(): Promise<void> {
-  const held = useCart.getState().lines;
-  if (held.length === 0) return;
-  const products = await fetchProductsById(held.map(({ productId }) => productId));
-  if (useCart.getState().lines !== held) return refreshCart();
-  const { lines, changes } = reconcile(held, products);
-  if (changes.length === 0) return keep({ lines });
-  void queryClient.invalidateQueries({ queryKey: ['shop'] });
-  await keep({ lines, changes });
+  const asked = useCart.getState().lines.map(({ productId }) => productId);
+  if (asked.length === 0) return;
+  const products = await fetchProductsById(asked);
+  await edit((cart) => {
+    // What was added meanwhile would pass for no longer sold.
+    if (cart.lines.some(({ productId }) => !asked.includes(productId))) return {};
+    const { lines, changes } = reconcile(cart.lines, products);
+    if (changes.length === 0) return { lines };
+    void queryClient.invalidateQueries({ queryKey: ['shop'] });
+    return { lines, changes };
+  });
+}
+
+function requestFor(lines: CartLine[]): RequestedLine[] {
+  return lines.map(({ productId, option, qty, priceJmd }) => ({
+    productId,
+    option,
+    qty,
+    priceJmd,
+  }));
 }
 
 /** Reserves what the buyer was shown and moves on to paying, or throws the reason not to. */
@@ -77,15 +113,14 @@ export async function checkOut(
   deliveryJmd: number,
   address: Address,
 ): Promise<void> {
-  const orderId = useCart.getState().orderId ?? randomUUID();
-  await keep({ address, orderId });
+  const newId = randomUUID();
+  const cart = await edit(({ orderId }) => ({ address, orderId: orderId ?? newId }));
+  const orderId = cart.orderId ?? newId;
+  const lines = requestFor(shown);
+  if (JSON.stringify(lines) !== JSON.stringify(requestFor(cart.lines)))
+    throw new Problem('cart_changed');
+
   requireOnline();
-  const lines = shown.map(({ productId, option, qty, priceJmd }) => ({
-    productId,
-    option,
-    qty,
-    priceJmd,
-  }));
   const answer = await reserveStock({ orderId, lines, deliveryJmd, address });
   if (answer.state === 'changed') {
     await Promise.all([
@@ -98,28 +133,24 @@ export async function checkOut(
         : `delivery_changed:${formatMoney(answer.deliveryJmd)}`,
     );
   }
-  if (answer.state !== 'reserved') return showPayment({ purpose: 'order', id: orderId }, 'replace');
-  await keep({ changes: [] });
+  await edit(() => ({ changes: [] }));
   void refreshOrders();
-  follow(orderId);
-  beginPayment({ purpose: 'order', id: orderId }, 'replace');
+  const goOn = answer.state === 'reserved' ? beginPayment : showPayment;
+  goOn({ purpose: 'order', id: orderId }, 'replace');
 }
 
 export const cartLane: Lane = {
   open: async (opened) => {
     disk = opened;
-    const stored = opened.getItem(KEY).then((text) => (text ? (JSON.parse(text) as Cart) : EMPTY));
-    const cart = await stored.catch(() => EMPTY);
-    useCart.setState(cart);
-    if (!cart.orderId) return;
-    follow(cart.orderId);
+    const cart = await read(opened);
+    show(cart);
     // The app may have been closed on the card page.
-    void Promise.allSettled([checkPayment({ purpose: 'order', id: cart.orderId })]);
+    if (cart.orderId)
+      void Promise.allSettled([checkPayment({ purpose: 'order', id: cart.orderId })]);
   },
   close: () => {
     disk = null;
-    stopFollowing?.();
-    useCart.setState(EMPTY);
+    show(EMPTY);
   },
   flush: () => Promise.resolve(),
 };

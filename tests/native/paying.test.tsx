@@ -9,7 +9,7 @@ import { beginPayment } from '@/store/payment';
 import { newCouple, sql } from '../support/backend';
 import { addListing } from '../support/catalogue';
 import { addProduct, ADDRESS, CARDS, chargeAt, payAt, shopSettings } from '../support/payments';
-import { openApp, press, rememberSignIn } from '../support/phone';
+import { openApp, press, rememberSignIn, type } from '../support/phone';
 
 const PAY = /^Pay J\$/;
 
@@ -17,9 +17,14 @@ async function reachCheckout() {
   const [buyer, product] = await Promise.all([newCouple(), addProduct()]);
   await rememberSignIn(buyer);
   await openApp('/cart');
-  useCart.setState({ address: ADDRESS });
   await addToCart(lineOf({ ...product, available: product.stock }, null, 1));
   await press('Go to checkout');
+  await type('Recipient', ADDRESS.recipient);
+  await type('Phone', '555 0123');
+  await type('Street or district', ADDRESS.street);
+  await type('Town', ADDRESS.town);
+  await press(/^Parish/);
+  await press(ADDRESS.parish, 'radio');
 }
 
 test('a double tap opens one card page, and closing, a decline and paying each come back', async () => {

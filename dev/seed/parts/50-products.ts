@@ -14,7 +14,7 @@ const PRODUCTS = [
     'Freshwater pearls on a light gold-plated band, with loops for pins.'],
   ['Bride squad T-shirt', 'brideSquad', 'brideSquad', 2400, SIZES, 60,
     'Soft cotton in a relaxed cut, printed in Kingston.'],
-  ['Folding fans, set of 20', 'favours', 'fan', 7000, [], 35,
+  ['Folding fans, 20', 'favours', 'fan', 7000, [], 35,
     'Leave one on each chair, and your guests will thank you all afternoon.'],
   ['Chiffon beach gown', 'dresses', 'beachDress', 48_000, DRESS_SIZES, 8,
     'Fully lined and light enough for the sand. It packs without creasing.'],

@@ -20,7 +20,7 @@ export function LinePhoto({ line }: { line?: OrderLine }): ReactNode {
     <Photo
       bucket="catalogue"
       path={line?.photoUrl}
-      fallback="posy"
+      fallback="bouquet"
       className="h-12 w-12 rounded-xl"
     />
   );

@@ -36,7 +36,7 @@ function CartRow({ line, room }: { line: CartLine; room: number }): ReactNode {
       <Photo
         bucket="catalogue"
         path={line.photoUrl}
-        fallback="posy"
+        fallback="bouquet"
         className="h-20 w-20 rounded-xl"
       />
       <View className="flex-1">

@@ -31,7 +31,11 @@ export function NewCartChanges(): ReactNode {
   if (changes === seen || changes.length === 0) return null;
   const close = (): void => setSeen(changes);
   return (
-    <Dialog title={t('shop.changes.title')} message={changes.map(describe).join('\n\n')} onClose={close}>
+    <Dialog
+      title={t('shop.changes.title')}
+      message={changes.map(describe).join('\n\n')}
+      onClose={close}
+    >
       <Button label={t('shop.changes.review')} onPress={close} />
     </Dialog>
   );

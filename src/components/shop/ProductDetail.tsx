@@ -70,7 +70,7 @@ export function ProductDetail({ product }: { product: Product }): ReactNode {
           title={product.name}
           bucket="catalogue"
           paths={product.photo_urls}
-          fallback="posy"
+          fallback="bouquet"
         />
       }
       aspectRatio={9 / 8}

@@ -26,7 +26,7 @@ export function ProductTile({ product }: { product: Product }): ReactNode {
         <Photo
           bucket="catalogue"
           path={product.photo_urls[0]}
-          fallback="posy"
+          fallback="bouquet"
           className="aspect-[9/8] w-full"
         />
         <View className="grow justify-between gap-0.5 px-3 py-2.5">

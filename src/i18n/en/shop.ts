@@ -88,8 +88,7 @@ export const shop = {
     beyond_stock: 'We have only {{value}} of those, counting what is in your cart.',
     too_many_lines: 'One order can hold {{value}} different items. Check out, then start another.',
     too_many_units: 'One order can hold {{value}} items in all. Check out, then start another.',
-    cart_changed:
-      "A price or the stock has changed. You haven't paid yet, so check the new total.",
+    cart_changed: "A price or the stock has changed. You haven't paid yet, so check the new total.",
     delivery_changed: "Delivery is now {{value}}. You haven't paid yet, so check the new total.",
     street_required: 'Enter a street or district.',
     town_required: 'Enter the nearest town.',
