@@ -60,7 +60,7 @@ test('the moderation queue', async ({ page }) => {
   await expect(text(page, 'Tell the seller what to change.')).toBeVisible();
   await save(seller, listing, { size: '12' });
   await photograph(page, 'moderation-reject');
-  await page.keyboard.press('Escape');
+  await button(page, 'Close').last().click();
   await button(page, 'Review the new version').waitFor();
   await photograph(page, 'moderation-changed');
   await button(page, 'Back').click();

@@ -11,7 +11,7 @@ import { Page, Screen, StickyBar } from '../ui/Screen';
 import { leaveForMyListings, SellerActions } from './SellerActions';
 import { RejectionReason, StatusTag } from './StatusParts';
 
-/** Where paying, and a notification, lead: how a listing stands and what comes next. */
+/** Where paying leads: how a listing stands and what comes next. */
 export function ListingStanding({ listing }: { listing: Listing }): ReactNode {
   const { id, status } = listing;
   useEffect(() => {

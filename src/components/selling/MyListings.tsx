@@ -16,12 +16,11 @@ import { RejectionReason, StatusTag } from './StatusParts';
 
 function ListingCard({ listing }: { listing: TrackedListing }): ReactNode {
   return (
-    <Card role="group" aria-label={listing.title} className="pt-1">
-      <ListingRow
-        listing={listing}
-        trailing={<StatusTag status={listing.status} />}
-        onPress={() => router.push(`/dress/${listing.id}`)}
-      />
+    <Card role="group" aria-label={listing.title}>
+      <View className="flex-row px-3.5 pt-3.5">
+        <StatusTag status={listing.status} />
+      </View>
+      <ListingRow listing={listing} onPress={() => router.push(`/dress/${listing.id}`)} />
       <View className="gap-3 px-3.5 pb-3.5">
         <RejectionReason listing={listing} />
         <Text variant="caption">{t(`selling.statuses.${listing.status}.message`)}</Text>
