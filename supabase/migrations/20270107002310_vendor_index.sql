@@ -87,24 +87,29 @@ create table private.spellings (spelling text collate "C", word text, primary ke
 insert into private.spellings
 select distinct unnest(private.spellings_of(replace(phrase, ' ', ''))), word from private.search_terms;
 
+create type public.vendor_sort as enum ('best', 'rating', 'priceLow', 'priceHigh');
+
 -- The published vendors, as a search reads them. Under row-level security Postgres would use no
 -- text index, so this table has none, and holds nothing that is not public.
 create table private.vendor_index (
   id uuid primary key references public.vendors on delete cascade,
-  -- The rating in thousandths, drawn towards 3.5 while it rests on few reviews.
-  standing integer not null,
-  -- Orders by rating, then by the number of reviews.
-  rating bigint not null,
-  price integer,
+  -- Its place under each `vendor_sort`, in that order. The lowest comes first.
+  ranks bigint[] not null,
   name text not null,
   -- Each word carries its field, as in `own:cake`, so the index alone answers a search.
   words tsvector not null
 );
 create index on private.vendor_index using gin (words) with (gin_pending_list_limit = 128);
+create index on private.vendor_index ((ranks[1]), id);
+create index on private.vendor_index ((ranks[2]), id);
+create index on private.vendor_index ((ranks[3]), id);
+create index on private.vendor_index ((ranks[4]), id);
 
 create function private.index_vendor() returns trigger
 language plpgsql security definer set search_path = '' as $$
 declare
+  price constant integer := coalesce(new.price_min_jmd, new.price_max_jmd);
+  unpriced constant bigint := 2 ^ 32;
   own text[];
 begin
   delete from private.vendor_index where id = new.id;
@@ -119,12 +124,15 @@ begin
   order by 1, 2
   on conflict do nothing;
 
-  insert into private.vendor_index (id, standing, rating, price, name, words)
+  insert into private.vendor_index (id, ranks, name, words)
   values (
     new.id,
-    1000 * (new.avg_rating * new.review_count + 3.5 * 3) / (new.review_count + 3),
-    (new.avg_rating * 10000)::bigint * 1000000 + new.review_count,
-    coalesce(new.price_min_jmd, new.price_max_jmd),
+    array[
+      -- The rating in thousandths, drawn towards 3.5 while it rests on few reviews.
+      -1000 * (new.avg_rating * new.review_count + 3.5 * 3) / (new.review_count + 3),
+      -round(new.avg_rating * 10000) * 1000000 - new.review_count,
+      coalesce(price, unpriced),
+      coalesce(-price, unpriced)]::bigint[],
     array_to_string(private.plain_words(new.name), ' '),
     array_to_tsvector(array['listed', 'category:' || new.category, 'parish:' || new.parish] || array(
       select 'own:' || left(word, 40) from unnest(own || private.symbols_in(new.name)) word
