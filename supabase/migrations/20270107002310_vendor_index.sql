@@ -134,7 +134,7 @@ begin
       coalesce(price, unpriced),
       coalesce(-price, unpriced)]::bigint[],
     array_to_string(private.plain_words(new.name), ' '),
-    array_to_tsvector(array['listed', 'category:' || new.category, 'parish:' || new.parish] || array(
+    array_to_tsvector(array['category:' || new.category, 'parish:' || new.parish] || array(
       select 'own:' || left(word, 40) from unnest(own || private.symbols_in(new.name)) word
       union all
       select 'wider:' || word from private.search_terms where means && array[new.parish, new.category::text]

@@ -59,7 +59,11 @@ describe('what people type', () => {
   });
 
   test('a town comes before the rest of its parishes', async () => {
-    expect(await namesFor({ typed: `${mark} negril` })).toEqual([cliffs, sands]);
+    const name = newMark();
+    await addVendor({ name, parish: 'Hanover', avg_rating: 4, review_count: 1 });
+    await addVendor({ name, parish: 'Westmoreland', town: 'Negril' });
+    const found = await search({ typed: `${name} negril` });
+    expect(found.map(({ parish }) => parish)).toEqual(['Westmoreland', 'Hanover']);
   });
 
   test.each(['%', ',', '(', '"', '_', '\\', '*', '!', '|', ':'])('%s is text', async (typed) => {
