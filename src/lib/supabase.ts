@@ -29,7 +29,13 @@ export function supabase(): SupabaseClient<Database> {
 
 /** The client reports no session while it can't refresh one, so only storage can say. */
 export async function hasStoredSession(): Promise<boolean> {
-  return (await AsyncStorage.getItem(SESSION_KEY)) !== null;
+  const stored = await AsyncStorage.getItem(SESSION_KEY);
+  try {
+    return Boolean(JSON.parse(stored ?? 'null'));
+  } catch {
+    // A damaged session can never be refreshed.
+    return false;
+  }
 }
 
 /** Storage as the signed-in user, over another `fetch`. */
