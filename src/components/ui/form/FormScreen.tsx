@@ -34,8 +34,10 @@ export function mayDiscard(): Promise<boolean> {
 export function useDiscardGuard(unsaved: boolean, isFinishing: () => boolean): void {
   const navigation = useNavigation();
   usePreventRemove(unsaved, ({ data }) => {
-    if (isFinishing()) navigation.dispatch(data.action);
-    else void mayDiscard().then((yes) => yes && navigation.dispatch(data.action));
+    // Named as the source, a screen in a nested stack is unknown to the stack that must act.
+    const leave = (): void => navigation.dispatch({ source: undefined, ...data.action });
+    if (isFinishing()) leave();
+    else void mayDiscard().then((yes) => yes && leave());
   });
   useBrowserExitGuard(unsaved, mayDiscard);
 }
