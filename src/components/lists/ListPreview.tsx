@@ -117,7 +117,7 @@ export function ListPreview<Listed>({
           {choices(preview)}
           <View>
             <GroupLabel label={t('lists.groupsLabel')} />
-            <View className="flex-row flex-wrap gap-x-1.5">
+            <ChipRow>
               {filled.map((name) => (
                 <Chip
                   key={name}
@@ -127,7 +127,7 @@ export function ListPreview<Listed>({
                   onPress={() => setWanted(name)}
                 />
               ))}
-            </View>
+            </ChipRow>
             <Text variant="caption">
               {t(shown === 'known' ? `lists.${subject}.known` : `lists.advice.${shown}`)}
             </Text>
