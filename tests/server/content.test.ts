@@ -73,7 +73,8 @@ test('only staff write content', async () => {
     real_weddings: await addRealWedding(),
     posts: await addPost(),
   };
-  for (const [table, { id, published_at, ...columns }] of Object.entries(rows)) {
+  for (const [table, { id, ...row }] of Object.entries(rows)) {
+    const columns = { ...row, published_at: undefined };
     expect((await user.api.from(table).insert(columns)).error.code).toBe('42501');
     await user.api.from(table).update({ title: 'Changed' }).eq('id', id);
     await user.api.from(table).delete().eq('id', id);

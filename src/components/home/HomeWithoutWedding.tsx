@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Store from 'lucide-react-native/icons/store';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,7 +6,6 @@ import { usePosts } from '@/hooks/advice/usePosts';
 import { useRealWeddings } from '@/hooks/realWeddings/useRealWeddings';
 import { useProfile } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
-import { messageAssistant } from '@/store/chat/openThread';
 import { useDevice } from '@/store/device';
 import { FirstPosts } from '../advice/PostRow';
 import { FeaturedDeals } from '../deals/FeaturedDeals';
@@ -20,6 +18,7 @@ import { RowGroup } from '../ui/Card';
 import { Row } from '../ui/Row';
 import { Page } from '../ui/Screen';
 import { Text } from '../ui/Text';
+import { AssistantInvitation } from '../vendors/AssistantInvitation';
 
 const NEXT_STEPS = { visitor: '/sign-in', couple: '/first-run', staff: '/staff' } as const;
 
@@ -48,21 +47,12 @@ export function HomeWithoutWedding(): ReactNode {
   const profile = useProfile();
   if (signedIn && !profile) return <FirstPull />;
 
+  const reader = profile?.role ?? 'visitor';
   return (
     <Page>
-      <Greeting reader={profile?.role ?? 'visitor'} />
+      <Greeting reader={reader} />
       <RowGroup>
-        {profile?.role === 'staff' ? (
-          <ChatInboxRow />
-        ) : (
-          <Row
-            icon={MessageCircle}
-            tint="accent"
-            title={t('home.assistant.title')}
-            caption={t('home.assistant.caption')}
-            onPress={() => messageAssistant()}
-          />
-        )}
+        {reader === 'staff' && <ChatInboxRow />}
         <Row
           icon={Store}
           tint="accent"
@@ -72,6 +62,7 @@ export function HomeWithoutWedding(): ReactNode {
         />
       </RowGroup>
       <Ideas />
+      {reader !== 'staff' && <AssistantInvitation />}
     </Page>
   );
 }

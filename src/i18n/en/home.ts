@@ -14,7 +14,7 @@ export const home = {
   },
   greeting: {
     visitor: {
-      title: 'Your Jamaican wedding starts here',
+      title: 'Your Jamaican wedding starts\u00a0here',
       message:
         'A checklist made for the island, your guests and your budget. Free, and it works offline.',
       action: 'Sign in to start',
@@ -30,10 +30,6 @@ export const home = {
       message: 'Answer couples, publish what is new and look into reports.',
       action: 'Open the console',
     },
-  },
-  assistant: {
-    title: 'Not sure where to begin?',
-    caption: 'Ask us. A real person answers, for free.',
   },
   vendors: { title: 'Browse vendors', caption: 'Venues, cakes, music and more, by parish' },
 } as const;
