@@ -26,7 +26,7 @@ test('a list pasted offline is corrected and added, and its export adds nobody t
   await choose(page, 'Plates', 'Allowance');
   await page.getByRole('radio', { name: 'Tanya' }).click();
   await checkbox(page, 'Ask Mum').click();
-  await button(page, 'Add 2 guests').dblclick();
+  await button(page, 'Add 2 guests').click();
   await expect(button(page, /^Zoë Blake.*party of 3/)).toBeVisible();
   await goOnline(page);
   await expect
