@@ -1,16 +1,22 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { requireNativeModule } from 'expo';
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { addGuest, newCouple, sql } from '../support/backend';
 import { openApp, press, rememberSignIn } from '../support/phone';
+
+// Both only open a sheet that belongs to the phone.
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 function offerFile(bytes) {
   const file = new File(Paths.cache, 'picked.csv');
   file.create();
   file.write(new Uint8Array(bytes));
-  jest
-    .spyOn(requireNativeModule('ExpoDocumentPicker'), 'getDocumentAsync')
-    .mockResolvedValue({ canceled: false, assets: [{ uri: file.uri, name: file.name }] });
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: file.uri, name: file.name }],
+  });
   return file;
 }
 
@@ -35,19 +41,18 @@ test('a picked file is read as strict UTF-8, and its copy is not kept', async ()
 });
 
 test('the share sheet gets the guest list as a file, which goes with the account', async () => {
-  const share = jest.spyOn(requireNativeModule('ExpoSharing'), 'shareAsync').mockResolvedValue();
   const couple = await newCouple();
   await addGuest(couple, { email: null, attending: true, party_count: 2, dietary: 'No pork' });
   await rememberSignIn(couple);
   await openApp('/account/delete');
   await press('Export my guest list first');
   await waitFor(() =>
-    expect(share).toHaveBeenCalledWith(
+    expect(shareAsync).toHaveBeenCalledWith(
       expect.stringMatching(/\.csv$/),
       expect.objectContaining({ mimeType: 'text/csv' }),
     ),
   );
-  const shared = new File(share.mock.calls[0][0]);
+  const shared = new File(shareAsync.mock.calls[0][0]);
   expect(await shared.text()).toContain('Aunt Pearl,,,Shared,2,Attending,2,No pork');
 
   await press('Delete my account');
