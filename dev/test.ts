@@ -56,6 +56,7 @@ const PARTS: Record<string, (args: string[]) => Promise<Tally>> = {
     );
     return oneCheck({ ok: app.ok && functions.ok });
   },
+  unused: async () => oneCheck(await run('knip', ['--no-config-hints'])),
   unit: (args) => jest(['unit'], args),
   schema: async () => {
     const ok = (await schemaTypes(await stack())) === readFileSync(TYPES_FILE, 'utf8');

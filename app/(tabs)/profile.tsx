@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AccountRows } from '@/components/profile/AccountRows';
 import { AppearanceChoice } from '@/components/profile/AppearanceChoice';
 import { NotificationRows } from '@/components/profile/NotificationRows';
+import { PrivacyRows } from '@/components/profile/PrivacyRows';
 import { ProfileHeader } from '@/components/profile/ProfileHeader';
 import { ShoppingRows } from '@/components/profile/ShoppingRows';
 import { StaffRows } from '@/components/profile/StaffRows';
@@ -26,6 +27,7 @@ export default function ProfileRoute(): ReactNode {
         {role === 'staff' && <StaffRows />}
         {signedIn && <NotificationRows />}
         <AppearanceChoice />
+        <PrivacyRows />
         {signedIn && <AccountRows />}
         <Text variant="caption" className="py-2 text-center">
           {t('profile.version', { version: Constants.expoConfig?.version ?? '' })}

@@ -40,6 +40,9 @@ test('browsing signed out', async ({ page }) => {
     await tab(page, name).click();
     await photograph(page, `visitor-${name.toLowerCase()}`);
   }
+  await button(page, 'Privacy and help').click();
+  await expect(button(page, /^Contact us/)).toBeVisible();
+  await photograph(page, 'privacy');
   await page.goto('/no/such/page');
   await expect(button(page, 'Go to Home')).toBeVisible();
   await photograph(page, 'unknown-link');
@@ -79,4 +82,40 @@ test('an RSVP page that takes no reply', async ({ page }) => {
   await page.goto('/rsvp/unknown/link');
   await expect(text(page, 'Invitation not found')).toBeVisible();
   await photograph(page, 'rsvp-not-found');
+});
+
+test('a build with no settings', async ({ page }) => {
+  await page.route('**/_expo/**/*.js', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: (await response.text()).replaceAll(API_URL, ''),
+    });
+  });
+  await page.goto('/');
+  await expect(text(page, 'Irie Do needs its settings')).toBeVisible();
+  await photograph(page, 'missing-settings');
+});
+
+test('a crash, and trying again', async ({ page, pageErrors }) => {
+  const couple = await newCouple();
+  await addGuest(couple);
+  await openAs(page, couple, '/plan');
+  await expect(text(page, '0 of 40 done')).toBeVisible();
+  const normalize = await page.evaluateHandle(() => {
+    const working = String.prototype.normalize;
+    Object.assign(String.prototype, { normalize: undefined });
+    return working;
+  });
+  await tab(page, 'Guests').click();
+  await expect(text(page, 'Something went wrong')).toBeVisible();
+  await page.evaluate(
+    (working) => void Object.assign(String.prototype, { normalize: working }),
+    normalize,
+  );
+  await photograph(page, 'crash');
+  expect(pageErrors.splice(0).join()).toContain('normalize');
+
+  await button(page, 'Try again').click();
+  await expect(tab(page, 'Home')).toBeVisible();
 });

@@ -3,6 +3,7 @@ export const settings = {
   supabaseUrl: process.env.EXPO_PUBLIC_SUPABASE_URL?.replace(/\/$/, '') ?? '',
   supabaseKey: process.env.EXPO_PUBLIC_SUPABASE_ANON_KEY ?? '',
   siteUrl: process.env.EXPO_PUBLIC_SITE_URL,
+  supportEmail: process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
 };
 
 export const isConfigured =

@@ -30,7 +30,7 @@ export function dismissBanner(): void {
   useBanner.setState({ banner: null });
 }
 
-export function payloadOf({ id, user_id, kind, target_id }: InboxEntry): Payload {
+function payloadOf({ id, user_id, kind, target_id }: InboxEntry): Payload {
   return { eventId: id, userId: user_id, kind, targetId: target_id };
 }
 

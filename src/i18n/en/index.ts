@@ -17,6 +17,7 @@ export { notifications } from './notifications';
 export { orders } from './orders';
 export { payments } from './payments';
 export { photos } from './photos';
+export { privacy } from './privacy';
 export { profile } from './profile';
 export { realWeddings } from './realWeddings';
 export { reports } from './reports';
