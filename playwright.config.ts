@@ -4,7 +4,6 @@ import { TEST_PORTS } from './dev/stack/ports';
 
 export default defineConfig({
   testDir: 'e2e',
-  outputDir: `.local/${TEST_PORTS.api}/failures`,
   reporter: 'list',
   fullyParallel: true,
   workers: '75%',
@@ -16,7 +15,10 @@ export default defineConfig({
     { name: 'screens', testDir: 'e2e/screens' },
     { name: 'flows', testMatch: 'e2e/{acceptance,flows}/*.spec.ts' },
     { name: 'alone', testDir: 'e2e/alone', workers: 1 },
-  ],
+  ].map((project) => ({
+    ...project,
+    outputDir: `.local/${TEST_PORTS.api}/failures/${project.name}`,
+  })),
   use: {
     baseURL: process.env.EXPO_PUBLIC_SITE_URL,
     viewport: { width: 390, height: 844 },

@@ -29,7 +29,7 @@ test('the first-run form', async ({ page }) => {
   await photograph(page, 'first-run');
   await button(page, /^Wedding date/).click();
   await photograph(page, 'calendar');
-  await button(page, 'Close').click();
+  await page.keyboard.press('Escape');
   await button(page, /^Parish/).click();
   await photograph(page, 'parishes');
 });

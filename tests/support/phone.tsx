@@ -44,6 +44,9 @@ export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+// With a cold cache, compiling the app would use up the first test's time.
+beforeAll(() => routes.keys().forEach(routes), 600_000);
+
 afterEach(async () => {
   globalThis.radio.on = true;
   if (!screen.isDetached) screen.unmount();

@@ -3,6 +3,7 @@ import { Keyboard, KeyboardAvoidingView, useWindowDimensions, View } from 'react
 import { Modal, Portal } from 'react-native-paper';
 import { twJoin } from 'tailwind-merge';
 import { create } from 'zustand';
+import { useEscapeKey } from '@/hooks/useEscapeKey';
 import { t } from '@/i18n';
 
 const useOpenOverlays = create(() => 0);
@@ -22,6 +23,8 @@ export function Overlay({ label, place, onClose, children }: Props): ReactNode {
     useOpenOverlays.setState((open) => open + 1);
     return () => useOpenOverlays.setState((open) => open - 1);
   }, []);
+
+  useEscapeKey(onClose);
 
   const { width } = useWindowDimensions();
   const atBottom = place === 'bottom';
