@@ -1,5 +1,5 @@
 import { gown } from './gowns';
-import { BRASS, CREAM, FERN, GOLD, LINEN, SHADE, SHINE, WHITE, type Look } from './looks';
+import { BRASS, CREAM, FERN, GOLD, LINEN, SHADE, WHITE, type Look } from './looks';
 import { bow, flower, FLUTE, hanger, heart, leaf, lights, palm, posy, sparkle } from './motifs';
 import { halo, shore, tabletop } from './settings';
 import { at, box, disc, line, mirrored, oval, ring, shape, times, type Drawing } from './shapes';

@@ -15,12 +15,16 @@ export interface Stack extends Emulator {
   appSettings: Settings;
 }
 
-/** Functions fetch their packages when they first load, which can take a while. */
+/**
+ * Functions fetch their packages when they first load, which can take a while. The call reaches the
+ * database too, as the light emulator sets itself up on its first query, and fails if two race.
+ */
 async function waitForFunctions({ url }: Emulator): Promise<void> {
   for (let tries = 0; tries < 600; tries += 1) {
-    const response = await fetch(`${url}/functions/v1/rsvp-get`, { method: 'OPTIONS' }).catch(
-      () => null,
-    );
+    const response = await fetch(`${url}/functions/v1/rsvp-get`, {
+      method: 'POST',
+      body: JSON.stringify({ token: '', key: '' }),
+    }).catch(() => null);
     if (response && response.status < 500) return;
     await sleep(300);
   }

@@ -1,5 +1,6 @@
 import {
   addGuest,
+  API_URL,
   daysFromNow,
   invoke,
   mailTo,

@@ -1,7 +1,6 @@
 // First, so that it is in place when the app loads expo-web-browser.
 import { cardPageNumber, closeCardPage, opened } from '../support/cardBrowser';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
 import { lineOf } from '@/domain/cart';
 import { queryClient } from '@/lib/queryClient';
 import { addToCart, useCart } from '@/store/cart';

@@ -160,8 +160,8 @@ test.each([
   const [seller, buyer, staff] = await Promise.all([newUser(), newUser(), newStaff()]);
   const listing = await addListing(seller);
   await buyer.api.rpc('open_dress_thread', { listing: listing.id }).throwOnError();
-  for (const _ of ['first', 'again'])
-    expect(await call(seller, name, { target: listing.id })).toBe('done');
+  const close = () => call(seller, name, { target: listing.id });
+  expect([await close(), await close()]).toEqual(['done', 'done']);
 
   expect(await save(seller, listing, { title: 'Another dress' })).toBe('listing_closed');
   expect(await review(staff, listing)).toBe('listing_not_in_review');

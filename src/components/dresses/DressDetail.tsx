@@ -11,7 +11,6 @@ import type { Listing } from '@/types/dresses';
 import { ReportSheet } from '../safety/ReportSheet';
 import { leaveForMyListings, SellerActions } from '../selling/SellerActions';
 import { Button } from '../ui/Button';
-import { RowGroup } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
