@@ -117,10 +117,10 @@ export async function chargeAt(url) {
   return (await outside('/gateway/ledger')).find(({ reference }) => reference === referenceOf(url));
 }
 
-/** As if an order's or a listing's 30 minutes had just run out. */
-export async function lapse({ id }) {
-  await sql`update orders set reserved_until = now() where id = ${id}`;
-  await sql`update payment_attempts set expires_at = now() where target_id = ${id}`;
+/** As if an order's or a listing's 30 minutes had run out, just now or `ago`. */
+export async function lapse({ id }, ago = '0') {
+  await sql`update orders set reserved_until = now() - ${ago}::interval where id = ${id}`;
+  await sql`update payment_attempts set expires_at = now() - ${ago}::interval where target_id = ${id}`;
 }
 
 /** The minute's sweep, with this order's or listing's attempts due in it. */

@@ -20,7 +20,6 @@ async function lapsedAtTheBank(cart) {
   await payAt(url, CARDS.late);
   expect(await cart.release()).toEqual({ state: 'pending' });
   await lapse(cart);
-  expect(await cart.check()).toEqual({ state: 'abandoned' });
   return url;
 }
 
@@ -52,9 +51,21 @@ test('a buyer who paid and closed the app gets the order from the sweep', async 
   expect((await cart.order()).status).toBe('paid');
 });
 
-test('a late approval is honoured while the stock is there', async () => {
+test('a card still at the bank after 30 minutes frees the stock, but opens no second page', async () => {
+  const { cart, product } = await shopper();
+  await lapsedAtTheBank(cart);
+  await sweepFor(cart);
+  const answers = await Promise.all([cart.check(), cart.reserve(), cart.start()]);
+  expect(answers).toEqual(Array(3).fill({ state: 'pending' }));
+  expect((await cart.order()).status).toBe('pending');
+  expect(await stockOf(product)).toEqual({ stock: 3, available: 3 });
+});
+
+test('a late approval is honoured while the stock is there, even once nobody waits for it', async () => {
   const { cart, product } = await shopper();
   const url = await lapsedAtTheBank(cart);
+  await lapse(cart, '3 hours');
+  expect(await cart.check()).toEqual({ state: 'abandoned' });
   await answerLate(url);
   await sweepFor(cart);
   await attemptOnce('approved', url);
@@ -124,6 +135,20 @@ test('a processor timeout leaves the order pending, and opens no second page', a
 
   await steerGateway(url, {});
   expect(await cart.check()).toEqual({ state: 'paid' });
+});
+
+test('a page that the processor never answers for stops holding up its buyer, and is still watched', async () => {
+  const { cart } = await shopper();
+  const lost = await cart.open();
+  await steerGateway(lost, { result: 'fail' });
+  await payAt(lost);
+  await lapse(cart, '25 hours');
+  await payAt(await cart.open());
+  expect(await cart.check()).toEqual({ state: 'paid' });
+
+  await steerGateway(lost, {});
+  await sweepFor(cart);
+  expect((await attemptOnce('refunded', lost)).refund_reason).toBe('duplicate');
 });
 
 test("when the processor can't open a page, trying again carries on with the same attempt", async () => {

@@ -7,6 +7,11 @@ import { connectProcessor, type Processor, type StartedCharge } from './processo
 
 export type Attempt = Tables<'payment_attempts'>;
 
+const HOUR_MS = 3_600_000;
+// How long past its 30 minutes a card page with no outcome keeps its payer from opening another.
+const WAIT_FOR_BANK_MS = 2 * HOUR_MS;
+const WAIT_FOR_PROCESSOR_MS = 24 * HOUR_MS;
+
 export const processor = connectProcessor((name) => Deno.env.get(name));
 
 export function requireProcessor(): Processor {
@@ -47,18 +52,22 @@ export async function settle(attempt: Attempt): Promise<'known' | 'inDoubt'> {
   }
 
   const result = await ask((connected) => connected.result({ id, reference, amountJmd }));
-  if (!result) return attempt.state === 'open' ? 'inDoubt' : 'known';
+  const overdueMs = Date.now() - Date.parse(attempt.expires_at);
+  if (result?.status === 'processing' && overdueMs < WAIT_FOR_BANK_MS) return 'inDoubt';
+  if (!result && overdueMs < WAIT_FOR_PROCESSOR_MS)
+    return attempt.state === 'open' ? 'inDoubt' : 'known';
+
   const state = await dataOf(
     service.rpc('settle_payment', {
       attempt_id: id,
-      result: result.status,
-      charged_jmd: result.amountJmd,
+      // By now this lets the payer go on, while the sweep keeps asking.
+      result: result?.status ?? 'processing',
+      charged_jmd: result?.amountJmd,
     }),
   );
-  if (result.status === 'approved') {
+  if (result?.status === 'approved') {
     inBackground(sendDuePushes());
     if (state === 'refundDue') await refund({ id, reference, amountJmd: result.amountJmd });
   }
-  const isAwaited = result.status === 'processing' && Date.parse(attempt.expires_at) > Date.now();
-  return isAwaited ? 'inDoubt' : 'known';
+  return 'known';
 }
