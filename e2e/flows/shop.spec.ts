@@ -2,7 +2,9 @@ import { API_URL, newCouple, newStaff, newUser, PASSWORD, sql } from '../../test
 import {
   addProduct,
   answerLate,
+  cartOf,
   chargeAt,
+  lineOf,
   paidOrder,
   payAt,
   steerGateway,
@@ -75,6 +77,31 @@ test('a declined card keeps the cart and address, and the next card buys it once
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
     .not.toMatch(new RegExp(`Hibiscus|${product.id}|${buyer.id}`));
+});
+
+test('an order begun on another device can be tried with a second card', async ({ page }) => {
+  const [buyer, product] = await Promise.all([newCouple(), addProduct()]);
+  const elsewhere = cartOf(buyer, [lineOf(product)]);
+  await elsewhere.reserve();
+  await openAs(page, buyer, `/order/${elsewhere.id}`);
+  await button(page, 'Finish paying').click();
+  await button(page, 'Continue to the card page').click();
+  await payByCard(page, 'declined');
+  await button(page, 'Try another card').click();
+  await payButton(page).click();
+  await payByCard(page, 'approved');
+  await expect(text(page, THANKS)).toBeVisible();
+  expect((await elsewhere.order()).status).toBe('paid');
+});
+
+test("a tab that is slow to load doesn't show another's products", async ({ page }) => {
+  await openAsVisitor(page, '/shop');
+  const robe = button(page, /^Hibiscus satin robe/);
+  await expect(robe).toBeVisible();
+  await page.route(`${API_URL}/rest/v1/shop_products*`, () => undefined);
+  await tab(page, 'Dresses').click();
+  await expect(tab(page, 'Dresses')).toHaveAttribute('aria-selected', 'true');
+  expect(await robe.count()).toBe(0);
 });
 
 test('a changed price and stock are told before any card page opens', async ({ page }) => {

@@ -10,6 +10,7 @@ import { queryClient } from '@/lib/queryClient';
 import type { UserDisk } from '@/lib/userDisk';
 import { reserveStock } from '@/services/payments';
 import { fetchProductsById } from '@/services/shop';
+import type { Order } from '@/types/shop';
 import { requireOnline } from './connection';
 import { attempt } from './feedback';
 import type { Lane } from './lanes';
@@ -137,6 +138,15 @@ export async function checkOut(
   void refreshOrders();
   const goOn = answer.state === 'reserved' ? beginPayment : showPayment;
   goOn({ purpose: 'order', id: orderId }, 'replace');
+}
+
+/** An order begun on another device, or before signing out, refills an empty cart for a second try. */
+export async function finishPaying({ id, lines, address }: Order): Promise<void> {
+  const ordered = lines.map((line) => ({ ...line, available: line.qty }));
+  await edit((cart) =>
+    cart.lines.length === 0 ? { lines: ordered, changes: [], address, orderId: id } : {},
+  );
+  showPayment({ purpose: 'order', id });
 }
 
 export const cartLane: Lane = {

@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import Truck from 'lucide-react-native/icons/truck';
 import { useState, type ReactNode } from 'react';
 import { formatMoney } from '@/domain/money';
 import { cancellationForm } from '@/domain/orders';
@@ -66,7 +65,6 @@ export function Fulfilment({ order }: { order: Order }): ReactNode {
             className="shrink"
           />
           <Button
-            icon={Truck}
             label={t('orders.ship.action')}
             busy={shipping.isPending}
             onPress={() => attempt(ship())}

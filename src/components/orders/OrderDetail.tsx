@@ -14,8 +14,9 @@ import { dotted } from '@/domain/text';
 import { useShopSettings } from '@/hooks/shop/useShop';
 import { useProfile } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
+import { finishPaying } from '@/store/cart';
 import { useDevice } from '@/store/device';
-import { showPayment } from '@/store/payment';
+import { attempt } from '@/store/feedback';
 import type { OrderWithRefunds } from '@/types/shop';
 import { Bill } from '../shop/Bill';
 import { Art } from '../ui/Art';
@@ -141,10 +142,7 @@ export function OrderDetail({ order, justPlaced }: Props): ReactNode {
       )}
       {isMine && order.status === 'pending' && (
         <StickyBar>
-          <Button
-            label={t('orders.finishPaying')}
-            onPress={() => showPayment({ purpose: 'order', id: order.id })}
-          />
+          <Button label={t('orders.finishPaying')} onPress={() => attempt(finishPaying(order))} />
         </StickyBar>
       )}
       {isStaff && !confirming && <Fulfilment order={order} />}

@@ -37,7 +37,7 @@ function CartRow({ line, room }: { line: CartLine; room: number }): ReactNode {
         bucket="catalogue"
         path={line.photoUrl}
         fallback="bouquet"
-        className="h-20 w-20 rounded-xl"
+        className="h-16 w-16 rounded-xl"
       />
       <View className="flex-1">
         <View className="flex-row items-start">
@@ -60,7 +60,7 @@ function CartRow({ line, room }: { line: CartLine; room: number }): ReactNode {
         </View>
         <View className="flex-row flex-wrap items-center justify-between">
           <Text variant="mono">{formatMoney(subtotalOf([line]))}</Text>
-          <View className="flex-row items-center">
+          <View className="ml-auto flex-row items-center">
             <IconButton
               icon={Minus}
               label={t('common.fewer', { label })}
