@@ -49,6 +49,7 @@ create function private.remove_orphaned_listing() returns trigger
 language plpgsql set search_path = '' as $$
 begin
   new.status := 'removed';
+  new.description := '';
   return new;
 end $$;
 

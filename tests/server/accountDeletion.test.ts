@@ -60,6 +60,7 @@ test('deleting an account leaves no trace of it, and keeps what belongs to other
   expect(await rowOf('dress_listings', listing)).toMatchObject({
     status: 'removed',
     seller_id: null,
+    description: '',
   });
   expect(await rowOf('orders', shipped)).toMatchObject({ status: 'shipped', address: null });
   expect(await rowOf('orders', unshipped)).toMatchObject({ status: 'paid', address: ADDRESS });
