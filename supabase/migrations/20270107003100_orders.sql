@@ -131,6 +131,11 @@ begin
         where user_id = buyer and created_at > now() - interval '1 day') >= 15 then
       raise exception 'too_many_checkouts';
     end if;
+    -- Otherwise one unpaid cart could show a small shop as sold out.
+    if (select count(*) from private.units_in(cart) join public.products on id = product_id
+        where qty >= stock - private.held_by_others(id, buyer, clock_timestamp())) > 4 then
+      raise exception 'too_many_sell_outs';
+    end if;
     insert into private.reservation_log (user_id) values (buyer);
 
     update public.orders set status = 'failed' where user_id = buyer and status = 'pending';

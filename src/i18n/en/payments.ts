@@ -45,6 +45,8 @@ export const payments = {
       'Card payments are not set up yet, so nothing was charged. Please try another day.',
     processor_unavailable: "We can't reach the card service just now. Try again in a moment.",
     reservation_lapsed: 'We hold items for 30 minutes, and that time has passed.',
+    too_many_sell_outs:
+      'One order can take the last of up to 4 products. Please buy the others in a second order.',
     too_many_checkouts: "That's a lot of tries for one day. Please try again tomorrow.",
     listing_not_found: "We can't find that listing.",
     return_url_refused: "Card payments aren't set up for this copy of the app.",

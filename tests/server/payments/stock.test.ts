@@ -133,3 +133,13 @@ describe("one user can't hold the shop", () => {
     expect(answers.filter(({ error }) => error)).toEqual([{ error: 'too_many_checkouts' }]);
   });
 });
+
+test('one cart cannot show a small shop as sold out', async () => {
+  const buyer = await newUser();
+  const products = await times(5, () => addProduct({ stock: 1 }));
+  const lines = products.map((product) => lineOf(product));
+
+  expect(await cartOf(buyer, lines).reserve()).toEqual({ error: 'too_many_sell_outs' });
+  expect(await stockOf(products[0])).toEqual({ stock: 1, available: 1 });
+  expect(await cartOf(buyer, lines.slice(1)).reserve()).toMatchObject({ state: 'reserved' });
+});
