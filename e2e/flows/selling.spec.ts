@@ -1,6 +1,6 @@
 import { newCouple, newStaff, newUser, sql } from '../../tests/support/backend';
 import { addListing } from '../../tests/support/catalogue';
-import { filesOf, newTitle, save, storedListing } from '../../tests/support/selling';
+import { filesOf, newTitle, save, storedListing, storePhotos } from '../../tests/support/selling';
 import {
   button,
   expect,
@@ -128,4 +128,12 @@ test('words, size, price and parish narrow the marketplace together', async ({ p
   await searchBox(page).fill('(100% *');
   await button(page, 'Show all dresses').click();
   await expect(tiles.nth(3)).toBeVisible();
+});
+
+test('a seller with no room for another photo is told the limit', async ({ page }) => {
+  const seller = await newCouple();
+  await storePhotos(seller, 300);
+  await openAs(page, seller, '/sell');
+  await addPhotos(page, ['dress']);
+  await expect(text(page, /^You can keep up to 300 dress photos/)).toBeVisible();
 });

@@ -27,6 +27,11 @@ async function bytesOf(file: string): Promise<ArrayBuffer> {
   return (await fetch(file)).arrayBuffer();
 }
 
+async function reasonForRefusal(bucket: Bucket): Promise<string> {
+  const reason = bucket === 'dresses' && (await dataOf(supabase().rpc('dress_upload_refusal')));
+  return reason || 'not_allowed';
+}
+
 async function uploadFile(
   bucket: Bucket,
   path: string,
@@ -42,7 +47,8 @@ async function uploadFile(
   // Paths are random, so a file already there is from a try whose answer was lost.
   if (!error || error.statusCode === '409') return;
   if ('originalError' in error && error.originalError instanceof Problem) throw error.originalError;
-  throw new Problem(error.statusCode === '403' ? 'not_allowed' : 'server', { cause: error });
+  const code = error.statusCode === '403' ? await reasonForRefusal(bucket) : 'server';
+  throw new Problem(code, { cause: error });
 }
 
 /** Stores a photo beside its thumbnail. `onShare` hears how much has gone, from 0 to 1. */

@@ -1364,6 +1364,10 @@ export type Database = {
       };
       delete_account: { Args: { account: string }; Returns: undefined };
       delete_listing: { Args: { target: string }; Returns: undefined };
+      dress_upload_refusal: {
+        Args: Record<PropertyKey, never>;
+        Returns: string;
+      };
       file_report: {
         Args: {
           id: string;

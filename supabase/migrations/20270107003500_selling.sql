@@ -6,11 +6,25 @@ create table private.listed_photos (
 );
 create index on private.listed_photos (seller_id);
 
--- A deleted account's token works for up to an hour, so the user's row is looked for too.
+-- Why the caller can't upload another dress photo, or null. Storage's own refusal gives no reason.
+create function public.dress_upload_refusal() returns text
+language sql stable security definer set search_path = '' as $$
+  select case
+    -- A deleted account's token works for up to an hour.
+    when not exists (select from public.users where id = auth.uid()) then 'account_deleted'
+    when (select suspended from public.users where id = auth.uid()) then 'account_suspended'
+    -- A photo is two files. The range is the caller's folder, in a form that Storage's index serves.
+    when (select count(*) from storage.objects where bucket_id = 'dresses'
+          and name collate "C" >= auth.uid() || '/' and name collate "C" < auth.uid() || '0') >= 2 * 300
+      then 'photo_store_full:300'
+  end
+$$;
+grant execute on function public.dress_upload_refusal to authenticated;
+
 create function private.may_add_dress_photo(file_name text) returns boolean
 language sql stable security definer set search_path = '' as $$
   select starts_with(file_name, auth.uid() || '/')
-    and exists (select from public.users where id = auth.uid() and not suspended)
+    and public.dress_upload_refusal() is null
     and not exists (select from private.listed_photos where path = private.photo_of(file_name))
 $$;
 grant execute on function private.may_add_dress_photo to authenticated;

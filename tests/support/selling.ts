@@ -12,6 +12,12 @@ export async function filesOf({ id }) {
   return files.map(({ name }) => name);
 }
 
+/** As if the seller had already uploaded that many photos, each with its thumbnail. */
+export async function storePhotos({ id }, count) {
+  await sql`insert into storage.objects (bucket_id, name)
+    select 'dresses', ${id} || '/' || number || '.webp' from generate_series(1, ${2 * count}::integer) number`;
+}
+
 /** Each of these gives the answer, or else the code of the refusal. */
 export async function call({ api }, name, parameters) {
   const { data, error } = await api.rpc(name, parameters);

@@ -24,6 +24,8 @@ export const photos = {
     photo_unreadable:
       "A file you chose isn't a picture that we can open. Choose a JPEG, PNG or WebP.",
     photos_too_many: "There's room for {{value}}, so the rest were left out.",
+    photo_store_full:
+      'You can keep up to {{value}} dress photos. Delete an old listing to make room.',
     photo_required: 'Add at least one photo.',
     photos_uploading: 'Wait for the photos to finish uploading.',
     photos_failed: "A photo wasn't sent. Retry the upload, or remove it.",
