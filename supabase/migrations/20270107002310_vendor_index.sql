@@ -90,7 +90,7 @@ select distinct unnest(private.spellings_of(replace(phrase, ' ', ''))), word fro
 create type public.vendor_sort as enum ('best', 'rating', 'priceLow', 'priceHigh');
 
 -- The published vendors, as a search reads them. Under row-level security Postgres would use no
--- text index, so this table has none, and holds nothing that is not public.
+-- text index, so a search reads this table as its owner, and it holds nothing that is not public.
 create table private.vendor_index (
   id uuid primary key references public.vendors on delete cascade,
   -- Its place under each `vendor_sort`, in that order. The lowest comes first.

@@ -7,7 +7,7 @@ begin
 end $$;
 
 create function private.all_of(one tsquery, other tsquery) returns tsquery
-language sql immutable return coalesce(one && other, one, other);
+language sql immutable set search_path = '' return coalesce(one && other, one, other);
 
 -- `wanted` finds the vendors that answer to every word. `closely` picks out those that do so by their
 -- own name, category or place, without their description or the rest of their parish.
