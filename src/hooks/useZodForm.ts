@@ -3,6 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
+import { suspectOutage } from '@/store/connection';
 
 export interface Submission {
   submit: () => void;
@@ -44,6 +45,7 @@ export function useZodForm<Values extends FieldValues, Output>(
     } catch (error) {
       finishing.current = false;
       setFailure(error);
+      suspectOutage(error);
     }
   }
 

@@ -2,7 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import { Problem } from '@/domain/problem';
+import { isProblem, Problem } from '@/domain/problem';
+import { queryClient } from '@/lib/queryClient';
 import { settings } from '@/lib/settings';
 
 export const useConnection = create(() => ({ online: true, foreground: true }));
@@ -15,6 +16,11 @@ export function requireOnline(): void {
 /** After a failed request, so that the offline banner need not wait for the next routine check. */
 export function recheckConnection(): void {
   void NetInfo.refresh();
+}
+
+/** Screens and uploads try again on reconnecting, so an outage must not pass unnoticed. */
+export function suspectOutage(failure: unknown): void {
+  if (isProblem(failure, 'unreachable', 'timeout', 'server')) recheckConnection();
 }
 
 /** Gives the function that stops watching. */
@@ -39,8 +45,13 @@ export function watchConnection(): () => void {
     useConnection.setState({ foreground });
     focusManager.setFocused(foreground);
   });
+  const stopQueries = queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'error')
+      suspectOutage(event.action.error);
+  });
   return () => {
     stopNetInfo();
+    stopQueries();
     appState.remove();
   };
 }

@@ -4,6 +4,7 @@ import type { Bucket, FormPhoto } from '@/domain/photos';
 import { Problem } from '@/domain/problem';
 import { PHOTO_FORMAT, pickPhotos, preparePhoto, type PreparedPhoto } from '@/lib/photoLibrary';
 import { releasePhotos, uploadPhoto } from '@/services/photos';
+import { suspectOutage } from './connection';
 
 export interface TrayPhoto extends FormPhoto {
   /** Only a photo picked in this form has these. */
@@ -57,7 +58,10 @@ export function createPhotoTray(
         )
         .then(
           () => change(path, { state: 'stored' }),
-          (failure: unknown) => change(path, { state: 'failed', failure }),
+          (failure: unknown) => {
+            change(path, { state: 'failed', failure });
+            suspectOutage(failure);
+          },
         );
     }
 
