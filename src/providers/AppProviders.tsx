@@ -1,9 +1,9 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
 import { FeedbackHost } from '@/components/ui/FeedbackHost';
 import { BehindOverlays } from '@/components/ui/Overlay';
+import { useDevice } from '@/store/device';
 import { useScheme } from '@/theme/ThemeScope';
 import { palettes } from '@/theme/tokens';
 import { BaseProviders } from './BaseProviders';
@@ -49,14 +49,13 @@ function ThemedLibraries({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
+  const appearance = useDevice((device) => device.appearance);
   return (
-    <GestureHandlerRootView>
-      <BaseProviders>
+      <BaseProviders appearance={appearance}>
         <ThemedLibraries>
           <BehindOverlays>{children}</BehindOverlays>
           <FeedbackHost />
         </ThemedLibraries>
       </BaseProviders>
-    </GestureHandlerRootView>
   );
 }

@@ -4,12 +4,16 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { queryClient } from '@/lib/queryClient';
-import { useDevice } from '@/store/device';
+import type { Appearance } from '@/store/device';
 import { ThemeScope } from '@/theme/ThemeScope';
 
+interface Props {
+  appearance?: Appearance;
+  children: ReactNode;
+}
+
 /** All that a guest's RSVP page needs, and the ground for the rest of the app. */
-export function BaseProviders({ children }: { children: ReactNode }): ReactNode {
-  const appearance = useDevice((device) => device.appearance);
+export function BaseProviders({ appearance = 'system', children }: Props): ReactNode {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   return (

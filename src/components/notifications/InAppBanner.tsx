@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
@@ -12,9 +12,29 @@ import { Row } from '../ui/Row';
 import { KIND_ICONS } from './icons';
 
 const SHOWN_FOR_MS = 7000;
-const ENTRANCE = FadeInUp.duration(180);
+const ENTRANCE_MS = 180;
 
 export const FLOATING = { boxShadow: '0 6px 20px rgba(7, 11, 10, 0.16)' };
+
+function DropIn({ children }: { children: ReactNode }): ReactNode {
+  const [progress] = useState(() => new Animated.Value(0));
+  // Zero when the system asks for less motion.
+  const { scale } = useTheme().animation;
+  useEffect(() => {
+    const entrance = Animated.timing(progress, {
+      toValue: 1,
+      duration: ENTRANCE_MS * scale,
+      useNativeDriver: Platform.OS !== 'web',
+    });
+    entrance.start();
+    return () => entrance.stop();
+  }, [progress, scale]);
+
+  const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [-24, 0] });
+  return (
+    <Animated.View style={{ opacity: progress, transform: [{ translateY }] }}>{children}</Animated.View>
+  );
+}
 
 export function InAppBanner({ title, body, payload }: Banner): ReactNode {
   const { top } = useSafeAreaInsets();
@@ -30,7 +50,7 @@ export function InAppBanner({ title, body, payload }: Banner): ReactNode {
 
   return (
     <View className="absolute w-full max-w-[480px] self-center px-2" style={{ top: top + 6 }}>
-      <Animated.View entering={ENTRANCE}>
+      <DropIn>
         <View
           role="alert"
           aria-label={t('notifications.banner')}
@@ -51,7 +71,7 @@ export function InAppBanner({ title, body, payload }: Banner): ReactNode {
           />
           <IconButton look="bare" icon={X} label={t('common.dismiss')} onPress={dismissBanner} />
         </View>
-      </Animated.View>
+      </DropIn>
     </View>
   );
 }
