@@ -32,7 +32,14 @@ export async function exportApp(stack: Stack, platforms: string[]): Promise<stri
 /** Serves the web export at the stack's site URL, as a static host would. */
 export async function serveWebApp(stack: Stack): Promise<void> {
   const root = await exportApp(stack, ['web']);
-  const site = new Hono().use(serveStatic({ root })).use(serveStatic({ root, path: 'index.html' }));
+  const site = new Hono()
+    // These files are named by their contents, so a browser may keep them.
+    .on('GET', ['/_expo/static/*', '/assets/*'], (context, next) => {
+      context.header('Cache-Control', 'public, max-age=31536000, immutable');
+      return next();
+    })
+    .use(serveStatic({ root }))
+    .use(serveStatic({ root, path: 'index.html' }));
   await listen(
     createAdaptorServer({ fetch: site.fetch, overrideGlobalObjects: false }),
     stack.ports.web,

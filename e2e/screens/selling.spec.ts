@@ -36,7 +36,9 @@ test('listings in every status', async ({ page }) => {
   await openAs(page, seller, '/listings');
   await expect(text(page, 'Not approved')).toBeVisible();
   await photograph(page, 'selling-listings');
-  await text(page, /^Satin gown/).first().click();
+  await text(page, /^Satin gown/)
+    .first()
+    .click();
   await expect(text(page, 'This is your listing, as buyers see it.')).toBeVisible();
   await photograph(page, 'selling-own');
   for (const [status, label] of Object.entries({

@@ -1,15 +1,18 @@
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider, useTheme } from 'react-native-paper';
 import { FeedbackHost } from '@/components/ui/FeedbackHost';
 import { BehindOverlays } from '@/components/ui/Overlay';
 import { useDevice } from '@/store/device';
 import { useScheme } from '@/theme/ThemeScope';
 import { palettes } from '@/theme/tokens';
 import { BaseProviders } from './BaseProviders';
+import { GestureRoot } from './GestureRoot';
 
 function ThemedLibraries({ children }: { children: ReactNode }): ReactNode {
   const scheme = useScheme();
+  // Importing one of Paper's themes by name would bundle every one of its components.
+  const paperDefaults = useTheme().colors;
   const { paper, navigator } = useMemo(() => {
     const colours = palettes[scheme];
     const dark = scheme === 'dark';
@@ -19,7 +22,7 @@ function ThemedLibraries({ children }: { children: ReactNode }): ReactNode {
       paper: {
         dark,
         colors: {
-          ...(dark ? MD3DarkTheme : MD3LightTheme).colors,
+          ...paperDefaults,
           ...shared,
           surface: colours.surface,
           surfaceVariant: colours.line,
@@ -39,7 +42,7 @@ function ThemedLibraries({ children }: { children: ReactNode }): ReactNode {
         },
       },
     };
-  }, [scheme]);
+  }, [scheme, paperDefaults]);
 
   return (
     <ThemeProvider value={navigator}>
@@ -51,11 +54,13 @@ function ThemedLibraries({ children }: { children: ReactNode }): ReactNode {
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const appearance = useDevice((device) => device.appearance);
   return (
+    <GestureRoot>
       <BaseProviders appearance={appearance}>
         <ThemedLibraries>
           <BehindOverlays>{children}</BehindOverlays>
           <FeedbackHost />
         </ThemedLibraries>
       </BaseProviders>
+    </GestureRoot>
   );
 }

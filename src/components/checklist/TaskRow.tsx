@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import type { Day } from '@/domain/dates';
 import type { ScheduledTask } from '@/hooks/checklist/useSchedule';
 import { t } from '@/i18n';
@@ -28,7 +29,17 @@ export function DueBlock({ due, today }: { due: Day; today: Day }): ReactNode {
   return <DateBlock day={due} tint={due > today ? 'accent' : 'warning'} />;
 }
 
-export function TaskRow({ task, today }: { task: ScheduledTask; today: Day }): ReactNode {
+interface Props {
+  task: ScheduledTask;
+  today: Day;
+}
+
+/** One tick reschedules every task into a new object, so they are compared by their fields. */
+function isSameRow(before: Props, after: Props): boolean {
+  return before.today === after.today && shallow(before.task, after.task);
+}
+
+export const TaskRow = memo(function TaskRow({ task, today }: Props): ReactNode {
   const open = !task.done;
   return (
     <View>
@@ -55,4 +66,4 @@ export function TaskRow({ task, today }: { task: ScheduledTask; today: Day }): R
       {open && <TaskLink link={task.link} className="-mt-5 ml-[50px] self-start" />}
     </View>
   );
-}
+}, isSameRow);

@@ -32,7 +32,9 @@ function DropIn({ children }: { children: ReactNode }): ReactNode {
 
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [-24, 0] });
   return (
-    <Animated.View style={{ opacity: progress, transform: [{ translateY }] }}>{children}</Animated.View>
+    <Animated.View style={{ opacity: progress, transform: [{ translateY }] }}>
+      {children}
+    </Animated.View>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/i18n';
 import { BaseProviders } from '@/providers/BaseProviders';
+import { useDevice } from '@/store/device';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -21,8 +22,9 @@ function DeadEnd(props: ComponentProps<typeof EmptyState>): ReactNode {
 
 /** Brings its own theme, as the crash may have taken the app's down. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  const appearance = useDevice((device) => device.appearance);
   return (
-    <BaseProviders>
+    <BaseProviders appearance={appearance}>
       <DeadEnd picture="cake" title={t('shell.crash.title')} message={t('shell.crash.message')}>
         <Button label={t('common.tryAgain')} onPress={() => void retry()} />
       </DeadEnd>

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import type { Invitation, RsvpLink, RsvpReply } from '@/domain/invitation';
 import { isProblem } from '@/domain/problem';
-import { fetchInvitation, submitReply } from '@/services/invitations';
+import { fetchInvitation, submitReply } from '@/services/rsvp';
 import { requireOnline } from '@/store/connection';
 
 export function useInvitation(link: RsvpLink): UseQueryResult<Invitation> {
