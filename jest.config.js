@@ -25,7 +25,7 @@ function onPhone(platform) {
     testMatch: ['**/tests/native/**/*.test.{ts,tsx}'],
     // The preset's own list, and the Markdown parser, which ships only as ES modules.
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-      pattern.replace('|expo|', '|expo|marked|github-slugger|'),
+      pattern.replace('|expo|', '|expo|marked|'),
     ),
     testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
     setupFilesAfterEnv: ['<rootDir>/tests/support/nativeModules.ts'],

@@ -1,6 +1,6 @@
+import { lexer, type Token, type Tokens } from 'marked';
 import { Fragment, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { MarkedLexer, type Token, type Tokens } from 'react-native-marked';
 import { twJoin } from 'tailwind-merge';
 import { isCataloguePath } from '@/domain/posts';
 import { RowGroup } from '../ui/Card';
@@ -144,7 +144,7 @@ function Blocks({ tokens = [] }: { tokens?: Token[] }): ReactNode {
 /** A post's body. HTML, unsafe links and pictures from outside the catalogue show as they were typed. */
 export function Markdown({ text }: { text: string }): ReactNode {
   // People who press Return once expect a new line.
-  const tokens = useMemo(() => MarkedLexer(text, { gfm: true, breaks: true }), [text]);
+  const tokens = useMemo(() => lexer(text, { gfm: true, breaks: true }), [text]);
   return (
     <View className="gap-4">
       <Blocks tokens={tokens} />

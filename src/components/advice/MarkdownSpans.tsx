@@ -1,7 +1,7 @@
 import { Link, type ExternalPathString } from 'expo-router';
+import type { Token, Tokens } from 'marked';
 import { Fragment, type ReactNode } from 'react';
 import { Linking, Text as Span } from 'react-native';
-import type { Token, Tokens } from 'react-native-marked';
 import { isSafeLink } from '@/domain/posts';
 import { t } from '@/i18n';
 import { toast } from '@/store/feedback';

@@ -10,7 +10,6 @@ import { attempt } from '@/store/feedback';
 import { sendInvitations } from '@/store/mailing';
 import type { Guest, Wedding } from '@/types/plan';
 import { Button, TextButton } from '../ui/Button';
-import { CardSlice } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
 import { StickyBar } from '../ui/Screen';
@@ -22,7 +21,7 @@ import { NoGuests } from './NoGuests';
 
 export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
   const guests = usePlanRows('guests');
-  const { shown, filter, setFilter } = useGuestFilter(guests);
+  const { shown, filter, changeFilter } = useGuestFilter(guests);
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const select = useCallback(
     (id: string, ticked: boolean) => setTicks((others) => ({ ...others, [id]: ticked })),
@@ -48,14 +47,14 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
         data={shown}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <CardSlice first={index === 0} last={index === shown.length - 1}>
-            <GuestRow
-              guest={item}
-              wedding={wedding}
-              selected={ticks[item.id] ?? false}
-              onSelect={select}
-            />
-          </CardSlice>
+          <GuestRow
+            guest={item}
+            wedding={wedding}
+            selected={ticks[item.id] ?? false}
+            onSelect={select}
+            first={index === 0}
+            last={index === shown.length - 1}
+          />
         )}
         ListHeaderComponent={
           <View className="-mt-1 gap-3">
@@ -68,7 +67,7 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
                 onPress={() => invite(failed)}
               />
             )}
-            <GuestFilters wedding={wedding} filter={filter} onChange={setFilter} />
+            <GuestFilters wedding={wedding} filter={filter} onChange={changeFilter} />
             <View className="-mt-4 flex-row items-center justify-between">
               <Text variant="label" aria-live="polite">
                 {t('guests.shown', { count: shown.length })}
@@ -93,7 +92,7 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
             <Button
               look="secondary"
               label={t('guests.noMatch.action')}
-              onPress={() => setFilter(NO_FILTER)}
+              onPress={() => changeFilter(NO_FILTER)}
             />
           </EmptyState>
         }

@@ -7,6 +7,7 @@ import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
 import type { Guest, Wedding } from '@/types/plan';
 import { Avatar } from '../ui/Avatar';
+import { CardSlice, type Edges } from '../ui/Card';
 import { CheckCircle } from '../ui/CheckCircle';
 import { Row } from '../ui/Row';
 import { Tag } from '../ui/Tag';
@@ -39,7 +40,7 @@ function detailOf(guest: Guest): string | null {
   return t('guests.upTo', { count: guest.allowance });
 }
 
-interface Props {
+interface Props extends Edges {
   guest: Guest;
   wedding: Wedding;
   selected: boolean;
@@ -51,29 +52,32 @@ export const GuestRow = memo(function GuestRow({
   wedding,
   selected,
   onSelect,
+  ...edges
 }: Props): ReactNode {
   return (
-    <View className="flex-row items-center pl-3">
-      <CheckCircle
-        size={40}
-        label={t('guests.select', { name: guest.name })}
-        checked={selected}
-        onChange={(checked) => onSelect(guest.id, checked)}
-      >
-        <Avatar name={guest.name} />
-      </CheckCircle>
-      <Row
-        className="flex-1 pl-2.5"
-        title={guest.name}
-        caption={dotted(sideLabel(guest.side, wedding), detailOf(guest))}
-        captionLines={2}
-        trailing={
-          <View className="items-end gap-1">
-            <GuestTags guest={guest} />
-          </View>
-        }
-        onPress={() => router.push(`/guest/${guest.id}`)}
-      />
-    </View>
+    <CardSlice {...edges}>
+      <View className="flex-row items-center pl-3">
+        <CheckCircle
+          size={40}
+          label={t('guests.select', { name: guest.name })}
+          checked={selected}
+          onChange={(checked) => onSelect(guest.id, checked)}
+        >
+          <Avatar name={guest.name} />
+        </CheckCircle>
+        <Row
+          className="flex-1 pl-2.5"
+          title={guest.name}
+          caption={dotted(sideLabel(guest.side, wedding), detailOf(guest))}
+          captionLines={2}
+          trailing={
+            <View className="items-end gap-1">
+              <GuestTags guest={guest} />
+            </View>
+          }
+          onPress={() => router.push(`/guest/${guest.id}`)}
+        />
+      </View>
+    </CardSlice>
   );
 });

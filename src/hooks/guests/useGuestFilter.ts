@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useReducer } from 'react';
 import { statusOf, type GuestSide, type GuestStatus } from '@/domain/guests';
 import { fold } from '@/domain/text';
 import type { Guest } from '@/types/plan';
@@ -24,9 +24,12 @@ function searchTextOf(guest: Guest): string {
 export function useGuestFilter(guests: Guest[]): {
   shown: Guest[];
   filter: GuestFilter;
-  setFilter: (filter: GuestFilter) => void;
+  changeFilter: (part: Partial<GuestFilter>) => void;
 } {
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [filter, changeFilter] = useReducer(
+    (whole: GuestFilter, part: Partial<GuestFilter>) => ({ ...whole, ...part }),
+    NO_FILTER,
+  );
   const byName = useMemo(
     () =>
       guests
@@ -45,5 +48,5 @@ export function useGuestFilter(guests: Guest[]): {
       )
       .map(({ guest }) => guest);
   }, [byName, filter]);
-  return { shown, filter, setFilter };
+  return { shown, filter, changeFilter };
 }
