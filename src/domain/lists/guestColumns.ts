@@ -1,3 +1,4 @@
+import { MAX_ALLOWANCE } from '../invitation';
 import { looksLikeEmail, looksLikePhone, mostly } from './cells';
 import { contentOfColumn } from './guestNotes';
 import type { HeadingRule, ListField } from './kind';
@@ -5,6 +6,13 @@ import type { HeadingRule, ListField } from './kind';
 const areNumbers = mostly((cell) => /^\d{1,3}\b/.test(cell) && !looksLikePhone(cell));
 const areWords = mostly((cell) => /\p{L}/u.test(cell));
 const areSingleWords = mostly((cell) => !cell.includes(' '));
+const areTitles = mostly((cell) => /^(mrs?|ms|miss|dr|rev|mr\.? (&|and) mrs)\.?$/i.test(cell));
+const areTags = mostly((cell) =>
+  /^(friends?|family|cousin|aunt|uncle|work|colleague|co-?worker|church|school|neighbou?r|yes|no|y|n|maybe|adult|child)$/i.test(
+    cell,
+  ),
+);
+const areAllowances = mostly((cell) => Number(cell) <= MAX_ALLOWANCE);
 
 function areRowNumbers(samples: string[]): boolean {
   return samples.every((cell, index) => Number(cell) > Number(samples[index - 1] ?? 0));
@@ -25,6 +33,10 @@ export const GUEST_HEADINGS: HeadingRule[] = [
     'plusOne',
     /^((has|with|bringing|number of) (a )?)?(plus ?(ones?|1s?)|(extra|additional) (guests?|seats?))( allowed| names?| y n)?$/,
   ],
+  [
+    'plusOne',
+    /^(spouses?( (or )?partner)?( name)?|(spouse|partner)s? ((first|full) )?name|guest 2( name)?)$/,
+  ],
   ['party', /^((number|no|total|guests) (attending|coming|confirmed)|confirmed (seats|guests))$/],
   ['party', /^(attending|coming|confirmed)$/, areNumbers],
   [
@@ -34,6 +46,11 @@ export const GUEST_HEADINGS: HeadingRule[] = [
   [
     'allowance',
     /^((total|max|maximum) )?(guests?|people|persons|party|invited|invitees|invites|attendees|places|qty|quantity|count|size|total|max|allowed|in party)( allowed| invited)?$/,
+    areNumbers,
+  ],
+  [
+    'allowance',
+    /^(allowed|allotted|allocated|reserved|invited) (guests|seats|people)$|^(guests?|party|seats?) (limit|total|allowance|allocation|allotted|reserved)\b/,
     areNumbers,
   ],
   ['allowance', /^(number|num|no)$/, (samples) => areNumbers(samples) && !areRowNumbers(samples)],
@@ -48,10 +65,13 @@ export const GUEST_HEADINGS: HeadingRule[] = [
     'side',
     /^((whose|which|family) )?side( of (the )?family)?$|^bride (or )?groom$|^guest of$|^invited by$/,
   ],
-  ['reply', /^(rsvp( status| response| reply)?|reply|response|answer|status|attending|coming)$/],
+  [
+    'reply',
+    /^(rsvp( status| response| reply)?|reply|response|answer|status|attending|coming|(will|can) you (be )?attend(ing)?)$/,
+  ],
   [
     'dietary',
-    /^(special )?(diet|dietary|(food )?allerg(y|ies))( (notes?|needs|requirements?|restrictions?))?$/,
+    /^(any )?(special )?(diet|dietary|(food )?allerg(y|ies))( (notes?|needs|requirements?|restrictions?))?$/,
   ],
   ['email', /^(contact( info| details)?|address)$/, mostly(looksLikeEmail)],
   ['phone', /^(contact( info| details| number| no)?|number|no)$/, mostly(looksLikePhone)],
@@ -60,18 +80,26 @@ export const GUEST_HEADINGS: HeadingRule[] = [
 /** An address, a phone number, a count, else the name. */
 export function guessGuestFields(columns: string[][]): (ListField | null)[] {
   const contents = columns.map(contentOfColumn);
-  const isText = (index: number): boolean => !contents[index] && areWords(columns[index] ?? []);
+  const isText = (index: number): boolean =>
+    !contents[index] && areWords(columns[index] ?? []) && !areTitles(columns[index] ?? []);
   const name = columns.findIndex((_, index) => isText(index));
-  const isSplit = [name, name + 1].every(
-    (index) => isText(index) && areSingleWords(columns[index] ?? []),
+  const isSplit =
+    [name, name + 1].every((index) => isText(index) && areSingleWords(columns[index] ?? [])) &&
+    !areTags(columns[name + 1] ?? []);
+  // Rows and tables have numbers too.
+  const counts = columns.filter(
+    (samples, index) =>
+      contents[index] === 'allowance' && !(index < name && areRowNumbers(samples)),
   );
+  const allowances = counts.find(areAllowances) ?? counts[0];
 
   return columns
     .map((samples, index): ListField | null => {
       if (index === name) return isSplit ? 'firstName' : 'name';
       if (index === name + 1 && isSplit) return 'lastName';
-      const isNumbering = index < name && contents[index] === 'allowance' && areRowNumbers(samples);
-      return isNumbering ? null : (contents[index] ?? null);
+      return contents[index] === 'allowance' && samples !== allowances
+        ? null
+        : (contents[index] ?? null);
     })
     .map((field, index, fields) => (fields.indexOf(field) === index ? field : null));
 }

@@ -33,6 +33,11 @@ test.each([
   '1 Zoë Blake   zoe@example.com 2\n2 Mass Joe    1',
   'Name,Best email or phone,Number in party\nZoë Blake,zoe@example.com,2\nMass Joe,,',
   'Zoë Blake, 2, zoe@example.com\nMass Joe',
+  'Zoë Blake zoe@example.com 2\nMass Joe 1',
+  'Dr\tZoë\tBlake\tzoe@example.com\t14\t2\nMr\tMass\tJoe\t\t12\t1',
+  'Name,Email,Guest limit,,Name,Email,Guest limit\nZoë Blake,zoe@example.com,2,,Mass Joe,,1',
+  "Bride's side,,,Groom's side\nZoë Blake,2,zoe@example.com,Mass Joe,1",
+  'Name,Partner first name,Email\nZoë Blake,Dane,zoe@example.com\nMass Joe,,',
 ])('one list, however it is kept: %j', (text) => {
   expect(brief(text)).toEqual(['Zoë Blake|zoe@example.com|2', 'Mass Joe|1']);
 });
@@ -45,6 +50,14 @@ test.each([
   ['Dane Hill, Jr., MD', 'Dane Hill, Jr., MD|1'],
   ['Dane Hill plus one', 'Dane Hill|2'],
   ['Dane Hill & guest', 'Dane Hill|2'],
+  ['Dane Hill (no plus one)', 'Dane Hill|1'],
+  ['Dane Hill - no +1', 'Dane Hill|1'],
+  ['Dane Hill +1?', '2 cell_plus_one:Dane Hill +1?'],
+  ['Dane Hill w/ guest', 'Dane Hill|2'],
+  ['Dane Hill +1 and 2 kids', 'Dane Hill|4'],
+  ['[05/01/2027, 8:14 PM] Pat: Dane Hill +1', 'Dane Hill|2'],
+  ['The Hills - 2 adults, 3 kids', 'The Hills|5'],
+  ['The Hills (family of 5)', 'The Hills|5'],
   ['The Hills x4', 'The Hills|4'],
   ['Hill, Mr & Mrs – 2', 'Hill, Mr & Mrs|2'],
   ['"Tallman" Hill', '"Tallman" Hill|1'],
@@ -78,6 +91,21 @@ test('a bad row is named by the row that a spreadsheet shows, and the others are
     '7 cell_allowance:0',
     '8 row_repeated:2',
   ]);
+});
+
+test.each([
+  ['Name,Surname\nLeeann,Lee\nDane Hill,Hill', ['Leeann Lee|1', 'Dane Hill|1']],
+  ['Dane\tCousin\t2\nPat\tWork\t1', ['Dane|2', 'Pat|1']],
+  ['Aunt\tLou\t2\nUncle\tRoy\t1', ['Aunt Lou|2', 'Uncle Roy|1']],
+])('a surname is neither dropped nor made up: %j', (text, expected) => {
+  expect(brief(text)).toEqual(expected);
+});
+
+test('replies are read as forms and reply cards word them', () => {
+  const { rows } = read(
+    "Name\tWill you attend?\nA\tYes, I'll be there\nB\tDeclines with regret\nC\tNo reply",
+  );
+  expect(rows.map(({ row }) => row.attending)).toEqual([true, false, null]);
 });
 
 test('a guest is already there only if name and email both match', () => {

@@ -18,9 +18,10 @@ import { GUEST_FIELDS, type Cells, type ListKind } from './kind';
 
 const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
 const PLAIN_NAME = /^(?!.*\b(plus|and|with)\b)[\p{L} .'’]*$/iu;
-const YES = /^(y|yes|true|attending|coming|going|accept(ed|s)?|confirmed|will attend)$/;
+const YES =
+  /^(y|yes( (please|i|ill|we|well)\b.*)?|true|attending|coming|going|(joyfully )?accept(ed|s)?( with pleasure)?|confirmed|will attend)$/;
 const NO =
-  /^(n|no|false|declin(ed?|es|ing)|regrets|not (attending|coming|going)|cant (come|make it))$/;
+  /^(n|no|false|(regretfully )?declin(ed?|es|ing)( with regrets?)?|regrets|not (attending|coming|going)|will not attend|(sorry )?cant (come|make it))$/;
 
 export interface ListedGuest {
   name: string;
@@ -71,9 +72,9 @@ function readCount(cell = ''): number | null {
 
 /** The column holds a count, a yes or no, or the companion's name. */
 function readCompanions(cell = ''): number {
-  if (/\?|^(maybe|perhaps|possibly|not sure|tb[acd])$/i.test(cell))
+  if (/\?|^(maybe|perhaps|possibly|not sure|unsure|pending|tb[acd])$/i.test(cell))
     throw badCell('cell_plus_one', cell);
-  if (saysNothing(cell) || /^(n|false|not? .*|[✗✘❌☐])$/i.test(cell)) return 0;
+  if (saysNothing(cell) || /^(n|false|declined|not? .*|[✗✘❌☐])$/i.test(cell)) return 0;
   const count = cell.replace(/^(\+|plus) ?/i, '');
   return /^-?\d/.test(count) || NUMBER_WORDS.includes(count.toLowerCase())
     ? (readCount(count) ?? 0)
@@ -100,7 +101,13 @@ function readAttending(reply: string | undefined, party: number | null): boolean
 }
 
 function fullName({ name = '', firstName, lastName = '' }: Cells): string {
-  if (name && (firstName !== undefined || name.includes(lastName))) return name;
+  if (
+    name &&
+    (firstName !== undefined ||
+      !lastName ||
+      ` ${wordsOf(name)} `.includes(` ${wordsOf(lastName)} `))
+  )
+    return name;
   return `${name || (firstName ?? '')} ${lastName}`;
 }
 
@@ -119,6 +126,8 @@ function sorted(cells: Cells, headings: Cells): Cells {
     phone: (swapped ? email : phone) || note.phone,
     allowance: cells.allowance || note.allowance,
     plusOne: cells.plusOne || note.plusOne,
+    adults: cells.adults || note.adults,
+    children: cells.children || note.children,
   };
 }
 

@@ -15,16 +15,24 @@ const MAX_NOTE_LENGTH = 400;
 
 const BULLET =
   /^(?:(?:\(?\d{1,4}(?:[.):]+| [-–])|#\d{1,4}|\[[ x]?\]|[-–—•·◦▪‣●○>☐☑✓✔✅]\ufe0f?) ?)+/i;
+// WhatsApp puts the time and the sender before each copied message.
+const CHAT_STAMP = /^\[[\d/., -]{0,12}\d:\d\d[^\]]{0,20}\] [^:]{1,40}: /;
 const EMAIL = /(?:\be-?mail\b:? |mailto:)?([^\s@<>()[\],;:]{1,64}@[^\s<>()[\],;]+)/i;
 const PHONE =
   /(?:\b(?:tel|phone|ph|cell|mobile|whatsapp)\b[.:# ]{0,3})?((?:\+\d{1,3}[ .-]?|1[ -]?)?(?:\(\d{1,4}\)[ .-]?)?\d(?:[ .\-–]?\d){6,})/i;
+const NO_PLUS_ONE = /\b(?:no|without) (?:a )?(?:\+ ?1|plus[ -]?(?:one|1))\b/i;
+const UNSURE_PLUS_ONE =
+  /(?:\+|\bplus)[ -]?(?:\d|one) ?\(?(?:\?|maybe|tb[acd])|\b(?:maybe|possibly) (?:\+|plus\b)/i;
 // Before ten more digits, "+1" is a country code.
 const PLUS_SOME =
-  /(?:\+|\bplus\b)[ -]?(?![17][ .-]?(?:\(\d{3}\)|\d{3})(?:[ .-]?\d){7})(\d|\d\d(?![ .-]?[\d(])|one|two|three|four)\b(?: (?:guests?|kids?|child|children|more))?/i;
+  /(?:\+|\bplus\b)[ -]?(?![17][ .-]?(?:\(\d{3}\)|\d{3})(?:[ .-]?\d){7})(\d|\d\d(?![ .-]?[\d(])|one|two|three|four)\b(?: (?:guests?|adults?|kids?|child|children|more))?/i;
 const PLUS_SOMEONE =
-  /(?:[+&]|\b(?:and|plus|with)) ?(?:a )?(guest|partner|date|wife|husband|spouse)(?= ?(?:$|[^\w ]))/i;
+  /(?:[+&]|\b(?:and|plus|with|w\/)) ?(?:a )?(guest|partner|date|wife|husband|spouse)(?= ?(?:$|[^\w ]))/i;
 const PARTY =
-  /[([](\d{1,3})[)\]]|(?:\bx|×|\b(?:party|table) of) ?(\d{1,3})\b|\b(\d{1,3}) (?:people|persons?|ppl|pax|guests?|seats?)\b|(?:[,;:=]| [-–—]) ?(\d{1,3})(?= ?(?:[,;]|$))/i;
+  /[([](\d{1,3})[)\]]|(?:\bx|×|\b(?:party|table|family|group) of) ?(\d{1,3})\b|\b(\d{1,3}) (?:people|persons?|ppl|pax|guests?|seats?)\b|(?:[,;:=]| [-–—]) ?(\d{1,3})(?= ?(?:[,;]|$))/i;
+const LAST_COUNT = / \d{1,2}$/;
+const ADULTS = /\b(\d{1,2}) adults?\b/i;
+const CHILDREN = /(?:(?:[+&]|\b(?:and|plus|with)) ?)?\b(\d{1,2}) (?:kids?|child|children)\b/i;
 const MISTYPED_EMAIL = /@|\.(?:com|net|org|edu|jm|uk)\b/i;
 
 /** Takes the details out of a line, and leaves the name. */
@@ -33,7 +41,7 @@ export function readNote(note: string): Cells {
   const plain = readText(note, MAX_NOTE_LENGTH)
     .replaceAll('*', '')
     .replace(/ {2,}(?=\d)/g, ', ');
-  let rest = oneLine(plain).replace(BULLET, '');
+  let rest = oneLine(plain).replace(CHAT_STAMP, '').replace(BULLET, '').replace(NO_PLUS_ONE, '');
   function take(pattern: RegExp): string | undefined {
     const [whole, ...groups] = pattern.exec(rest) ?? [];
     if (whole) rest = oneLine(rest.replace(pattern, ', '));
@@ -43,10 +51,14 @@ export function readNote(note: string): Cells {
   if (!/\p{L}/u.test(rest) && !looksLikePhone(rest))
     return { name: /^\d*$/.test(rest) ? '' : rest };
 
+  if (UNSURE_PLUS_ONE.test(rest)) throw badCell('cell_plus_one', rest);
+
   const email = take(EMAIL);
+  const children = take(CHILDREN);
   const plusSome = take(PLUS_SOME);
   const phone = take(PHONE);
   const plusOne = plusSome ?? take(PLUS_SOMEONE);
+  const adults = take(ADULTS);
   const allowance = take(PARTY);
   const parts = rest
     .replace(/[(<[][ ,;/]*[)>\]]/g, '')
@@ -61,7 +73,7 @@ export function readNote(note: string): Cells {
   }
   const fullNames = parts.filter((part) => /^\p{Lu}\S* \p{Lu}/u.test(part));
   if (fullNames.length > 2) throw new Problem('row_several_guests');
-  return { name: parts.join(', '), email, phone, plusOne, allowance };
+  return { name: parts.join(', '), email, phone, plusOne, adults, children, allowance };
 }
 
 const CONTENTS: [ListField, (cell: string) => boolean][] = [
@@ -91,6 +103,19 @@ function isWholeList(cells: string[]): boolean {
   return cells.length > 2 ? !cells.some(contentOf) : cells.every((cell) => / <.+>$/.test(cell));
 }
 
+/** "The Hills 4" is a count where every line has one, unless they number people: "Cousin 2". */
+function endInCounts(lines: Line[]): boolean {
+  const notes = lines.map(({ cells }) => cells.join(', '));
+  const names = new Set(notes.map((note) => note.replace(LAST_COUNT, '')));
+  return (
+    names.size > 1 &&
+    names.size === notes.length &&
+    notes.every(
+      (note) => LAST_COUNT.test(note) && !PLUS_SOME.test(note) && !/\b(of|x) \d+$/i.test(note),
+    )
+  );
+}
+
 /** Cells that do not line up in columns are put back together, as one note a guest. */
 export function regroupNotes(lines: Line[], hasProseCommas: boolean): Line[] {
   const filled = lines.map(({ line, cells }) => ({ line, cells: cells.filter(Boolean) }));
@@ -104,8 +129,9 @@ export function regroupNotes(lines: Line[], hasProseCommas: boolean): Line[] {
     sampleColumns(lines).every(holdsOneThing);
   if (isTable) return lines;
   const isNumbered = filled.every(({ cells }, index) => parseInt(cells[0] ?? '', 10) === index + 1);
+  const isCounted = endInCounts(filled);
   return filled.map(({ line, cells }) => {
-    const note = cells.join(', ');
+    const note = isCounted ? cells.join(', ').replace(LAST_COUNT, ',$&') : cells.join(', ');
     return { line, cells: [isNumbered ? note.replace(/^\d+,? /, '') : note] };
   });
 }

@@ -22,6 +22,7 @@ export const VENDOR_FIELDS = [
   'priceMin',
   'priceMax',
   'priceRange',
+  'currency',
   'description',
   'phone',
   'whatsapp',

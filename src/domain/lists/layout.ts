@@ -1,6 +1,7 @@
 import { Problem } from '../problem';
 import { looksLikeEmail, looksLikePhone, sampleColumns, wordsOf } from './cells';
 import type { HeadingRule, Line, ListField, ListKind } from './kind';
+import { stacked } from './sideBySide';
 import { requireSize, splitTable, tooManyRows } from './table';
 
 /** Room for titles, section names and totals among the rows. */
@@ -14,9 +15,11 @@ const FIGURE = /^(J?\$)?[\d,. ]+( guests| vendors| people)?$/;
 const TITLE = /\b(guests?|invite|invitation|vendors?) ?list\b|\bwedding( guests| list| \d.*)?$/;
 const CAPTION = new RegExp(
   [
-    '^\\w+s side$',
+    '^\\w+s (side|list)$',
     '^(guests?|invitees|(guests? |full )?names?|family|friends|work|church|overseas)$',
-    '^(bride|groom)s? (side|family|friends|guests)$',
+    '^((close|family|mutual|work|church|school) )?(friends|colleagues|co ?workers)$',
+    '^(bridesmaids|groomsmen|bridal party|wedding party|cousins|neighbou?rs)$',
+    '^(bride|groom)s?( (side|family|friends|guests|list))?$',
     '^(page \\d+|(exported|generated|printed|(last )?updated) (on|by|at|from|\\d+))\\b',
   ].join('|'),
 );
@@ -116,14 +119,16 @@ function fieldsByHeading<Row>(
 export function layOut<Row>(kind: ListKind<Row>, text: string): Layout {
   requireSize(text.length, kind.maxMegabytes);
   const most = kind.maxRows + SPARE_LINES;
-  const table = splitTable(text, most, (cells) => countHeadings(kind.headings, cells));
+  const headingsIn = (cells: string[]): number => countHeadings(kind.headings, cells);
+  const table = splitTable(text, most, headingsIn);
   if (table.lines.length === most) throw tooManyRows(kind.maxRows);
 
-  const headings = findHeadings(kind.headings, table.lines);
-  const firstLine = headings?.line ?? lineBelowTitle(table.lines);
+  const all = stacked(table.lines, findHeadings(kind.headings, table.lines), headingsIn);
+  const headings = findHeadings(kind.headings, all);
+  const firstLine = headings?.line ?? lineBelowTitle(all);
   const body: Line[] = [];
   const skipped: Line[] = [];
-  for (const line of table.lines) {
+  for (const line of all) {
     if (line === headings) continue;
     const isAbove = line.line < firstLine;
     (isAbove || isFurniture(line, headings?.cells ?? [], body.length === 0) ? skipped : body).push(

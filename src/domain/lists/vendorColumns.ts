@@ -25,7 +25,7 @@ export const VENDOR_HEADINGS: HeadingRule[] = [
   ['category', /^((vendor|business|service|main) )?categor(y|ies)$/],
   [
     'category',
-    /^((vendor|business|service) )?(type|kind)( of (vendor|business|service))?$|^(services?|trade|speciali?ty)$/,
+    /^((vendor|business|service) )?(type|kind)( of (vendor|business|service))?$|^(services?( offered| provided)?|trade|speciali?ty)$/,
   ],
   ['parish', /^parish(es| name)?$/],
   [
@@ -34,9 +34,10 @@ export const VENDOR_HEADINGS: HeadingRule[] = [
   ],
   ['town', /^(town|city|district|community|town city|city town|location|area)$/],
   ['parish', /^((business|street|full) )?address$/, arePlaces],
-  ['priceMin', priceHeading('from|min|minimum|low|lowest|start(s|ing)?( at| from)?')],
-  ['priceMax', priceHeading('to|up to|max|maximum|high|highest|top')],
+  ['priceMin', priceHeading('from|min|minimum|low( end)?|lowest|start(s|ing)?( at| from)?')],
+  ['priceMax', priceHeading('to|up to|max|maximum|high( end)?|highest|top')],
   ['priceRange', new RegExp(`^${PRICE}( range)?${UNIT}$`)],
+  ['currency', /^(price )?(currency|ccy)$/],
   [
     'description',
     /^((short|business|vendor) )?(description|desc|about( us)?|bio|summary|blurb|details)$/,

@@ -69,6 +69,14 @@ test('prices under a heading in another currency are refused', () => {
   ]);
 });
 
+test('a currency column refuses only the rows priced in another', () => {
+  expect(
+    read(
+      'Name,Service offered,Parish,Low end,Currency\nOne Drop,DJ,Hanover,500,USD\nTwo Step,DJ,Hanover,40k,JMD',
+    ),
+  ).toMatchObject([{ price_min_jmd: 40_000 }, 'cell_amount_foreign']);
+});
+
 test('a repeat holds only what the list has columns for', () => {
   const known = [
     { name: 'Café Irie', parish: 'Hanover', price_min_jmd: 10, price_max_jmd: 50_000 },

@@ -10,6 +10,7 @@ import {
   readOptional,
   readPhone,
   readText,
+  saysNothing,
 } from './cells';
 import { VENDOR_FIELDS, type Cells, type ListKind } from './kind';
 import { readCategory, readPrice, readPriceRange, type ListedCategory } from './vendorCells';
@@ -53,6 +54,10 @@ function readPlace(cells: Cells): Pick<ListedVendor, 'parish' | 'town'> {
   return { parish, town: findPlace(cells.town).town ?? readText(oneLine(cells.town), 80) };
 }
 
+function isOurCurrency(cell = ''): boolean {
+  return saysNothing(cell) || /^(jmd?|ja?|jamaican( dollars?)?)? ?\$?$/i.test(cell);
+}
+
 function readPrices(cells: Cells, headings: Cells): (number | null | undefined)[] {
   const { priceMin, priceMax, priceRange } = cells;
   if (priceRange !== undefined && !priceMin) {
@@ -71,6 +76,8 @@ function readVendor(cells: Cells, headings: Cells, known: Map<string, KnownVendo
   const category = existing && !cells.category ? undefined : readCategory(cells.category);
 
   const prices = readPrices(cells, headings);
+  if (prices.some(Boolean) && !isOurCurrency(cells.currency))
+    throw badCell('cell_amount_foreign', `${cells.currency} ${prices.find(Boolean)}`);
   const [lowest = existing?.price_min_jmd, highest = existing?.price_max_jmd] = prices;
   if ((lowest ?? 0) > (highest ?? Infinity))
     throw new Problem(

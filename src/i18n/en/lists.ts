@@ -29,6 +29,7 @@ export const lists = {
     priceMin: 'Price from',
     priceMax: 'Price to',
     priceRange: 'Price range',
+    currency: 'Currency',
     description: 'Description',
     whatsapp: 'WhatsApp',
     website: 'Website',
