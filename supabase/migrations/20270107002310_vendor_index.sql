@@ -1,5 +1,6 @@
 -- What people call a place or a trade. Each `phrase` is read as one `word`, which finds every
--- vendor in the parishes, or the category, that it `means`.
+-- vendor in the parishes, or the category, that it `means`. A speciality means neither, and finds
+-- those who mention it.
 create table private.search_terms (phrase text primary key, word text not null, means text[] not null);
 
 insert into private.search_terms (phrase, word, means)
@@ -23,14 +24,16 @@ from (values
   ('Westmoreland', 'westmoreland/westmorland, savanna la mar/sav la mar/sav'),
   ('venue', 'venue/venues, location/locations'),
   ('catering', 'catering/caterer/caterers, food, chef/chefs'),
-  ('music', 'music/musician/musicians, dj/djs, band/bands, entertainment'),
+  ('music', 'music/musician/musicians, dj/djs/deejay/selector/selecta, sound system/sound systems, band/bands, entertainment'),
   ('cake', 'cake/cakes, baker/bakers/bakery'),
   ('decor', 'decor/decorator/decorators/decoration/decorations'),
   ('makeup', 'makeup/make up/makeup artist/makeup artists/make up artist/mua, beauty'),
   ('planner', 'planner/planners, planning, coordinator/coordinators'),
-  ('minister', 'minister/ministers/officiant/officiants/marriage officer, pastor, celebrant'),
-  ('florist', 'florist/florists/flowers, bouquet/bouquets'),
-  ('photographer', 'photographer/photographers/photography/photos, pictures')
+  ('minister', 'minister/ministers/officiant/officiants/marriage officer/marriage officers, pastor/pastors/parson, rev/reverend, celebrant'),
+  ('florist', 'florist/florists/flower/flowers, bouquet/bouquets'),
+  ('photographer', 'photographer/photographers/photography/photos, pictures'),
+  ('', 'video/videos/videographer/videographers/videography, emcee/mc/master of ceremonies'),
+  ('', 'hair/hairdresser/hairdressers/hair dresser/hairstylist/hair stylist, transport/transportation')
 ) as terms (means, list),
   string_to_table(list, ', ') names,
   string_to_table(names, '/') phrase;
@@ -49,6 +52,8 @@ declare
   padded text := ' ' || array_to_string(private.plain_words(typed), ' ') || ' ';
   term record;
 begin
+  -- No vendor is listed by postal zone, so "Kingston 6" is Kingston.
+  padded := regexp_replace(padded, ' (kingston|kgn) \d\d? ', ' kingston ');
   for term in
     select phrase, word from private.search_terms where strpos(padded, phrase) > 0 order by length(phrase) desc
   loop
@@ -111,12 +116,14 @@ declare
   price constant integer := coalesce(new.price_min_jmd, new.price_max_jmd);
   unpriced constant bigint := 2 ^ 32;
   own text[];
+  mentioned text[];
 begin
   delete from private.vendor_index where id = new.id;
   if not new.published then return null; end if;
 
   own := private.plain_words(concat_ws(' ', new.name, new.category, new.town, new.parish))
     || private.search_words(new.name) || private.search_words(new.town) || private.search_words(new.parish);
+  mentioned := private.search_words(new.description);
 
   insert into private.spellings
   select unnest(private.spellings_of(used)), used from unnest(own) used
@@ -137,7 +144,8 @@ begin
     array_to_tsvector(array['category:' || new.category, 'parish:' || new.parish] || array(
       select 'own:' || left(word, 40) from unnest(own || private.symbols_in(new.name)) word
       union all
-      select 'wider:' || word from private.search_terms where means && array[new.parish, new.category::text]
+      select 'wider:' || word from private.search_terms
+      where means && array[new.parish, new.category::text] or means = '{}' and word = any (mentioned)
       union all
       select 'about:' || left(word, 40) from unnest(private.plain_words(new.description)) word)));
   return null;

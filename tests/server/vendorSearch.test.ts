@@ -24,10 +24,10 @@ describe('what people type', () => {
       [
         [decor, 'decor', 'St Ann', 'Ocho Rios'],
         [oven, 'cake', 'St James', null],
-        [lens, 'photographer', 'St Andrew', 'Liguanea'],
+        [lens, 'photographer', 'St Andrew', 'Liguanea', 'Photos and video.'],
         [sands, 'venue', 'Hanover', null],
         [cliffs, 'venue', 'Westmoreland', 'Negril'],
-        [sounds, 'music', 'Kingston', null, 'Saxophone, then dancehall after the cake.'],
+        [sounds, 'music', 'Kingston', null, 'Saxophone, an MC, then dancehall after the cake.'],
       ].map(([name, category, parish, town, about = '']) =>
         addVendor({ name, category, parish, town, description: `${mark} ${about}` }),
       ),
@@ -54,6 +54,14 @@ describe('what people type', () => {
     ['dj kgn', [sounds]],
     ['saxophones', [sounds]],
     ['cake in Negril', []],
+    ['mi want a cake fi mi weding', [oven]],
+    ['cheap photographer near Kingston 6', [lens]],
+    ['best venue in Negril area', [sands, cliffs]],
+    ['sound system', [sounds]],
+    ['selecta', [sounds]],
+    ['emcee', [sounds]],
+    ['vidiographer', [lens]],
+    ['hairdresser', []],
   ])('%s', async (typed, names) => {
     expect((await namesFor({ typed: `${mark} ${typed}` })).sort()).toEqual(names);
   });
@@ -64,6 +72,12 @@ describe('what people type', () => {
     await addVendor({ name, parish: 'Westmoreland', town: 'Negril' });
     const found = await search({ typed: `${name} negril` });
     expect(found.map(({ parish }) => parish)).toEqual(['Westmoreland', 'Hanover']);
+  });
+
+  test('a word of praise still narrows a search where it is in a name', async () => {
+    const town = newMark();
+    for (const name of ['Good Hope Lawn', 'Hope Lawn']) await addVendor({ name, town });
+    expect(await namesFor({ typed: `good hope ${town}` })).toEqual(['Good Hope Lawn']);
   });
 
   test.each(['%', ',', '(', '"', '_', '\\', '*', '!', '|', ':'])('%s is text', async (typed) => {
