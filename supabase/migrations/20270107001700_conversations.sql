@@ -33,7 +33,8 @@ language sql stable set search_path = '' as $$
     'waitingSince', thread.waiting_since,
     'last', (
       select jsonb_build_object(
-        'text', coalesce(nullif(left(text, 160), ''), (select name from public.vendors where id = vendor_card_id), ''),
+        'text', coalesce(nullif(left(text, 160), ''),
+          (select name from public.vendors where id = vendor_card_id and published), ''),
         'sentAt', sent_at, 'mine', private.is_from_my_side(messages, thread))
       from public.messages where thread_id = thread.id and number = thread.last_number),
     'dress', (

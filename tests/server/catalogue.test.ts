@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { thumbnailPath } from '@/domain/photos';
 import { newStaff, newUser, sql, visitor } from '../support/backend';
 import { addListing, addPhoto, addVendor, PICTURE, upload } from '../support/catalogue';
+import { newDressThread, say } from '../support/chat';
 
 const DENIED = '42501';
 const nobody = { api: visitor() };
@@ -137,6 +138,18 @@ describe('vendors', () => {
     expect(await seenBy()).toEqual([true, true, true]);
     expect((await change(staff, { avg_rating: 5 })).error.code).toBe(DENIED);
     expect((await change(staff, { review_count: 9 })).error.code).toBe(DENIED);
+  });
+
+  test("a thread's preview names a vendor only while it is published", async () => {
+    const [{ buyer, thread }, vendor] = await Promise.all([newDressThread(), addVendor()]);
+    await say(buyer, thread, '', { vendor: vendor.id });
+    const preview = async () => {
+      const { data } = await buyer.api.rpc('my_threads', { skip: 0, take: 5 }).throwOnError();
+      return data.find(({ id }) => id === thread).last.text;
+    };
+    expect(await preview()).toBe(vendor.name);
+    await sql`update vendors set published = false, name = 'Not yet announced' where id = ${vendor.id}`;
+    expect(await preview()).toBe('');
   });
 
   test.each([
