@@ -55,6 +55,7 @@ export function VendorDetail({ vendor }: { vendor: Vendor }): ReactNode {
         )
       }
       floating={<CompareBar />}
+      actionsFirst
       actions={
         <>
           <Button
