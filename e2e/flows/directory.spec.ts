@@ -1,7 +1,7 @@
 import { VENDOR_SORTS } from '@/domain/vendorSearch';
 import { chanceFrom } from '../../dev/seed/vendors/chance';
 import { inventVendors } from '../../dev/seed/vendors/invent';
-import { newCouple, PASSWORD, sql, visitor } from '../../tests/support/backend';
+import { API_URL, newCouple, PASSWORD, sql, visitor } from '../../tests/support/backend';
 import { addVendor } from '../../tests/support/catalogue';
 import { addReviews, hire, newMark, review } from '../../tests/support/directory';
 import {
@@ -165,6 +165,42 @@ test('a review stays text, and its author can edit and delete it', async ({ page
   await button(page, 'Booked').click();
   await button(page, 'Open budget').click();
   await expect(tab(page, 'Budget')).toHaveAttribute('aria-selected', 'true');
+});
+
+for (const [outcome, answer, said] of [
+  ['is saved', (route) => route.continue(), 'Kind from the first call.'],
+  [
+    'fails',
+    (route) => route.fulfill({ status: 500, json: { code: 'XX000' } }),
+    /^That wasn't saved\. \w/,
+  ],
+])
+  test(`a review closed on its way stays on the vendor, and shows that it ${outcome}`, async ({
+    page,
+  }) => {
+    const [couple, vendor] = await Promise.all([newCouple(), addVendor()]);
+    await hire(couple, vendor);
+    await openAs(page, couple, '/vendors');
+    await openVendor(page, vendor.name);
+    await page.getByRole('radio', { name: '4 stars' }).click();
+    await field(page, 'Your review').fill('Kind from the first call.');
+    let hold;
+    const held = new Promise((resolve) => (hold = resolve));
+    await page.route(`${API_URL}/rest/v1/rpc/save_review`, hold);
+    await button(page, 'Post review').click();
+    const slow = await held;
+    await button(page, 'Close').click();
+    await expect(field(page, 'Your review')).toBeHidden();
+    await answer(slow);
+    await expect(text(page, said)).toBeVisible();
+    await expect(page).toHaveURL(`/vendor/${vendor.id}`);
+  });
+
+test('Hire is in sight on a wide window, however long the page', async ({ page }) => {
+  const vendor = await addVendor({ description: 'A lawn by the sea.\n'.repeat(60) });
+  await page.setViewportSize({ width: 1280, height: 800 });
+  await openAsVisitor(page, `/vendor/${vendor.id}`);
+  await expect(button(page, 'Hire')).toBeInViewport();
 });
 
 test('the oldest review can be reached, and reported', async ({ page }) => {

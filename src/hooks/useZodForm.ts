@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
+import { describeError, t } from '@/i18n';
 import { suspectOutage } from '@/store/connection';
+import { toast } from '@/store/feedback';
 
 export interface Submission {
   submit: () => void;
@@ -29,6 +31,7 @@ export function useZodForm<Values extends FieldValues, Output>(
     defaultValues: defaultValues as DefaultValues<Values>,
   });
   const [failure, setFailure] = useState<unknown>(null);
+  const navigation = useNavigation();
   const finishing = useRef(false);
   useFocusEffect(
     useCallback(() => {
@@ -45,6 +48,8 @@ export function useZodForm<Values extends FieldValues, Output>(
     } catch (error) {
       finishing.current = false;
       setFailure(error);
+      // A form that was closed meanwhile can't show it.
+      if (!navigation.isFocused()) toast(t('common.notSaved', { reason: describeError(error) }));
       suspectOutage(error);
     }
   }

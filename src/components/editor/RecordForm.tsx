@@ -1,12 +1,11 @@
 import { randomUUID } from 'expo-crypto';
-import { useNavigation } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { catalogueForms, type Columns } from '@/domain/catalogueForms';
+import { useLeave } from '@/hooks/useLeave';
 import { useZodForm } from '@/hooks/useZodForm';
 import { t } from '@/i18n';
-import { goBack } from '@/lib/navigation';
 import { deleteWithPhotos, recordSaver } from '@/store/editing';
 import { toast } from '@/store/feedback';
 import type { EditorKind } from '@/types/editor';
@@ -28,14 +27,12 @@ function stepFrom(wasPublished: unknown, published: unknown): Step {
 /** Edits `record`, or without one makes a new one. */
 export function RecordForm({ kind, record }: { kind: EditorKind; record?: Columns }): ReactNode {
   const fields: FieldSpec[] = EDITORS[kind].fields;
-  const navigation = useNavigation();
   const [id] = useState(() => String(record?.id ?? randomUUID()));
   const [save] = useState(() => recordSaver(kind, id, record));
 
-  const backToList = (): void => goBack(`/staff/catalogue/${kind}`);
+  const backToList = useLeave(`/staff/catalogue/${kind}`);
   function leave(done: Step | 'delete'): void {
-    // The form may have been closed while its save was on the way.
-    if (navigation.isFocused()) backToList();
+    backToList();
     toast(t(`editor.done.${done}`));
   }
 

@@ -4,8 +4,8 @@ import { groupDigits } from '@/domain/money';
 import { formatPhone } from '@/domain/phone';
 import { dotted } from '@/domain/text';
 import { useVendorImport } from '@/hooks/lists/useVendorImport';
+import { useLeave } from '@/hooks/useLeave';
 import { t } from '@/i18n';
-import { goBack } from '@/lib/navigation';
 import { toast } from '@/store/feedback';
 import { Card } from '../ui/Card';
 import { Meter } from '../ui/Meter';
@@ -33,10 +33,11 @@ export function VendorImport({ known }: { known: KnownVendor[] }): ReactNode {
   const kind = useMemo(() => vendorList(known), [known]);
   const [publish, setPublish] = useState(true);
   const { run, progress } = useVendorImport();
+  const leave = useLeave('/staff');
 
   async function save(vendors: ListedVendor[]): Promise<void> {
     const added = await run(vendors, publish);
-    goBack('/staff');
+    leave();
     toast(
       t('lists.vendors.imported', {
         added: groupDigits(added),

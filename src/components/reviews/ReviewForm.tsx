@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { reviewSchema } from '@/domain/reviews';
 import { postReview, withdrawReview } from '@/hooks/reviews/useReviews';
+import { useLeave } from '@/hooks/useLeave';
 import { useZodForm } from '@/hooks/useZodForm';
 import { t } from '@/i18n';
-import { goBack } from '@/lib/navigation';
 import { confirm, toast } from '@/store/feedback';
 import type { Vendor } from '@/types/catalogue';
 import type { OwnReview } from '@/types/directory';
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function ReviewForm({ vendor, review, rating }: Props): ReactNode {
-  const leave = (): void => goBack(`/vendor/${vendor.id}`);
+  const leave = useLeave(`/vendor/${vendor.id}`);
   const form = useZodForm(
     reviewSchema,
     { rating: review?.rating ?? rating, text: review?.text ?? '' },

@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
+import { useLeave } from '@/hooks/useLeave';
 import { t } from '@/i18n';
-import { goBack } from '@/lib/navigation';
 import { toast } from '@/store/feedback';
 import { saveListing } from '@/store/listings';
 import type { Listing } from '@/types/dresses';
@@ -16,6 +16,7 @@ export function EditListing({
   listing: Listing;
   sellerId: string;
 }): ReactNode {
+  const leave = useLeave(`/listing/${listing.id}`);
   return (
     <ListingForm
       title={t('selling.editTitle')}
@@ -31,7 +32,7 @@ export function EditListing({
       }
       onSave={async (details) => {
         const status = await saveListing(listing.id, details);
-        goBack(`/listing/${listing.id}`);
+        leave();
         toast(t(status === 'pendingReview' ? 'selling.sent' : 'selling.saved'));
       }}
     />

@@ -2,15 +2,16 @@ import type { ReactNode } from 'react';
 import { groupDigits } from '@/domain/money';
 import { shopSettingsForm } from '@/domain/orders';
 import { saveShopSettings } from '@/hooks/shop/useShop';
+import { useLeave } from '@/hooks/useLeave';
 import { useZodForm } from '@/hooks/useZodForm';
 import { t } from '@/i18n';
-import { goBack } from '@/lib/navigation';
 import { toast } from '@/store/feedback';
 import type { ShopSettings } from '@/types/shop';
 import { FormScreen } from '../ui/form/FormScreen';
 import { MoneyField, TextField } from '../ui/form/TextFields';
 
 export function SettingsForm({ settings }: { settings: ShopSettings }): ReactNode {
+  const leave = useLeave('/staff');
   const form = useZodForm(
     shopSettingsForm,
     {
@@ -21,7 +22,7 @@ export function SettingsForm({ settings }: { settings: ShopSettings }): ReactNod
     async (changed) => {
       await saveShopSettings(changed);
       toast(t('shop.settings.saved'));
-      goBack('/staff');
+      leave();
     },
   );
   const { control } = form;

@@ -25,6 +25,7 @@ export const common = {
   offline: "You're offline",
   offlineAdvice: 'This will load by itself when your connection is back.',
   loadFailed: "That didn't load",
+  notSaved: "That wasn't saved. {{reason}}",
   discard: {
     title: 'Discard your changes?',
     message: "What you typed hasn't been saved.",
