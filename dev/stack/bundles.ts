@@ -3,6 +3,7 @@ import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
 import { listen } from './ports';
 import { outputOf } from './script';
+import { refuseSecretsIn } from './secrets';
 import type { Stack } from './stack';
 
 /** A production export, built with the stack's settings and none from `.env`. Gives its folder. */
@@ -26,6 +27,7 @@ export async function exportApp(stack: Stack, platforms: string[]): Promise<stri
       EXPO_NO_TELEMETRY: '1',
     },
   );
+  refuseSecretsIn(folder, stack.serviceKey);
   return folder;
 }
 
