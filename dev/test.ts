@@ -7,7 +7,7 @@ import { exportApp, serveWebApp } from './stack/bundles';
 import { chromiumOnPath } from './stack/chromium';
 import { schemaTypes, TYPES_FILE } from './stack/schemaTypes';
 import { run, runScript } from './stack/script';
-import { startTestStack, type Stack } from './stack/stack';
+import { emptyStack, startTestStack, type Stack } from './stack/stack';
 
 interface Tally {
   passed: number;
@@ -72,6 +72,8 @@ const PARTS: Record<string, (args: string[]) => Promise<Tally>> = {
   native: (args) => stack().then(() => jest(['ios', 'android'], args)),
   browser: async (args) => {
     if (!chromiumOnPath()) await run('playwright', ['install', 'chromium']);
+    // What earlier parts left behind would bury the demo.
+    if (started) await emptyStack(await started);
     await Promise.all([seedDemo(await stack()), serveWebApp(await stack())]);
     const tallies: Tally[] = [];
     for (const { name } of playwright.projects ?? []) {

@@ -11,6 +11,7 @@ export interface Emulator {
   /** The light emulator sends no sign-in mail, and writes the codes here. */
   logFile: string | undefined;
   testDatabase: () => Promise<string>;
+  resetDatabase: () => Promise<string>;
 }
 
 interface Cli {
@@ -83,5 +84,6 @@ export async function startEmulator(
     serviceKey: status.SERVICE_ROLE_KEY,
     logFile: /^Log.*: (.+)$/m.exec(report)?.[1],
     testDatabase: () => supabase('test', 'db'),
+    resetDatabase: () => supabase('db', 'reset'),
   };
 }

@@ -78,3 +78,8 @@ export async function startTestStack(): Promise<Stack> {
   });
   return stack;
 }
+
+export async function emptyStack(stack: Stack): Promise<void> {
+  await stack.resetDatabase();
+  await waitForFunctions(stack);
+}

@@ -62,7 +62,7 @@ test('a thread that fails to load, refuses, then ends', async ({ page }) => {
 
 test('the staff console', async ({ page }) => {
   await openAs(page, { email: DEMO_EMAILS.staff }, '/staff');
-  await expect(text(page, /\d+ waiting/)).toBeVisible();
+  await expect(button(page, /^Chat inbox.*\d+ waiting/)).toBeVisible();
   await photograph(page, 'staff');
   await button(page, /^Chat inbox/).click();
   await expect(button(page, /^Simone & Troy/)).toBeVisible();
