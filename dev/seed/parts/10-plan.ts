@@ -1,4 +1,4 @@
-import { dayOf, shiftDay } from '@/domain/dates';
+import { jamaicaDayOf, shiftDay } from '@/domain/dates';
 import { fold } from '@/domain/text';
 import type { Demo } from '../accounts';
 
@@ -21,7 +21,7 @@ const GUESTS = [
 
 /** A couple a hundred days from their wedding. */
 export async function seed({ couple, sql }: Demo): Promise<void> {
-  const today = dayOf(Date.now());
+  const today = jamaicaDayOf(Date.now());
   await couple.api
     .rpc('create_wedding', {
       partner_names: ['Tanya', 'Andre'],

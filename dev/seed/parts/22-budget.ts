@@ -1,4 +1,4 @@
-import { dayOf, shiftDay } from '@/domain/dates';
+import { jamaicaDayOf, shiftDay } from '@/domain/dates';
 import type { Demo } from '../accounts';
 
 /** Label, category, planned J$ thousands, and payments: note, J$ thousands and days ago. */
@@ -16,7 +16,7 @@ const HIRED = 'Seagrape Lawn';
 const SAVED = ['Pimento Hill', "Miss Dawn's Oven", 'Petal & Palm', 'Golden Hour Studio'];
 
 export async function seed({ couple, sql }: Demo): Promise<void> {
-  const today = dayOf(Date.now());
+  const today = jamaicaDayOf(Date.now());
   const [hired] = await sql<
     { id: string }[]
   >`select id from vendors where name = ${HIRED} order by created_at desc`;

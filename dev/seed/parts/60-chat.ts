@@ -1,4 +1,4 @@
-import { dayOf, shiftDay } from '@/domain/dates';
+import { jamaicaDayOf, shiftDay } from '@/domain/dates';
 import type { Demo } from '../accounts';
 
 /** Who wrote it, how many minutes ago, its text, and the name of the vendor on its card. */
@@ -43,7 +43,7 @@ async function addAssistantThread(demo: Demo, coupleId: string, messages: Said[]
 
 async function addWaitingCouples(demo: Demo): Promise<void> {
   const { sql } = demo;
-  const today = dayOf(Date.now());
+  const today = jamaicaDayOf(Date.now());
   for (const [names, parish, daysToGo, budget, minutesAgo, question] of WAITING) {
     const id = crypto.randomUUID();
     await sql`insert into auth.users (id, email) values (${id}, ${`${names.join('.').toLowerCase()}@example.com`})`;
