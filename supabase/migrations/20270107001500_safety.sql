@@ -60,6 +60,14 @@ language sql stable set search_path = '' as $$
   from public.dress_listings where id = target and status = 'live'
 $$;
 
+-- A stored file never changes, so a report keeps its copy of a photo by keeping the file.
+create index on public.reports using gin ((evidence -> 'photoUrls'));
+create function private.is_reported_photo(file_name text) returns boolean
+language sql stable security definer set search_path = '' as $$
+  select exists (select from public.reports where evidence -> 'photoUrls' ? private.photo_of(file_name))
+$$;
+grant execute on function private.is_reported_photo to authenticated;
+
 -- The client makes the id, so sending it again changes nothing.
 create function public.file_report(
   id uuid, kind public.report_kind, target uuid, reason public.report_reason, note text default null)

@@ -7,7 +7,7 @@ begin
       select unnest(photo_urls) from public.dress_listings
       where seller_id = auth.uid() and status <> 'removed'
       union all select jsonb_array_elements_text(evidence -> 'photoUrls') from public.reports
-      where author_id = auth.uid() and kind = 'listing' and status = 'open';
+      where author_id = auth.uid() and kind = 'listing';
     when 'catalogue' then return query
       select unnest(photo_urls) from public.vendors
       union all select unnest(photo_urls) from public.real_weddings

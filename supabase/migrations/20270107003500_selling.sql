@@ -32,7 +32,7 @@ grant execute on function private.may_add_dress_photo to authenticated;
 create policy "Sellers add dress photos" on storage.objects for insert to authenticated
   with check (bucket_id = 'dresses' and private.may_add_dress_photo(name));
 create policy "Sellers and staff remove unlisted dress photos" on storage.objects for delete to authenticated
-  using (bucket_id = 'dresses' and private.statuses_showing(name) <@ '{removed}'
+  using (bucket_id = 'dresses' and private.statuses_showing(name) <@ '{removed}' and not private.is_reported_photo(name)
     and (starts_with(name, (select auth.uid()) || '/') or (select private.is_staff())));
 
 -- Each photo must be the caller's, and already stored beside its thumbnail.

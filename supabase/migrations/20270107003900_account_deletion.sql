@@ -3,7 +3,7 @@ create function public.account_files(account uuid) returns text[]
 language sql stable security definer set search_path = '' as $$
   select array(
     select name from storage.objects
-    where bucket_id = 'dresses' and starts_with(name, account || '/') limit 100)
+    where bucket_id = 'dresses' and starts_with(name, account || '/') and not private.is_reported_photo(name) limit 100)
 $$;
 
 -- Each table's foreign key and triggers say what becomes of its rows.

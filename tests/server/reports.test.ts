@@ -1,7 +1,9 @@
-import { newStaff, newUser, sql, visitor } from '../support/backend';
-import { addListing } from '../support/catalogue';
+import { thumbnailPath } from '@/domain/photos';
+import { invoke, newStaff, newUser, sql, visitor } from '../support/backend';
+import { addListing, addPhoto } from '../support/catalogue';
 import { newDressThread, refusalOf, say, trySending } from '../support/chat';
 import { fileReport, newReview } from '../support/content';
+import { call, filesOf, save } from '../support/selling';
 
 let staff;
 beforeAll(async () => {
@@ -67,4 +69,27 @@ test('a stopped user can message once let again, and the copy outlasts their acc
     authorStopped: null,
     evidence: { authorName: 'Keisha', messages: [{ text: 'Wire the money first.' }] },
   });
+});
+
+test("a reported listing's photos outlast an edit, its deletion and the seller's account", async () => {
+  const [seller, reporter] = await Promise.all([newUser(), newUser()]);
+  const listing = await addListing(seller);
+  const [photo] = listing.photo_urls;
+  const files = [photo, thumbnailPath(photo)];
+  const report = await fileReport(reporter, 'listing', listing.id);
+
+  const photo_urls = [await addPhoto(seller, 'dresses')];
+  expect(await save(seller, listing, { photo_urls })).toBe('pendingReview');
+  expect(await call(seller, 'delete_listing', { target: listing.id })).toBe('done');
+  await act(report, 'removeListing').throwOnError();
+  expect(
+    await call(seller, 'unused_photo_files', { bucket: 'dresses', released: [photo] }),
+  ).toEqual([]);
+  await seller.api.storage.from('dresses').remove(files);
+  expect((await invoke('delete-account', {}, seller)).status).toBe(200);
+
+  expect((await filesOf(seller)).sort()).toEqual(files.sort());
+  expect((await read(report)).evidence.photoUrls).toEqual([photo]);
+  expect((await staff.api.storage.from('dresses').download(photo)).error).toBeNull();
+  expect((await reporter.api.storage.from('dresses').download(photo)).data).toBeNull();
 });

@@ -30,7 +30,7 @@ export const privacy = {
     },
     deletion: {
       title: 'Deleting your account',
-      text: 'You can do this in Profile. It removes your plan, chats, reviews and photos, and takes down your listings. We keep orders and payments without your account, an address until its order is shipped or cancelled, and a copy of anything that was reported.',
+      text: 'You can do this in Profile. It removes your plan, chats, reviews and photos, and takes down your listings. We keep orders and payments without your account, an address until its order is shipped or cancelled, and a copy of anything that was reported, with its photos.',
     },
   },
   contact: 'Contact us',
