@@ -105,6 +105,22 @@ begin
   delete from public.notifications where target_id = target;
 end $$;
 
+-- Once a job is done, it stops calling to the rest of the staff.
+-- Its owner is told next, so their inbox is locked here too, in its turn.
+create function private.clear_staff_notice(
+  job public.notification_kind, target uuid, owner uuid, spared uuid[] default '{}')
+returns void
+language plpgsql set search_path = '' as $$
+declare
+  told constant uuid[] := array(
+    select user_id from public.notifications
+    where target_id = target and kind = job and read_at is null and user_id <> all (spared));
+begin
+  perform private.advance_revision(person, 'inbox') from unnest(owner || told) person group by person order by person;
+  update public.notifications set read_at = now()
+  where target_id = target and kind = job and read_at is null and user_id = any (told);
+end $$;
+
 -- Each argument narrows what is marked: to one event, one target, or positions up to one.
 -- An event stands for the earlier ones about its target, as its push replaced theirs.
 create function public.mark_notifications_read(event uuid default null, target uuid default null, up_to bigint default null)

@@ -1,15 +1,17 @@
 create function private.reason_to_skip(
   delivery private.push_deliveries, recipient public.users, notification public.notifications, switches jsonb)
 returns text
-language sql stable set search_path = '' as $$
-  select case
+language plpgsql stable set search_path = '' as $$
+begin
+  return case
     when not recipient.push_tokens ? delivery.token then 'signed_out'
     when not recipient.push_enabled then 'switched_off'
     when to_jsonb(recipient) -> ('notify_' || (switches ->> delivery.kind::text)) = 'false' then 'kind_switched_off'
     when notification.id is null then 'withdrawn'
     when notification.read_at is not null then 'already_read'
-  end
-$$;
+    when delivery.kind in ('chat', 'dress') and private.has_silenced(recipient.id, delivery.target_id) then 'silenced'
+  end;
+end $$;
 
 -- All that push-send needs to word each push, by the recipient's settings at this moment.
 create function private.describe_pushes(ids bigint[], grouped public.notification_kind[]) returns jsonb

@@ -172,6 +172,15 @@ begin
   perform private.advance_revision(auth.uid(), 'threads');
 end $$;
 
+create function private.has_silenced(person uuid, thread uuid) returns boolean
+language plpgsql stable set search_path = '' as $$
+begin
+  return exists (select from private.thread_marks where user_id = person and thread_id = thread and muted)
+    or exists (
+      select from public.threads join public.blocks on blocker_id = person and blocked_id = any (participant_ids)
+      where id = thread and kind = 'dress');
+end $$;
+
 -- Takes the number of the last message shown, so one that arrives meanwhile stays unread.
 create function public.read_thread(thread uuid, through integer) returns void
 language plpgsql security definer set search_path = '' as $$
@@ -186,6 +195,20 @@ begin
   if private.unread_in(locked) = 0 then perform public.mark_notifications_read(target => thread); end if;
 end $$;
 
+-- What one of the staff has answered is read for the rest. It stays as it was for the one who
+-- answered, so a message that crossed with their reply still calls to somebody.
+create function private.read_for_colleagues(thread public.threads, answerer uuid) returns void
+language plpgsql set search_path = '' as $$
+begin
+  insert into private.thread_marks (user_id, thread_id, read_number)
+  select id, thread.id, thread.last_number from public.users
+  where role = 'staff' and id not in (answerer, thread.starter_id)
+  -- A colleague whose account is being deleted may be waiting for this transaction.
+  for key share skip locked
+  on conflict (user_id, thread_id) do update set read_number = excluded.read_number;
+  perform private.clear_staff_notice('chat', thread.id, thread.starter_id, spared => array[thread.starter_id, answerer]);
+end $$;
+
 -- For a last word, such as "Thanks!", that needs no answer. A later message keeps the couple waiting.
 create function public.settle_thread(thread uuid, through integer) returns void
 language plpgsql security definer set search_path = '' as $$
@@ -195,6 +218,9 @@ begin
   if not private.is_staff() then raise exception 'not_allowed'; end if;
   update public.threads set waiting_since = null where id = thread and last_number = through;
   perform private.advance_revision(person, 'threads') from private.thread_audience(locked) person;
+  if locked.kind = 'assistant' and locked.last_number = through then
+    perform private.read_for_colleagues(locked, auth.uid());
+  end if;
 end $$;
 
 grant execute on function public.open_dress_thread, public.mute_thread, public.read_thread, public.settle_thread

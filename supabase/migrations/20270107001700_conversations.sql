@@ -11,7 +11,10 @@ language sql stable set search_path = '' as $$
   select count(*) from (
     select from public.messages
     where thread_id = thread.id and not private.is_from_my_side(messages, thread) and number > coalesce(
-      (select read_number from private.thread_marks where user_id = auth.uid() and thread_id = thread.id), 0)
+      (select read_number from private.thread_marks where user_id = auth.uid() and thread_id = thread.id),
+      -- A new member of staff has no answered threads to catch up on.
+      case when auth.uid() <> all (thread.participant_ids) and thread.waiting_since is null
+        then thread.last_number else 0 end)
     order by number desc limit 100) unread
 $$;
 

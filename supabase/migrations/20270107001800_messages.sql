@@ -25,6 +25,7 @@ declare
     case when from_staff then 'Your wedding assistant' else private.public_name(new.sender_id) end;
 begin
   perform private.advance_revision(person, 'threads') from unnest(audience) person;
+  if from_staff then perform private.read_for_colleagues(thread, new.sender_id); end if;
   perform private.notify(
     recipients => case
       when from_staff then array[thread.starter_id] else array_remove(audience, new.sender_id) end,

@@ -4,17 +4,6 @@ language sql stable set search_path = '' as $$
   select 'J$' || to_char(amount, 'FM999,999,999,990')
 $$;
 
--- Once a job is done, it stops calling to the rest of the staff.
--- Its owner is told next, so their inbox is locked here too, in its turn.
-create function private.clear_staff_notice(job public.notification_kind, target uuid, owner uuid) returns void
-language plpgsql set search_path = '' as $$
-begin
-  perform private.advance_revision(person, 'inbox') from (
-    select owner union select user_id from public.notifications where target_id = target and kind = job and read_at is null
-    order by 1) told(person);
-  update public.notifications set read_at = now() where target_id = target and kind = job and read_at is null;
-end $$;
-
 create function private.notify_order() returns trigger
 language plpgsql security definer set search_path = '' as $$
 declare

@@ -1,6 +1,6 @@
 -- What happens between an event and its send, which only one transaction can arrange.
 begin;
-select plan(15);
+select plan(19);
 
 delete from private.push_deliveries;
 insert into auth.users (id, email) values ('aaaaaaaa-0000-4000-8000-000000000031', 'told@example.com');
@@ -37,6 +37,37 @@ select is(pg_temp.outcome_of_claim(), 'skipped signed_out', 'a phone that signed
 call pg_temp.start_with(1);
 update pg_temp.recipient set push_enabled = false;
 select is(pg_temp.outcome_of_claim(), 'skipped switched_off', 'nor an account that switched pushes off');
+
+call pg_temp.start_with(1);
+update pg_temp.recipient set notify_chat = false;
+select claim_pushes(switches => '{"chat": "chat"}');
+select is(pg_temp.outcome_of_claim(), 'skipped kind_switched_off', 'nor one that switched that kind off');
+
+insert into auth.users (id, email) values ('aaaaaaaa-0000-4000-8000-000000000032', 'seller@example.com');
+with dress as (
+  insert into dress_listings (seller_id, title, size, condition, price_jmd, photo_urls, parish)
+  select id, 'Lace gown', '10', 'good', 9000, array[id || '/lace.webp'], 'St Ann' from users where email = 'seller@example.com'
+  returning id, seller_id)
+insert into threads (kind, starter_id, seller_id, dress_id)
+select 'dress', recipient.id, seller_id, dress.id from dress, pg_temp.recipient;
+create view pg_temp.thread as select * from threads where starter_id = (select id from pg_temp.recipient);
+create procedure pg_temp.start_with_message() language sql as $$
+  call pg_temp.start_with(0);
+  delete from private.thread_marks;
+  insert into messages (thread_id, sender_id, text) select id, seller_id, 'Still for sale' from pg_temp.thread;
+$$;
+
+call pg_temp.start_with_message();
+insert into private.thread_marks (user_id, thread_id, muted) select starter_id, id, true from pg_temp.thread;
+select is(pg_temp.outcome_of_claim(), 'skipped silenced', 'nor someone who has since muted the thread');
+
+call pg_temp.start_with_message();
+insert into private.thread_marks (user_id, thread_id, muted) select seller_id, id, true from pg_temp.thread;
+select is(pg_temp.outcome_of_claim(), 'sending', 'though the sender''s own mute stops nothing');
+
+call pg_temp.start_with_message();
+insert into blocks select starter_id, seller_id from pg_temp.thread;
+select is(pg_temp.outcome_of_claim(), 'skipped silenced', 'someone who has since blocked the sender is not told');
 
 call pg_temp.start_with(1);
 update notifications set read_at = now();

@@ -41,6 +41,44 @@ test('a couple is heard by staff, and a reply by the couple alone', async () => 
   expect(await call(couple, 'staff_threads', { skip: 0, take: 30 })).toEqual([]);
 });
 
+test.each([
+  ['a reply', (staff, thread) => say(staff, thread, 'Try Lignum Lawn'), [1, 1]],
+  [
+    '"Mark as answered"',
+    (staff, thread) => call(staff, 'settle_thread', { thread, through: 1 }),
+    [0, 0],
+  ],
+])(
+  "%s reads a couple's message for the rest of the staff, and no one else",
+  async (_way, answer, forCouple) => {
+    const [couple, staff, colleague] = await Promise.all([newCouple(), newStaff(), newStaff()]);
+    const unreadInThreadAndInbox = async (account) => [
+      (await read(account, couple.id)).thread.unread,
+      (
+        await sql`select from notifications
+      where user_id = ${account.id} and target_id = ${couple.id} and read_at is null`
+      ).length,
+    ];
+    await say(couple, couple.id, 'We need a venue');
+    await answer(staff, couple.id);
+
+    expect(await unreadInThreadAndInbox(colleague)).toEqual([0, 0]);
+    expect(await unreadInThreadAndInbox(await newStaff())).toEqual([0, 0]);
+    expect(await unreadInThreadAndInbox(couple)).toEqual(forCouple);
+    await say(couple, couple.id, 'And a cake');
+    expect(await unreadInThreadAndInbox(colleague)).toEqual([1, 1]);
+  },
+);
+
+test('a message that crosses with a reply stays unread for the one who replied', async () => {
+  const [couple, staff] = await Promise.all([newCouple(), newStaff()]);
+  await say(couple, couple.id, 'We need a venue');
+  await call(staff, 'read_thread', { thread: couple.id, through: 1 });
+  await say(couple, couple.id, 'And a cake');
+  const { data } = await say(staff, couple.id, 'Try Lignum Lawn');
+  expect(data.thread.unread).toBe(1);
+});
+
 test('racing senders, readers and resends give gapless numbers and no deadlock', async () => {
   const [{ buyer, seller, thread }, staff] = await Promise.all([newDressThread(), newStaff()]);
   await say(buyer, buyer.id, 'Hello');

@@ -46,7 +46,8 @@ export const deliveries = {
     switched_off: 'They have turned notifications off.',
     kind_switched_off: 'They have turned this kind off.',
     withdrawn: 'The conversation had ended.',
-    already_read: 'They had already read it.',
+    already_read: 'It had already been read or dealt with.',
+    silenced: 'They have muted the conversation, or blocked its sender.',
   },
   /** For the reasons that only a change of set-up can mend. */
   remedies: {
