@@ -1,4 +1,5 @@
-import { dayOf, type Day } from './dates';
+import { ENGINE_CLOCK } from './clocks';
+import type { Day } from './dates';
 import { optionalText } from './fields';
 
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -101,12 +102,12 @@ function runsOn(message: Line['message'], next: Line['message'] | undefined): bo
 }
 
 /** A message whose answer was lost is both stored and still waiting, and shows once. */
-export function layOut(messages: Message[], unsent: UnsentMessage[]): Line[] {
+export function layOut(messages: Message[], unsent: UnsentMessage[], clock = ENGINE_CLOCK): Line[] {
   const stored = new Set(messages.map(({ id }) => id));
   const all = [...messages, ...unsent.filter(({ id }) => !stored.has(id))];
   let lastDay = '';
   return all.map((message, index) => {
-    const day = dayOf(Date.parse(message.sentAt));
+    const day = clock.dayAt(Date.parse(message.sentAt));
     const startsDay = day > lastDay;
     if (startsDay) lastDay = day;
     return { message, day: startsDay ? day : null, endsRun: !runsOn(message, all[index + 1]) };

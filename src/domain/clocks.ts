@@ -1,15 +1,19 @@
+import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { dayOf, type Day } from './dates';
+import { engineDayOf, type Day } from './dates';
 
-/** Turns moments into one time zone's dates, and back. */
+/** Turns moments into one time zone's dates and times, and back. */
 export interface Clock {
   dayAt: (momentMs: number) => Day;
+  /** As `15:00`. */
+  timeAt: (momentMs: number) => string;
   momentOf: (day: Day, time: string) => number;
 }
 
 /** In the zone that `Date` uses. */
 export const ENGINE_CLOCK: Clock = {
-  dayAt: dayOf,
+  dayAt: engineDayOf,
+  timeAt: (momentMs) => format(momentMs, 'HH:mm'),
   momentOf: (day, time) => parseISO(`${day}T${time}`).getTime(),
 };
 
@@ -34,6 +38,7 @@ export function clockIn(timeZone: string): Clock {
 
   return {
     dayAt: (momentMs) => new Date(faceAt(momentMs)).toISOString().slice(0, 10),
+    timeAt: (momentMs) => new Date(faceAt(momentMs)).toISOString().slice(11, 16),
     momentOf: (day, time) => {
       const face = Date.parse(`${day}T${time}:00Z`);
       const corrected = (guess: number): number => guess + face - faceAt(guess);

@@ -22,8 +22,10 @@ const DAY_PATTERNS = {
   monthYear: 'MMMM yyyy',
 };
 
-/** The device's date at a moment. */
-export function dayOf(moment: Date | number): Day {
+export type DayStyle = keyof typeof DAY_PATTERNS;
+
+/** In the zone that `Date` uses, which may no longer be the device's. */
+export function engineDayOf(moment: Date | number): Day {
   return format(moment, 'yyyy-MM-dd');
 }
 
@@ -33,7 +35,7 @@ export function jamaicaDayOf(moment: Date | number): Day {
 }
 
 export function shiftDay(day: Day, days: number): Day {
-  return dayOf(addDays(parseISO(day), days));
+  return engineDayOf(addDays(parseISO(day), days));
 }
 
 export function daysBetween(from: Day, to: Day): number {
@@ -42,12 +44,11 @@ export function daysBetween(from: Day, to: Day): number {
 
 /** Monday to Sunday. */
 export function weekOf(day: Day): Day[] {
-  const monday = dayOf(startOfISOWeek(parseISO(day)));
+  const monday = engineDayOf(startOfISOWeek(parseISO(day)));
   return Array.from({ length: 7 }, (_, index) => shiftDay(monday, index));
 }
 
-/** Also takes a timestamp, which it shows in the device's time zone. */
-export function formatDay(day: Day, style: keyof typeof DAY_PATTERNS = 'long'): string {
+export function formatDay(day: Day, style: DayStyle = 'long'): string {
   return format(parseISO(day), DAY_PATTERNS[style]);
 }
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { clockIn } from './clocks';
-import { dayOf, shiftDay } from './dates';
+import { engineDayOf, shiftDay } from './dates';
 import { isUnread } from './inbox';
 import { MAX_REMINDERS, wantedReminders } from './reminders';
 
@@ -15,7 +15,7 @@ const ON = {
 const cake = { id: 'cake', title: 'Cake', due: '2027-03-02', done: false };
 
 test('the soonest days with open tasks get one reminder each, at 9:00, naming just those tasks', () => {
-  const due = fc.integer({ min: -10, max: 300 }).map((days) => shiftDay(dayOf(NOW), days));
+  const due = fc.integer({ min: -10, max: 300 }).map((days) => shiftDay(engineDayOf(NOW), days));
   const task = fc.record({
     id: fc.uuid(),
     title: fc.string(),
@@ -24,10 +24,10 @@ test('the soonest days with open tasks get one reminder each, at 9:00, naming ju
   });
   fc.assert(
     fc.property(fc.array(task, { maxLength: 300, size: 'max' }), (tasks) => {
-      const open = tasks.filter(({ done, due }) => !done && due >= dayOf(NOW));
+      const open = tasks.filter(({ done, due }) => !done && due >= engineDayOf(NOW));
       const days = [...new Set(open.map(({ due }) => due))].sort().slice(0, MAX_REMINDERS);
       const reminders = wantedReminders(tasks, ON, NOW);
-      expect(reminders.map(({ atMs }) => [dayOf(atMs), new Date(atMs).getHours()])).toEqual(
+      expect(reminders.map(({ atMs }) => [engineDayOf(atMs), new Date(atMs).getHours()])).toEqual(
         days.map((day) => [day, 9]),
       );
       expect(reminders.map(({ tasks }) => tasks)).toEqual(
@@ -45,8 +45,9 @@ test.each([
   ['Asia/Kathmandu', '2027-01-01', '2027-01-01T03:15Z'],
   ['Pacific/Auckland', '2027-01-01', '2026-12-31T20:00Z'],
 ])('in %s, 9:00 on %s is %s, and the day starts at midnight', (zone, day, moment) => {
-  const { dayAt, momentOf } = clockIn(zone);
+  const { dayAt, timeAt, momentOf } = clockIn(zone);
   expect(momentOf(day, '09:00')).toBe(Date.parse(moment));
+  expect(timeAt(Date.parse(moment))).toBe('09:00');
   const midnight = momentOf(day, '00:00');
   expect([dayAt(midnight - 1), dayAt(midnight)]).toEqual([shiftDay(day, -1), day]);
 });

@@ -1,6 +1,8 @@
+import { useCalendars } from 'expo-localization';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { dayOf, type Day } from '@/domain/dates';
+import type { Day } from '@/domain/dates';
+import { followTimeZone, useClock } from '@/store/clock';
 
 function watchClock(onTick: () => void): () => void {
   const timer = setInterval(onTick, 30_000);
@@ -11,9 +13,19 @@ function watchClock(onTick: () => void): () => void {
   };
 }
 
-/** The device's date, which turns over while the app is open. */
+/** Call once, at the root. Android tells an open app of no change of zone, so it also looks. */
+export function useTimeZoneWatch(): void {
+  const [{ timeZone }] = useCalendars();
+  useEffect(() => {
+    followTimeZone();
+    return watchClock(followTimeZone);
+  }, [timeZone]);
+}
+
+/** The device's date, which turns over while the app is open. A new time zone redraws too. */
 export function useToday(): Day {
-  return useSyncExternalStore(watchClock, () => dayOf(Date.now()));
+  const { dayAt } = useClock();
+  return useSyncExternalStore(watchClock, () => dayAt(Date.now()));
 }
 
 /** The time in milliseconds, kept to within a tick of the clock. */

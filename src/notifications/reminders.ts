@@ -1,12 +1,11 @@
-import { getCalendars } from 'expo-localization';
 import { scheduleTasks } from '@/domain/checklist';
-import { clockIn, ENGINE_CLOCK, type Clock } from '@/domain/clocks';
 import { shiftDay } from '@/domain/dates';
 import { CATEGORY_IDS } from '@/domain/push';
 import { wantedReminders, type Reminder } from '@/domain/reminders';
 import { dotted } from '@/domain/text';
 import type { ScheduledTask } from '@/hooks/checklist/useSchedule';
 import { t } from '@/i18n';
+import { followTimeZone } from '@/store/clock';
 import { attempt, offer } from '@/store/feedback';
 import { updateRecord, usePlan } from '@/store/plan';
 import type { Fields } from '@/sync/kinds';
@@ -19,14 +18,6 @@ import type { Arrival, LocalNotification } from './types';
 const TITLES_SHOWN = 3;
 // iOS refuses a time that passes while the request is on its way.
 const LEAD_MS = 2000;
-
-const zoneAtLaunch = getCalendars()[0].timeZone;
-
-/** Hermes keeps `Date` in the zone that the app started in, wherever the phone goes. */
-function phoneClock(): Clock {
-  const [{ timeZone }] = getCalendars();
-  return timeZone && timeZone !== zoneAtLaunch ? clockIn(timeZone) : ENGINE_CLOCK;
-}
 
 export function currentTasks(): ScheduledTask[] {
   const { tasks = {}, weddings = {} } = usePlan.getState().tables;
@@ -62,7 +53,7 @@ function notificationOf({ day, atMs, tasks, quiet }: Reminder, userId: string): 
 function wantedNotifications(): LocalNotification[] {
   const [profile] = Object.values(usePlan.getState().tables.users ?? {});
   if (!profile || usePermission.getState().permission !== 'granted') return [];
-  return wantedReminders(currentTasks(), profile, Date.now(), phoneClock()).map((reminder) =>
+  return wantedReminders(currentTasks(), profile, Date.now(), followTimeZone()).map((reminder) =>
     notificationOf(reminder, profile.id),
   );
 }
@@ -95,7 +86,7 @@ export async function settleTask(id: string, action: 'done' | 'tomorrow'): Promi
   const edits: Partial<Fields<'task'>> =
     action === 'done'
       ? { done: true }
-      : { due_date: shiftDay(phoneClock().dayAt(Date.now()), 1), days_before: null };
+      : { due_date: shiftDay(followTimeZone().dayAt(Date.now()), 1), days_before: null };
   await updateRecord('task', id, edits);
   if (!before) return;
 

@@ -1,5 +1,6 @@
 import { SWITCHES } from '@/domain/push';
 import { useAttention } from '@/store/attention';
+import { useClock } from '@/store/clock';
 import { useConnection } from '@/store/connection';
 import { useDevice } from '@/store/device';
 import { attempt } from '@/store/feedback';
@@ -28,7 +29,7 @@ function inBackground(work: Promise<unknown>): void {
 }
 
 /** Brings the token, the reminders and the tray into line with how things stand now. */
-export function reconcileAll(): void {
+function reconcileAll(): void {
   inBackground(
     refreshPermission().then(() =>
       Promise.all([reconcileRegistration(), reconcileReminders(), tidyTray()]),
@@ -82,10 +83,12 @@ export function startNotifications(): () => void {
     usePermission.subscribe((now, before) => {
       if (before.permission && now.permission !== before.permission) reconcileAll();
     }),
+    useClock.subscribe(reconcileAll),
     useAttention.subscribe(({ readingThread }) => readingThread && inBackground(tidyTray())),
     forgetToken,
     dismissBanner,
   ];
+  reconcileAll();
   return () => {
     running = false;
     clearTimeout(retry);

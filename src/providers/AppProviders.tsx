@@ -3,6 +3,7 @@ import { useMemo, type ReactNode } from 'react';
 import { PaperProvider, useTheme } from 'react-native-paper';
 import { FeedbackHost } from '@/components/ui/FeedbackHost';
 import { BehindOverlays } from '@/components/ui/Overlay';
+import { useTimeZoneWatch } from '@/hooks/useToday';
 import { useDevice } from '@/store/device';
 import { useScheme } from '@/theme/ThemeScope';
 import { palettes } from '@/theme/tokens';
@@ -53,6 +54,7 @@ function ThemedLibraries({ children }: { children: ReactNode }): ReactNode {
 
 export function AppProviders({ children }: { children: ReactNode }): ReactNode {
   const appearance = useDevice((device) => device.appearance);
+  useTimeZoneWatch();
   return (
     <GestureRoot>
       <BaseProviders appearance={appearance}>

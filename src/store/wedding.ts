@@ -1,4 +1,4 @@
-import { dayOf, type Day } from '@/domain/dates';
+import type { Day } from '@/domain/dates';
 import { statusOf } from '@/domain/guests';
 import type { WeddingDetails } from '@/domain/wedding';
 import { t } from '@/i18n';
@@ -6,6 +6,7 @@ import { replaceRsvpToken } from '@/services/account';
 import { createWedding } from '@/services/plan';
 import type { Wedding } from '@/types/plan';
 import { offerNotifications } from './attention';
+import { dayOf } from './clock';
 import { requireOnline } from './connection';
 import { confirm, toast } from './feedback';
 import { sendInvitations } from './mailing';

@@ -1,7 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { formatTime } from '@/domain/dates';
 import { newCouple, newStaff, sql } from '../support/backend';
 import { addVendor } from '../support/catalogue';
 import { say } from '../support/chat';
+import { centre, events } from '../support/notificationCentre';
 import { openApp, press, rememberSignIn, setRadio, type } from '../support/phone';
 
 test('a first message, written offline with a card, survives a restart and gets its answer', async () => {
@@ -25,4 +27,11 @@ test('a first message, written offline with a card, survives a restart and gets 
 
   await say(staff, couple.id, 'They are!');
   await screen.findByText('They are!');
+
+  // Only the system's zone changes, as under Hermes.
+  const timeZone = (centre.timeZone = 'Asia/Kathmandu');
+  await act(async () => events.emit('onCalendarSettingsChanged'));
+  const [{ sent_at }] = await sql`select sent_at from messages where sender_id = ${couple.id}`;
+  const there = sent_at.toLocaleTimeString('en-GB', { timeZone, timeStyle: 'short' });
+  await screen.findByText(formatTime(there));
 });

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDay } from '@/domain/dates';
 import { dotted } from '@/domain/text';
 import { usePosts } from '@/hooks/advice/usePosts';
 import { t } from '@/i18n';
 import { messageAssistant } from '@/store/chat/openThread';
+import { formatDayOf } from '@/store/clock';
 import type { Post } from '@/types/content';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -46,7 +46,7 @@ export function Article({ post }: { post: Post }): ReactNode {
           </Text>
           <Text variant="caption">
             {dotted(
-              post.published_at && formatDay(post.published_at, 'shortWithYear'),
+              post.published_at && formatDayOf(post.published_at, 'shortWithYear'),
               t('advice.readingTime', { count: post.reading_minutes }),
             )}
           </Text>

@@ -8,12 +8,13 @@ import type { Day } from '@/domain/dates';
 import { dotted } from '@/domain/text';
 import { describeError, t } from '@/i18n';
 import { discardRefused, resendRefused } from '@/store/chat/outbox';
+import { formatTimeOf, useClock } from '@/store/clock';
 import { attempt, toast } from '@/store/feedback';
 import { TextButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { VendorChatCard } from '../vendors/VendorChatCard';
-import { clockTime, dayName } from './labels';
+import { dayName } from './labels';
 
 const LOOKS = {
   theirs: { box: 'rounded-bl-md border-line bg-surface', tone: 'ink' },
@@ -47,8 +48,12 @@ function Refusal({ message }: { message: UnsentMessage }): ReactNode {
 }
 
 function Status({ message }: Pick<Line, 'message'>): ReactNode {
+  // A new time zone redraws it.
+  useClock();
   if ('number' in message)
-    return <Text variant="caption">{dotted(message.senderName, clockTime(message.sentAt))}</Text>;
+    return (
+      <Text variant="caption">{dotted(message.senderName, formatTimeOf(message.sentAt))}</Text>
+    );
   if (message.refusal) return <Refusal message={message} />;
   return (
     <View className="flex-row items-center gap-1">

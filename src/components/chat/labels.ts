@@ -1,15 +1,11 @@
-import { format } from 'date-fns/format';
 import type { Thread } from '@/domain/chat';
-import { dayOf, daysBetween, formatDay, formatTime, type Day } from '@/domain/dates';
+import { daysBetween, formatDay, type Day } from '@/domain/dates';
 import { t } from '@/i18n';
+import { dayOf, formatTimeOf } from '@/store/clock';
 
 export function threadTitle(thread: Thread | null | undefined, isOwn = false): string {
   if (isOwn || thread?.part === 'couple') return t('chat.assistant');
   return thread?.other?.name ?? t('chat.conversation');
-}
-
-export function clockTime(moment: string): string {
-  return formatTime(format(moment, 'HH:mm'));
 }
 
 export function dayName(day: Day, today: Day): string {
@@ -20,6 +16,6 @@ export function dayName(day: Day, today: Day): string {
 }
 
 export function timeOrDay(moment: string, today: Day): string {
-  const day = dayOf(Date.parse(moment));
-  return day === today ? clockTime(moment) : dayName(day, today);
+  const day = dayOf(moment);
+  return day === today ? formatTimeOf(moment) : dayName(day, today);
 }

@@ -1,10 +1,8 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDay, formatTime } from '@/domain/dates';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
+import { formatDayOf, formatTimeOf } from '@/store/clock';
 import type { Delivery, DeliveryState } from '@/types/deliveries';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
@@ -40,7 +38,7 @@ export function DeliveryRow({ delivery }: { delivery: Delivery }): ReactNode {
         {dotted(
           t(`deliveries.kinds.${kind}`),
           t(platform === 'ios' ? 'deliveries.ios' : 'deliveries.android'),
-          `${formatDay(created_at, 'short')}, ${formatTime(format(parseISO(created_at), 'HH:mm'))}`,
+          `${formatDayOf(created_at, 'short')}, ${formatTimeOf(created_at)}`,
         )}
       </Text>
       {!!explanation && (

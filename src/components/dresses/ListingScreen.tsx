@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDay } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
+import { formatDayOf } from '@/store/clock';
 import type { Listing } from '@/types/dresses';
 import { Gallery } from '../gallery/Gallery';
 import { GalleryScreen } from '../gallery/GalleryScreen';
@@ -58,7 +58,7 @@ export function ListingScreen({ listing, notice, lastRow, ...controls }: Props):
         <Row
           leading={<Avatar name={seller} tint="accent" size={38} />}
           title={seller}
-          caption={t('dresses.listedOn', { day: formatDay(listing.created_at, 'shortWithYear') })}
+          caption={t('dresses.listedOn', { day: formatDayOf(listing.created_at, 'shortWithYear') })}
         />
         {lastRow}
       </RowGroup>

@@ -8,11 +8,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDay } from '@/domain/dates';
 import { formatPhone } from '@/domain/phone';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
 import { goBack } from '@/lib/navigation';
+import { formatDayOf } from '@/store/clock';
 import { attempt } from '@/store/feedback';
 import { deleteRecords } from '@/store/plan';
 import type { Guest, Wedding } from '@/types/plan';
@@ -31,7 +31,7 @@ import { sideLabel } from './labels';
 function replyOf({ attending, party_count, responded_at }: Guest): RowProps {
   if (attending === null) return { icon: Hourglass, title: t('guests.detail.noReply') };
   const caption =
-    responded_at && t('guests.detail.repliedOn', { day: formatDay(responded_at, 'dayMonth') });
+    responded_at && t('guests.detail.repliedOn', { day: formatDayOf(responded_at, 'dayMonth') });
   return attending
     ? {
         icon: MailCheck,

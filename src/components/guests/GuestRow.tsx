@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDay } from '@/domain/dates';
 import { statusOf, type GuestStatus } from '@/domain/guests';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
+import { formatDayOf } from '@/store/clock';
 import type { Guest, Wedding } from '@/types/plan';
 import { Avatar } from '../ui/Avatar';
 import { CardSlice, type Edges } from '../ui/Card';
@@ -36,7 +36,7 @@ function detailOf(guest: Guest): string | null {
   if (guest.attending)
     return dotted(t('guests.partyOf', { count: guest.party_count }), guest.dietary);
   if (guest.attending === false) return null;
-  if (guest.invited_at) return t('guests.sentOn', { day: formatDay(guest.invited_at, 'short') });
+  if (guest.invited_at) return t('guests.sentOn', { day: formatDayOf(guest.invited_at, 'short') });
   return t('guests.upTo', { count: guest.allowance });
 }
 

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import type { ReactNode } from 'react';
-import { formatDay } from '@/domain/dates';
 import { useReviewQueue } from '@/hooks/dresses/useListings';
 import { t } from '@/i18n';
+import { formatDayOf } from '@/store/clock';
 import { ListingRow } from '../dresses/ListingRow';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -21,7 +21,7 @@ export function ReviewQueue(): ReactNode {
           <ListingRow
             listing={listing}
             note={t('selling.moderation.waitingSince', {
-              day: formatDay(listing.submitted_at, 'shortWithYear'),
+              day: formatDayOf(listing.submitted_at, 'shortWithYear'),
             })}
             onPress={() => router.push(`/staff/moderation/${listing.id}`)}
           />

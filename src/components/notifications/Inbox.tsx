@@ -1,12 +1,13 @@
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { dayOf, type Day } from '@/domain/dates';
+import type { Day } from '@/domain/dates';
 import { useInbox, type InboxFilter } from '@/hooks/notifications/useInbox';
 import { useUnread, useUnreadCount } from '@/hooks/notifications/useUnread';
 import { useNow } from '@/hooks/useToday';
 import { t } from '@/i18n';
 import type { InboxEntry } from '@/services/notifications';
+import { dayOf } from '@/store/clock';
 import { markRead } from '@/store/readMarks';
 import type { Task } from '@/types/plan';
 import { dayName } from '../chat/labels';
@@ -42,7 +43,7 @@ export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
     ...dueToday.map((task) => ({ id: task.id, day: today, task })),
     ...(entries ?? []).map((entry) => ({
       id: entry.id,
-      day: dayOf(Date.parse(entry.created_at)),
+      day: dayOf(entry.created_at),
       entry,
     })),
   ];

@@ -3,17 +3,17 @@ import Check from 'lucide-react-native/icons/check';
 import MailX from 'lucide-react-native/icons/mail-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { dayOf, formatTime } from '@/domain/dates';
+import { formatTime } from '@/domain/dates';
 import { isUnread } from '@/domain/inbox';
 import { REMINDER_TIME } from '@/domain/reminders';
 import { t } from '@/i18n';
 import { routeOf } from '@/notifications/kinds';
 import { settleTask } from '@/notifications/reminders';
 import type { InboxEntry } from '@/services/notifications';
+import { dayOf, formatTimeOf } from '@/store/clock';
 import { attempt } from '@/store/feedback';
 import { markRead, useReadMarks } from '@/store/readMarks';
 import type { Task } from '@/types/plan';
-import { clockTime } from '../chat/labels';
 import { Avatar } from '../ui/Avatar';
 import { Chip } from '../ui/Chip';
 import { Photo } from '../ui/Photo';
@@ -24,7 +24,7 @@ import { KIND_ICONS } from './icons';
 /** Today's entries say how old they are. Earlier ones, under their day's label, give the time. */
 function ageOrTime(moment: string, nowMs: number): string {
   const thenMs = Date.parse(moment);
-  if (dayOf(thenMs) < dayOf(nowMs)) return clockTime(moment);
+  if (dayOf(thenMs) < dayOf(nowMs)) return formatTimeOf(moment);
   const minutes = Math.floor((nowMs - thenMs) / 60_000);
   if (minutes < 1) return t('notifications.inbox.age.now');
   return minutes < 60

@@ -1,9 +1,8 @@
-import { useCalendars } from 'expo-localization';
 import { useEffect, type ReactNode } from 'react';
 import { useAsking } from '@/hooks/notifications/useAsking';
 import { useInboxWatch } from '@/hooks/notifications/useInboxWatch';
 import { useBanner } from '@/notifications/banner';
-import { reconcileAll, startNotifications } from '@/notifications/start';
+import { startNotifications } from '@/notifications/start';
 import { useDevice } from '@/store/device';
 import { InAppBanner } from './InAppBanner';
 
@@ -17,8 +16,6 @@ function ForUser(): ReactNode {
 /** Runs notifications for as long as the app is up. Goes after the navigator, and draws over it. */
 export function NotificationHost(): ReactNode {
   const userId = useDevice((device) => device.identity?.id);
-  const [{ timeZone }] = useCalendars();
   useEffect(() => startNotifications(), []);
-  useEffect(() => reconcileAll(), [timeZone]);
   return userId ? <ForUser key={userId} /> : null;
 }

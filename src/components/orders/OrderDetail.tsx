@@ -7,7 +7,6 @@ import Package from 'lucide-react-native/icons/package';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDay } from '@/domain/dates';
 import type { Address } from '@/domain/payments';
 import { formatPhone } from '@/domain/phone';
 import { dotted } from '@/domain/text';
@@ -15,6 +14,7 @@ import { useShopSettings } from '@/hooks/shop/useShop';
 import { useProfile } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
 import { finishPaying } from '@/store/cart';
+import { formatDayOf } from '@/store/clock';
 import { useDevice } from '@/store/device';
 import { attempt } from '@/store/feedback';
 import type { OrderWithRefunds } from '@/types/shop';
@@ -48,18 +48,18 @@ function Progress({ order }: { order: OrderWithRefunds }): ReactNode {
           icon={Check}
           tint="accent"
           title={t('orders.statuses.paid')}
-          caption={formatDay(paid)}
+          caption={formatDayOf(paid)}
         />
       )}
       {status === 'paid' && (
         <Row icon={Package} title={t('orders.packing')} caption={deliveryNote} />
       )}
-      {shipped && <Row icon={Truck} tint="accent" title={title} caption={formatDay(shipped)} />}
+      {shipped && <Row icon={Truck} tint="accent" title={title} caption={formatDayOf(shipped)} />}
       {cancelled && (
         <Row
           icon={CircleX}
           title={title}
-          caption={dotted(formatDay(cancelled), order.cancel_reason)}
+          caption={dotted(formatDayOf(cancelled), order.cancel_reason)}
         />
       )}
       {order.refunds.map((refund) => (

@@ -3,10 +3,10 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { unitsIn } from '@/domain/cart';
-import { formatDay } from '@/domain/dates';
 import { formatMoney } from '@/domain/money';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
+import { formatDayOf } from '@/store/clock';
 import type { Order, OrderStatus, Refund } from '@/types/shop';
 import { LinePhoto } from '../shop/Bill';
 import { Row } from '../ui/Row';
@@ -42,7 +42,7 @@ function Standing({
 export function OrderRow({ order, forStaff }: { order: Order; forStaff?: boolean }): ReactNode {
   const { number, lines, address, status } = order;
   const summary = dotted(
-    formatDay(order.created_at, 'shortWithYear'),
+    formatDayOf(order.created_at, 'shortWithYear'),
     t('orders.items', { count: unitsIn(lines) }),
   );
   return (
@@ -74,7 +74,7 @@ export function RefundRow({ refund, listed }: { refund: Refund; listed?: boolean
       title={listed ? refund.description : t('orders.refund.title')}
       caption={dotted(
         reason && t(`orders.refund.reasons.${reason}`),
-        listed && formatDay(refund.created_at, 'shortWithYear'),
+        listed && formatDayOf(refund.created_at, 'shortWithYear'),
         !orderId && refund.processor_ref,
       )}
       trailing={

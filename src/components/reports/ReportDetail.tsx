@@ -2,9 +2,9 @@ import { router, type Href } from 'expo-router';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { formatDay } from '@/domain/dates';
 import type { FiledReport } from '@/domain/moderation';
 import { t } from '@/i18n';
+import { formatDayOf } from '@/store/clock';
 import { Button, TextButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
@@ -42,7 +42,7 @@ function Standing({ kind, reason, status, takenDown, authorStopped }: FiledRepor
 
 export function ReportDetail({ report }: { report: FiledReport }): ReactNode {
   const place = placeOf(report);
-  const day = formatDay(report.createdAt, 'shortWithYear');
+  const day = formatDayOf(report.createdAt, 'shortWithYear');
   return (
     <Screen title={t('reports.detailTitle')}>
       <Page>

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
-import { formatDay } from '@/domain/dates';
 import type { Evidence, FiledReport } from '@/domain/moderation';
 import { formatMoney } from '@/domain/money';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
-import { clockTime } from '../chat/labels';
+import { formatDayOf, formatTimeOf } from '@/store/clock';
 import { Gallery } from '../gallery/Gallery';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -56,7 +55,7 @@ function ThreadCopy({ title, messages = [] }: Evidence['thread']): ReactNode {
           )}
         >
           <Text variant="caption">
-            {dotted(senderName, formatDay(sentAt, 'short'), clockTime(sentAt))}
+            {dotted(senderName, formatDayOf(sentAt, 'short'), formatTimeOf(sentAt))}
           </Text>
           <Text selectable>{text}</Text>
         </View>

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { dayOf, formatDay } from '@/domain/dates';
 import { t } from '@/i18n';
+import { formatDayOf } from '@/store/clock';
 import { gate } from '@/store/gate';
 import type { Review } from '@/types/directory';
 import { ReportSheet } from '../safety/ReportSheet';
@@ -27,9 +27,7 @@ export function ReviewCard({ review, vendorId }: { review: Review; vendorId: str
         {review.text}
       </Text>
       <View className="flex-row items-center justify-between gap-3">
-        <Text variant="caption">
-          {formatDay(dayOf(Date.parse(review.created_at)), 'monthYear')}
-        </Text>
+        <Text variant="caption">{formatDayOf(review.created_at, 'monthYear')}</Text>
         <Tap
           aria-label={mine ? t('reviews.edit') : t('reviews.reportBy', { name })}
           onPress={() =>

@@ -4,6 +4,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { layOut, pollDelayMs, type Line, type Thread } from '@/domain/chat';
 import { messenger, useChat } from '@/store/chat/outbox';
 import { markRead } from '@/store/chat/threads';
+import { useClock } from '@/store/clock';
 import { useReadingThread } from '../notifications/useReadingThread';
 import type { PagedQuery } from '../usePagedQuery';
 
@@ -15,13 +16,15 @@ export function useThread(id: string): Thread | null | undefined {
 export function useLines(id: string): Line[] {
   const messages = useChat((chat) => chat.conversations[id]?.messages);
   const unsent = useChat((chat) => chat.unsent);
+  const clock = useClock();
   return useMemo(
     () =>
       layOut(
         messages ?? [],
         unsent.filter(({ threadId }) => threadId === id),
+        clock,
       ),
-    [id, messages, unsent],
+    [id, messages, unsent, clock],
   );
 }
 
