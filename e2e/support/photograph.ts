@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { withLargeText } from './largeText';
 
 const PHONE = { width: 390, height: 844 };
 const OTHER_SIZES = { small: { width: 320, height: 568 }, desktop: { width: 1280, height: 800 } };
@@ -13,7 +14,10 @@ async function shoot(page, file) {
   await page.screenshot({ path: `screens/${file}.png` });
 }
 
-/** Saves the screen in light and dark, and holds both to axe. ALL_SIZES=1 adds two more widths. */
+/**
+ * Saves the screen in light and dark, and holds both to axe.
+ * ALL_SIZES=1 adds 200% text and two more widths.
+ */
 export async function photograph(page, name) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
@@ -25,6 +29,7 @@ export async function photograph(page, name) {
     expect.soft(faults, `${name}, ${colorScheme}`).toEqual([]);
   }
   if (!process.env.ALL_SIZES) return;
+  await withLargeText(page, () => shoot(page, `${name}-large-text`));
   for (const [size, viewport] of Object.entries(OTHER_SIZES)) {
     await page.setViewportSize(viewport);
     await shoot(page, `${name}-${size}`);
