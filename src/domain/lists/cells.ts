@@ -9,6 +9,7 @@ import { withoutInvisibles } from './table';
 const QUOTED_LENGTH = 40;
 const SAMPLES = 40;
 const SAMPLE_LENGTH = 120;
+const PHONE_LABEL = /\(?\b(cell|mobile|tel|home|work|whats ?app|digicel|flow)\b[):.]?/gi;
 const NOTHING = /^([-–—?.0]*|n\/?a|no|none|nil|null|unknown|tb[acd]|no (e-?mail|phone|number))$/i;
 
 export function badCell(code: string, cell: string): Problem {
@@ -70,6 +71,14 @@ export function looksLikePhone(cell: string): boolean {
   return /^[+(]*(\d[\s().\-–]*){7,}$/.test(cell);
 }
 
+export function looksLikeContact(cell: string): boolean {
+  return looksLikeEmail(cell) || looksLikePhone(cell);
+}
+
+export function isFigure(cell: string): boolean {
+  return /^(J?\$)?[\d,. ]+( guests| vendors| people)?$/.test(cell);
+}
+
 export function readText(cell: string, maxLength: number): string {
   if (cell.length > maxLength) throw badCell('cell_too_long', cell);
   // Postgres cannot store half a character.
@@ -103,7 +112,10 @@ export function readEmail(cell = ''): string | null {
 
 /** Of two numbers in one cell, the first is the main one. */
 export function readPhone(cell = ''): string | null {
-  const [first = ''] = cell.split(/[/;,\n]| or /);
+  const [first = ''] = cell
+    .replace(PHONE_LABEL, '')
+    .trim()
+    .split(/[/;,\n]| or /);
   // A spreadsheet that took it for a quantity adds ".0".
   return readOptional(
     phone,

@@ -19,6 +19,7 @@ function areRowNumbers(samples: string[]): boolean {
 }
 
 export const GUEST_HEADINGS: HeadingRule[] = [
+  ['title', /^(title|prefix|salutation)$/],
   ['firstName', /^(guests? )?((first|given|christian|fore) ?names?|first|f ?name)$/],
   ['lastName', /^(guests? )?((last|family|sur) ?names?|last|l ?name)$/],
   [
@@ -56,6 +57,7 @@ export const GUEST_HEADINGS: HeadingRule[] = [
   ['allowance', /^(number|num|no)$/, (samples) => areNumbers(samples) && !areRowNumbers(samples)],
   ['adults', /^((number|no) (of )?)?adults$/, areNumbers],
   ['children', /^((number|no) (of )?)?(children|kids)$/, areNumbers],
+  ['childNames', /^child \d(( first)? name)?$|^(childrens?|kids) names$/, areWords],
   [
     'name',
     /^((guests?|invitees?|attendees?|contact|your|display) )?(full ?|first and last )?names?( of (guests?|invitees?)| on (the )?(invitation|envelope))?$/,
@@ -96,6 +98,7 @@ export function guessGuestFields(columns: string[][]): (ListField | null)[] {
   return columns
     .map((samples, index): ListField | null => {
       if (index === name) return isSplit ? 'firstName' : 'name';
+      if (index === name - 1 && areTitles(samples)) return 'title';
       if (index === name + 1 && isSplit) return 'lastName';
       return contents[index] === 'allowance' && samples !== allowances
         ? null

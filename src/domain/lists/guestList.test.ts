@@ -4,7 +4,7 @@ import { lists as listWords } from '../../i18n/en/lists';
 import { answerForm, GUEST_SIDES, guestForm } from '../guests';
 import { guestsAsCsv } from './guestExport';
 import { guestList } from './guestList';
-import { layOut } from './layout';
+import { layOut, withColumnAs } from './layout';
 import { readRows } from './reader';
 import { decodeList } from './table';
 
@@ -38,6 +38,9 @@ test.each([
   'Name,Email,Guest limit,,Name,Email,Guest limit\nZoë Blake,zoe@example.com,2,,Mass Joe,,1',
   "Bride's side,,,Groom's side\nZoë Blake,2,zoe@example.com,Mass Joe,1",
   'Name,Partner first name,Email\nZoë Blake,Dane,zoe@example.com\nMass Joe,,',
+  'Name,,Email,Seats\nFirst,Last,,\nZoë,Blake,zoe@example.com,2\nMass,Joe,,1',
+  'Guests,Adults,Kids\n3,2,1\n\nName,Email,Seats\nZoë Blake,zoe@example.com,2\nMass Joe,,1',
+  'Name,Email,Seats\nTable 1\nZoë Blake,zoe@example.com,2\nMass Joe,,1\n\nAttending,,2\nDeclined,,1',
 ])('one list, however it is kept: %j', (text) => {
   expect(brief(text)).toEqual(['Zoë Blake|zoe@example.com|2', 'Mass Joe|1']);
 });
@@ -58,6 +61,28 @@ test.each([
   ['[05/01/2027, 8:14 PM] Pat: Dane Hill +1', 'Dane Hill|2'],
   ['The Hills - 2 adults, 3 kids', 'The Hills|5'],
   ['The Hills (family of 5)', 'The Hills|5'],
+  ['Bev & Carl', 'Bev & Carl|2'],
+  ['Bev (aunt) and Carl Hill +1', 'Bev (aunt) and Carl Hill|3'],
+  ['Bev + Carl + 2 kids', 'Bev + Carl|4'],
+  ['Bev & Carl & guest', 'Bev & Carl|3'],
+  ['Bev, Carl, and Dee Hill', 'Bev, Carl, and Dee Hill|3'],
+  ['Bev and her parents', 'Bev and her parents|3'],
+  ['Hill, Mr & Mrs', 'Hill, Mr & Mrs|2'],
+  ['Bev n Carl', 'Bev n Carl|2'],
+  ['Bev with Carl', 'Bev with Carl|2'],
+  ['Bev (+ Carl)', 'Bev (+ Carl)|2'],
+  ['Bev +1 (Carl)', 'Bev (Carl)|2'],
+  ['Bev and Carl and their 2 children', 'Bev and Carl|4'],
+  ['Carl, wife and 2 kids', 'Carl, wife|4'],
+  ['Carl & wife & son', 'Carl & wife & son|3'],
+  ['The Hills (four)', 'The Hills|4'],
+  ['4 x Hills', 'Hills|4'],
+  ['Bev & Carl (1)', 'Bev & Carl|1'],
+  ['Dane - friend of Bev and Carl', 'Dane - friend of Bev and Carl|1'],
+  ['Bev & family (5)', 'Bev & family|5'],
+  ['Bev & family', '2 cell_uncounted:Bev & family'],
+  ['Hill, Bev & Carl', '2 cell_uncounted:Hill, Bev & Carl'],
+  ["Bev & Carl's son", "2 cell_uncounted:Bev & Carl's son"],
   ['The Hills x4', 'The Hills|4'],
   ['Hill, Mr & Mrs – 2', 'Hill, Mr & Mrs|2'],
   ['"Tallman" Hill', '"Tallman" Hill|1'],
@@ -101,11 +126,75 @@ test.each([
   expect(brief(text)).toEqual(expected);
 });
 
-test('replies are read as forms and reply cards word them', () => {
-  const { rows } = read(
-    "Name\tWill you attend?\nA\tYes, I'll be there\nB\tDeclines with regret\nC\tNo reply",
-  );
-  expect(rows.map(({ row }) => row.attending)).toEqual([true, false, null]);
+test.each([
+  'Name,Seats\nAnn Lee,2\nRoy,1\n\nCollege crew\nEmail,Guest,Phone\nzoe@example.com,Zoë,',
+  'Name,Seats,Phone,Side\nAnn Lee,2,,\nRoy,1,,\nEmail,Name\nzoe@example.com,Zoë',
+  'Household,Table\nAnn Lee +1,Top\nRoy,Top\n\nFirst name,Surname,Email\nZoë,,zoe@example.com',
+])('each table of a paste is read under its own headings: %j', (text) => {
+  expect(brief(text)).toEqual(['Ann Lee|2', 'Roy|1', 'Zoë|zoe@example.com|1']);
+});
+
+test.each([
+  ['Ann\t555-0101\nRoy\t555-0102', ['Ann|+18765550101|1', 'Roy|+18765550102|1']],
+  ['Ann\t2\nRoy\t1', ['Ann|2', 'Roy|1']],
+  ['Guest list\nAnn +1\nRoy', ['Ann|2', 'Roy|1']],
+  ['Simone & Marcus\nSeagrape Lawn\n17 April\nAttending\t4\nDeclined\t2', []],
+])('people above the first headings are read, and a title is not: %j', (above, people) => {
+  expect(brief(`${above}\n\nName\tSeats\nZoë\t2`)).toEqual([...people, 'Zoë|2']);
+});
+
+test.each([
+  ['Title,First,Last\nMr & Mrs,Dane,Hill\nDr,Ann,Lee', ['Mr & Mrs Dane Hill|2', 'Ann Lee|1']],
+  ['Mr & Mrs\tDane\tHill\nDr\tAnn\tLee', ['Mr & Mrs Dane Hill|2', 'Ann Lee|1']],
+  [
+    'Name,Partner name,Child 1,Child 2\nDane,Bev,Cy,Di\nAnn,,Ed,\nRoy,,,',
+    ['Dane|4', 'Ann|2', 'Roy|1'],
+  ],
+])('each person that a row names has a seat: %j', (text, expected) => {
+  expect(brief(text)).toEqual(expected);
+});
+
+test.each(['555-0101 (WhatsApp)', 'Cell: 555-0101'])('%j is a phone number', (cell) => {
+  expect(brief(`Name,Phone\nAnn,${cell}`)).toEqual(['Ann|+18765550101|1']);
+});
+
+test('a row of words that could be headings is still a row', () => {
+  const rows = ['Guest,,,Attending,', 'Pat,Family,Email,Confirmed,', 'Roy,,,,2'];
+  expect(brief(['Name,Group,Sent by,RSVP,Seats', ...rows].join('\n'))).toEqual([
+    'Guest|1',
+    'Pat|1',
+    'Roy|2',
+  ]);
+});
+
+test("changing how one table's column is read leaves the other table alone", () => {
+  const kind = guestList();
+  const layout = layOut(kind, 'Name,Notes\nAnn,Miss Ann\nGuest,Seats\nRoy,2');
+  const { rows } = readRows(kind, withColumnAs(layout, 1, 'name'));
+  expect(rows.map(({ row }) => row.name)).toEqual(['Miss Ann', 'Roy']);
+});
+
+test('those who declined may be listed with no seats, and a couple is not counted twice', () => {
+  const rows = ['Ann,0,,No', 'Bev & Carl,0,,Declined', 'Mr & Mrs Hill,,Yes,', 'Roy,0,,Yes'];
+  expect(brief(['Name,Seats,Plus one,RSVP', ...rows].join('\n'))).toEqual([
+    'Ann|1',
+    'Bev & Carl|2',
+    'Mr & Mrs Hill|2',
+    '5 cell_allowance:0',
+  ]);
+});
+
+test.each([
+  "Name\tWill you attend?\nA\tYes, I'll be there\nB\tDeclines with regret\nC\tNo reply",
+  'Name\tRSVP\nA\t✔️\nB\tNo, sorry\nC\tNot yet',
+  'Name\tRSVP\nA\t✅ Yes\nB\tUnable to attend\nC\t',
+  'A - confirmed\nB (not coming)\nC',
+])('replies are read as people word them: %j', (text) => {
+  expect(read(text).rows.map(({ row }) => [row.name, row.attending])).toEqual([
+    ['A', true],
+    ['B', false],
+    ['C', null],
+  ]);
 });
 
 test('a guest is already there only if name and email both match', () => {

@@ -1,5 +1,5 @@
 import { MAX_GUESTS, type GuestSide } from '../guests';
-import { MAX_ALLOWANCE, MAX_DIETARY_LENGTH } from '../invitation';
+import { MAX_DIETARY_LENGTH } from '../invitation';
 import {
   badCell,
   looksLikeEmail,
@@ -9,19 +9,18 @@ import {
   readName,
   readPhone,
   readText,
-  saysNothing,
   wordsOf,
 } from './cells';
 import { guessGuestFields, GUEST_HEADINGS } from './guestColumns';
 import { readNote, regroupNotes } from './guestNotes';
+import { readAllowance, readCount } from './guestSeats';
 import { GUEST_FIELDS, type Cells, type ListKind } from './kind';
 
-const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten'.split(' ');
 const PLAIN_NAME = /^(?!.*\b(plus|and|with)\b)[\p{L} .'’]*$/iu;
 const YES =
   /^(y|yes( (please|i|ill|we|well)\b.*)?|true|attending|coming|going|(joyfully )?accept(ed|s)?( with pleasure)?|confirmed|will attend)$/;
 const NO =
-  /^(n|no|false|(regretfully )?declin(ed?|es|ing)( with regrets?)?|regrets|not (attending|coming|going)|will not attend|(sorry )?cant (come|make it))$/;
+  /^(n|no( (sorry|i|we)\b.*)?|false|(regretfully )?declin(ed?|es|ing)( with regrets?)?|regrets|not (attending|coming|going)|will not attend|(sorry )?((i|we) )?(cant|cannot|unable to) (come|attend|make it))$/;
 
 export interface ListedGuest {
   name: string;
@@ -61,42 +60,10 @@ function readSide(cell: string, { partnerNames, bride }: Couple): GuestSide {
   return isA ? 'partnerA' : 'partnerB';
 }
 
-function readCount(cell = ''): number | null {
-  if (cell !== '0' && saysNothing(cell)) return null;
-  const [, digits] =
-    /^(\d{1,4})(?:[.,]00?)?(?: (?:people|persons?|guests?|seats?|pax))?$/i.exec(cell) ?? [];
-  const count = digits ? Number(digits) : NUMBER_WORDS.indexOf(cell.toLowerCase());
-  if (count < 0) throw badCell('cell_count', cell);
-  return count;
-}
-
-/** The column holds a count, a yes or no, or the companion's name. */
-function readCompanions(cell = ''): number {
-  if (/\?|^(maybe|perhaps|possibly|not sure|unsure|pending|tb[acd])$/i.test(cell))
-    throw badCell('cell_plus_one', cell);
-  if (saysNothing(cell) || /^(n|false|declined|not? .*|[✗✘❌☐])$/i.test(cell)) return 0;
-  const count = cell.replace(/^(\+|plus) ?/i, '');
-  return /^-?\d/.test(count) || NUMBER_WORDS.includes(count.toLowerCase())
-    ? (readCount(count) ?? 0)
-    : 1;
-}
-
-function readAllowance({ allowance, adults, plusOne, children }: Cells, least: number): number {
-  const stated = allowance?.startsWith('+') ? 1 + readCompanions(allowance) : readCount(allowance);
-  const seats =
-    stated ??
-    Math.max(
-      least,
-      (readCount(adults) ?? 1 + readCompanions(plusOne)) + (readCount(children) ?? 0),
-    );
-  if (seats < 1 || seats > MAX_ALLOWANCE) throw badCell('cell_allowance', String(seats));
-  return seats;
-}
-
 /** Anything short of a yes or a no, such as "Maybe" or "Invited", is no reply yet. */
 function readAttending(reply: string | undefined, party: number | null): boolean | null {
   if (reply === undefined) return party ? true : null;
-  const said = wordsOf(reply);
+  const said = wordsOf(reply) || reply.replace(/^[✓✔✅☑].?$/, 'yes').replace(/^[✗✘❌]$/, 'no');
   return YES.test(said) || (NO.test(said) ? false : null);
 }
 
@@ -113,7 +80,9 @@ function fullName({ name = '', firstName, lastName = '' }: Cells): string {
 
 /** The row with what was jotted beside the name, or put in the other contact column, in its place. */
 function sorted(cells: Cells, headings: Cells): Cells {
-  const name = fullName(cells);
+  // A title is dropped, unless it brings a second person: "Mr & Mrs".
+  const pair = /&| and /.test(cells.title ?? '') ? `${cells.title} ` : '';
+  const name = pair + fullName(cells);
   // A table that counts seats has no need of "+1", so its names stand as written.
   const isCounted = cells.allowance && headings.allowance;
   const note = isCounted || PLAIN_NAME.test(name) ? { name } : readNote(name);
@@ -128,6 +97,7 @@ function sorted(cells: Cells, headings: Cells): Cells {
     plusOne: cells.plusOne || note.plusOne,
     adults: cells.adults || note.adults,
     children: cells.children || note.children,
+    reply: cells.reply || (note.reply ?? cells.reply),
   };
 }
 
@@ -135,7 +105,7 @@ function readGuest(cells: Cells, couple: Couple): ListedGuest {
   const name = readName(cells.name ?? '');
   const party = readCount(cells.party);
   const attending = readAttending(cells.reply, party);
-  const allowance = readAllowance(cells, party || 1);
+  const allowance = readAllowance({ ...cells, name }, attending, party);
   const party_count = attending ? party || allowance : 0;
   if (party_count > allowance) throw badCell('cell_party', String(party_count));
   return {

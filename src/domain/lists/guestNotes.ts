@@ -27,12 +27,14 @@ const UNSURE_PLUS_ONE =
 const PLUS_SOME =
   /(?:\+|\bplus\b)[ -]?(?![17][ .-]?(?:\(\d{3}\)|\d{3})(?:[ .-]?\d){7})(\d|\d\d(?![ .-]?[\d(])|one|two|three|four)\b(?: (?:guests?|adults?|kids?|child|children|more))?/i;
 const PLUS_SOMEONE =
-  /(?:[+&]|\b(?:and|plus|with|w\/)) ?(?:a )?(guest|partner|date|wife|husband|spouse)(?= ?(?:$|[^\w ]))/i;
+  /(?:[+&]|\b(?:and|plus|with|w\/)) ?(?:a )?(guest|partner|date|wife|husband|spouse)(?= ?(?:$|[^\w &]))/i;
 const PARTY =
-  /[([](\d{1,3})[)\]]|(?:\bx|×|\b(?:party|table|family|group) of) ?(\d{1,3})\b|\b(\d{1,3}) (?:people|persons?|ppl|pax|guests?|seats?)\b|(?:[,;:=]| [-–—]) ?(\d{1,3})(?= ?(?:[,;]|$))/i;
+  /[([](\d{1,3}|two|three|four|five|six)[)\]]|^(\d{1,2}) ?[x×] |(?:\bx|×|\b(?:party|table|family|group) of) ?(\d{1,3})\b|\b(\d{1,3}) (?:people|persons?|ppl|pax|guests?|seats?)\b|(?:[,;:=]| [-–—]) ?(\d{1,3})(?= ?(?:[,;]|$))/i;
 const LAST_COUNT = / \d{1,2}$/;
 const ADULTS = /\b(\d{1,2}) adults?\b/i;
-const CHILDREN = /(?:(?:[+&]|\b(?:and|plus|with)) ?)?\b(\d{1,2}) (?:kids?|child|children)\b/i;
+const CHILDREN =
+  /(?:(?:[+&]|\b(?:and|plus|with)) ?(?:(?:their|his|her) )?)?\b(\d{1,2}) (?:kids?|child|children)\b/i;
+const REPLY = /(?:[(,:]| [-–—]) ?(confirmed|declined|(?:not )?(?:coming|attending))\)?$/i;
 const MISTYPED_EMAIL = /@|\.(?:com|net|org|edu|jm|uk)\b/i;
 
 /** Takes the details out of a line, and leaves the name. */
@@ -53,11 +55,12 @@ export function readNote(note: string): Cells {
 
   if (UNSURE_PLUS_ONE.test(rest)) throw badCell('cell_plus_one', rest);
 
+  const reply = take(REPLY);
   const email = take(EMAIL);
   const children = take(CHILDREN);
   const plusSome = take(PLUS_SOME);
   const phone = take(PHONE);
-  const plusOne = plusSome ?? take(PLUS_SOMEONE);
+  const plusOne = plusSome ?? (take(PLUS_SOMEONE) && '1');
   const adults = take(ADULTS);
   const allowance = take(PARTY);
   const parts = rest
@@ -73,7 +76,16 @@ export function readNote(note: string): Cells {
   }
   const fullNames = parts.filter((part) => /^\p{Lu}\S* \p{Lu}/u.test(part));
   if (fullNames.length > 2) throw new Problem('row_several_guests');
-  return { name: parts.join(', '), email, phone, plusOne, adults, children, allowance };
+  return {
+    name: parts.join(', ').replace(', (', ' ('),
+    email,
+    phone,
+    plusOne,
+    adults,
+    children,
+    allowance,
+    reply,
+  };
 }
 
 const CONTENTS: [ListField, (cell: string) => boolean][] = [

@@ -1,6 +1,7 @@
 /** What a column can be read as. */
 export const GUEST_FIELDS = [
   'name',
+  'title',
   'firstName',
   'lastName',
   'email',
@@ -10,6 +11,7 @@ export const GUEST_FIELDS = [
   'plusOne',
   'adults',
   'children',
+  'childNames',
   'reply',
   'party',
   'dietary',
@@ -32,6 +34,10 @@ export const VENDOR_FIELDS = [
 ] as const;
 
 export type ListField = (typeof GUEST_FIELDS | typeof VENDOR_FIELDS)[number];
+
+export function isNameField(field: ListField | null): boolean {
+  return field === 'name' || field === 'firstName' || field === 'lastName';
+}
 
 /** A row's text by field. A field with no column is missing; a blank cell is empty. */
 export type Cells = Partial<Record<ListField, string>>;

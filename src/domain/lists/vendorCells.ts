@@ -53,7 +53,7 @@ export function readPrice(cell: string, heading = ''): number | null {
 export function readPriceRange(cell: string, heading?: string): (number | null)[] {
   if (saysNothing(cell)) return [null, null];
   const range = readText(oneLine(cell), 80).replace(
-    /^(from|starting (at|from)) |\+$| and up$/gi,
+    /^(from|start(s|ing) (at|from)) |\+$| (and|&) up$/gi,
     '',
   );
   const [, upTo] = /^(?:up to|under|max) (.+)/i.exec(range) ?? [];

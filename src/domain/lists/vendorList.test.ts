@@ -52,6 +52,8 @@ test.each([
     { category: 'minister', price_min_jmd: null, price_max_jmd: 30_000 },
   ],
   ['Hair & Make-up,Lucea,On request', { category: 'makeup', price_min_jmd: null }],
+  ['DJ,Lucea,Starts at 40k', { price_min_jmd: 40_000 }],
+  ['DJ,Lucea,40K & up', { price_min_jmd: 40_000 }],
   ['Cakes & Catering,Lucea,', 'cell_two_categories'],
   ['Fireworks,Lucea,', 'cell_category'],
   ['DJ,Negril,', 'cell_two_parishes'],
@@ -65,6 +67,16 @@ test.each([
 
 test('prices under a heading in another currency are refused', () => {
   expect(read('Name,Category,Parish,Price from (USD)\nOne Drop,DJ,Hanover,500')).toEqual([
+    'cell_amount_foreign',
+  ]);
+});
+
+test('a second table has its own currency, and clears nothing that it has no column for', () => {
+  const known = [{ name: 'Two Step', parish: 'Hanover' }];
+  const first = 'Name,Category,Parish,Price from,Phone\nOne Drop,DJ,Hanover,40k,555-0101';
+  const second = 'Parish,Name,Price from (USD)\nHanover,Two Step,\nHanover,two step,500';
+  expect(read(`${first}\n\n${second}`, known).slice(1)).toEqual([
+    { name: 'Two Step', parish: 'Hanover', price_min_jmd: null },
     'cell_amount_foreign',
   ]);
 });

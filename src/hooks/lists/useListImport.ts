@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import type { ListField, ListKind } from '@/domain/lists/kind';
-import { layOut, type Layout } from '@/domain/lists/layout';
+import { layOut, withColumnAs, type Layout } from '@/domain/lists/layout';
 import { readRows, type Reading } from '@/domain/lists/reader';
 import { pickList } from '@/store/lists';
 
@@ -51,14 +51,7 @@ export function useListImport<Row>(kind: ListKind<Row>): ListImport<Row> {
         ...reading,
         unticked,
         tick: (key, ticked) => setUnticked((others) => ({ ...others, [key]: !ticked })),
-        readColumnAs: (chosen, field) =>
-          setLayout({
-            ...layout,
-            columns: layout.columns.map((column, index) => {
-              if (index === chosen) return { ...column, field };
-              return column.field === field ? { ...column, field: null } : column;
-            }),
-          }),
+        readColumnAs: (column, field) => setLayout(withColumnAs(layout, column, field)),
       },
     readPasted: (text) => read(() => text),
     readFile: () => read(() => pickList(kind.maxMegabytes)),

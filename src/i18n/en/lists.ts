@@ -11,6 +11,7 @@ export const lists = {
   noNames: 'Tap the column that holds the names, and choose Name.',
   fields: {
     name: 'Name',
+    title: 'Title',
     firstName: 'First name',
     lastName: 'Last name',
     email: 'Email',
@@ -20,6 +21,7 @@ export const lists = {
     plusOne: 'Plus one',
     adults: 'Adults',
     children: 'Children',
+    childNames: "Children's names",
     reply: 'Reply',
     party: 'Number attending',
     dietary: 'Dietary note',
@@ -114,6 +116,7 @@ export const lists = {
     cell_stray_number:
       "The number in “{{value}}” isn't a phone number or a count that we can read.",
     cell_count: "“{{value}}” isn't a number of people.",
+    cell_uncounted: "“{{value}}” doesn't say how many people it is. Add the number, like (4).",
     cell_plus_one: "“{{value}}” doesn't settle whether they have a plus one. Write yes or no.",
     cell_allowance: 'An allowance is from 1 to 10 people, not {{value}}.',
     cell_party: 'A party of {{value}} is bigger than their allowance.',
