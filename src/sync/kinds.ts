@@ -125,6 +125,7 @@ export const storedChange = z.object({
   recordId: z.string(),
   fields: z.object({}).nullable(),
   editedMs: z.number(),
+  clock: z.optional(z.object({ readMs: z.number(), offsetMs: z.number(), syncedMs: z.number() })),
 });
 
 export function kindOf(name: string): Kind {

@@ -54,12 +54,22 @@ export class Outbox<Entry extends { id: string }> {
       };
     });
     try {
-      await this.disk.setItems(added.map(({ key, entry }) => [key, JSON.stringify(entry)]));
+      await this.write(added);
     } catch (error) {
       await this.disk.removeItems(added.map(({ key }) => key));
       throw error;
     }
     this.stored = [...this.stored, ...added];
+  }
+
+  /** Puts each in the place of the entry that has its id. */
+  replace(entries: Entry[]): Promise<void> {
+    const byId = new Map(entries.map((entry) => [entry.id, entry]));
+    this.stored = this.stored.map(({ key, entry }) => ({
+      key,
+      entry: byId.get(entry.id) ?? entry,
+    }));
+    return this.write(this.stored.filter(({ entry }) => byId.has(entry.id)));
   }
 
   /** Takes entries out at once, and off the disk once `resultSaved` has resolved. */
@@ -76,5 +86,9 @@ export class Outbox<Entry extends { id: string }> {
       this.lingering.push(...keys);
       throw error;
     }
+  }
+
+  private write(stored: typeof this.stored): Promise<void> {
+    return this.disk.setItems(stored.map(({ key, entry }) => [key, JSON.stringify(entry)]));
   }
 }

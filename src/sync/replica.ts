@@ -1,6 +1,7 @@
 import { Problem } from '@/domain/problem';
 import type { UserDisk } from '@/lib/userDisk';
 import type { Change, PlanTables, SyncReply, SyncRequest } from '@/types/plan';
+import { LONGEST_ROUND_TRIP_MS, needTimeCheck, retimed } from './editTimes';
 import { kindOf, storedChange, type Fields, type KindName } from './kinds';
 import { Outbox } from './outbox';
 import { pushAll } from './push';
@@ -10,11 +11,10 @@ import {
   loadSnapshot,
   saveSnapshot,
   type Refusal,
+  type ServerTime,
   type Snapshot,
 } from './snapshot';
 import { clearOf, currentId, rowsIn, twinAmong, withPending, withPulled, type Row } from './tables';
-
-const LONGEST_ROUND_TRIP_MS = 30_000;
 
 type Settle = (choice: 'send' | 'undo') => Promise<void>;
 
@@ -135,35 +135,48 @@ export class Replica {
   }
 
   /** Pushes all that is waiting and pulls what is new. If it throws, the changes are still kept. */
-  readonly sync = serialised(() =>
-    pushAll({
+  readonly sync = serialised(async () => {
+    await this.checkEditTimes();
+    await pushAll({
       sendable: (stuck) => this.sendable(stuck),
-      send: (changes) => this.send(changes),
+      send: async (changes) =>
+        this.accept(changes, await this.ask(changes, this.snapshot.revision)),
       refuse: (change, reason) => this.refuse(change, reason),
-    }),
-  );
+    });
+  });
 
-  private async send(changes: Change[]): Promise<void> {
+  private async ask(changes: Change[], since: number): Promise<SyncReply & ServerTime> {
     const { disk, exchange, now } = this.world;
     const askedMs = now();
-    const reply = await exchange({ owner: disk.userId, since: this.snapshot.revision, changes });
-    // A reply that waited while the app was suspended no longer tells the time.
+    const reply = await exchange({
+      owner: disk.userId,
+      since,
+      changes: changes.map((change) => ({ ...change, clock: undefined })),
+    });
     const isStale = now() - askedMs > LONGEST_ROUND_TRIP_MS;
     const clockOffsetMs = isStale ? this.snapshot.clockOffsetMs : reply.serverMs - now();
-    await this.accept(changes, reply, clockOffsetMs);
+    return { ...reply, clockOffsetMs };
+  }
+
+  private async checkEditTimes(): Promise<void> {
+    if (!needTimeCheck(this.outbox.entries, this.world.now() + this.snapshot.clockOffsetMs)) return;
+    // Pushes and pulls nothing, so it only asks the time.
+    const { serverMs, clockOffsetMs } = await this.ask([], Number.MAX_SAFE_INTEGER);
+    await this.inTurn(async () => {
+      this.snapshot = { ...this.snapshot, serverMs, clockOffsetMs };
+      const mended = retimed(this.outbox.entries, serverMs, clockOffsetMs);
+      // On a full disk they are still sent as mended.
+      await this.outbox.replace(mended).catch(() => undefined);
+      this.publish();
+    });
   }
 
   private refuse(change: Change, reason: string): Promise<void> {
-    const { revision, clockOffsetMs } = this.snapshot;
     const verdicts = [{ id: change.id, outcome: 'refused' as const, reason }];
-    return this.accept([change], { verdicts, rows: {}, deletions: [], revision }, clockOffsetMs);
+    return this.accept([change], { ...this.snapshot, verdicts, rows: {}, deletions: [] });
   }
 
-  private async accept(
-    sent: Change[],
-    reply: Omit<SyncReply, 'serverMs'>,
-    clockOffsetMs: number,
-  ): Promise<void> {
+  private async accept(sent: Change[], reply: SyncReply & ServerTime): Promise<void> {
     const refused = reply.verdicts
       .filter(
         ({ outcome, id }) =>
@@ -178,7 +191,8 @@ export class Replica {
       {
         tables: withPulled(this.snapshot.tables, reply),
         revision: reply.revision,
-        clockOffsetMs,
+        serverMs: reply.serverMs,
+        clockOffsetMs: reply.clockOffsetMs,
         refusals: refused.length ? [...this.snapshot.refusals, ...refused] : this.snapshot.refusals,
       },
       [...Object.values(reply.rows).flat(), ...reply.deletions].map(({ id }) => id),
@@ -194,13 +208,16 @@ export class Replica {
   private change(kind: KindName, recordId: string, row: Row | null): Change {
     const { columns, stamp } = kindOf(kind);
     const seenMs = Number(this.rowOf(kind, recordId)?.[stamp] ?? 0);
+    const { clockOffsetMs: offsetMs, serverMs: syncedMs } = this.snapshot;
+    const readMs = this.world.now();
     return {
       id: this.world.newId(),
       kind,
       recordId,
       fields: row && Object.fromEntries(columns.map((column) => [column, row[column] ?? null])),
       // An edit always comes after the version that it was made from, whatever the clocks say.
-      editedMs: Math.max(this.world.now() + this.snapshot.clockOffsetMs, seenMs + 1),
+      editedMs: Math.max(readMs + offsetMs, seenMs + 1),
+      clock: { readMs, offsetMs, syncedMs },
     };
   }
 

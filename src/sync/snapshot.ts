@@ -10,19 +10,30 @@ export interface Refusal {
   reason: string;
 }
 
-/** The plan as the server last reported it. */
-export interface Snapshot {
-  tables: PlanTables;
-  revision: number;
+export interface ServerTime {
+  /** The server's clock when it answered. */
+  serverMs: number;
   /** What to add to the device's clock to get the server's. */
   clockOffsetMs: number;
+}
+
+/** The plan as the server last reported it. */
+export interface Snapshot extends ServerTime {
+  tables: PlanTables;
+  revision: number;
   refusals: Refusal[];
 }
 
 type Head = Omit<Snapshot, 'tables'>;
 type Shard = Record<string, Record<string, Row>>;
 
-export const EMPTY_SNAPSHOT: Snapshot = { tables: {}, revision: 0, clockOffsetMs: 0, refusals: [] };
+export const EMPTY_SNAPSHOT: Snapshot = {
+  tables: {},
+  revision: 0,
+  serverMs: 0,
+  clockOffsetMs: 0,
+  refusals: [],
+};
 
 const HEAD_KEY = 'plan:head';
 const SHARD_FOLDER = 'plan:rows:';
@@ -32,6 +43,7 @@ const SHARD_NAMES = [...'0123456789abcdef'];
 
 const storedHead = z.object({
   revision: z.int().nonnegative(),
+  serverMs: z.int(),
   clockOffsetMs: z.int(),
   refusals: z.array(z.object({ id: z.string(), label: z.string().nullable(), reason: z.string() })),
 });
@@ -68,8 +80,8 @@ export async function loadSnapshot(
   }
 }
 
-function headOf({ revision, clockOffsetMs, refusals }: Snapshot): string {
-  return JSON.stringify({ revision, clockOffsetMs, refusals } satisfies Head);
+function headOf({ revision, serverMs, clockOffsetMs, refusals }: Snapshot): string {
+  return JSON.stringify({ revision, serverMs, clockOffsetMs, refusals } satisfies Head);
 }
 
 export async function saveSnapshot(

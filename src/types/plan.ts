@@ -47,6 +47,8 @@ export type Change = {
   /** Null deletes the record. */
   fields: Record<string, Json> | null;
   editedMs: number;
+  /** What `editedMs` came from: the device's clock, and its error and the time at the last sync. */
+  clock?: { readMs: number; offsetMs: number; syncedMs: number };
   /** On the change that makes its record. */
   isNew?: true;
 };

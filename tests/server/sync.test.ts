@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { PARISHES } from '@/domain/parishes';
 import { KINDS } from '@/sync/kinds';
 import { addGuest, invoke, newCouple, sql } from '../support/backend';
@@ -40,18 +39,60 @@ test('a change whose reply was lost is sent again after a restart, and changes n
   expect(restarted.view.waiting).toBe(0);
 });
 
+/** A phone that last synced `hours` ago, and on which it is still that time. */
+async function offlineSince(couple, hours, errorHours = 0) {
+  let agoMs = hours * HOUR_MS;
+  const device = await syncedDevice(couple, {
+    skewMs: errorHours * HOUR_MS - agoMs,
+    wire: (send) => send().then((reply) => ({ ...reply, serverMs: reply.serverMs - agoMs })),
+  });
+  device.wait = (more) => {
+    agoMs -= more * HOUR_MS;
+    device.skewMs += more * HOUR_MS;
+  };
+  return device;
+}
+
+const editedHoursAgo = (hours, id, name) =>
+  sql`update guests set name = ${name}, edited_ms = ${Date.now() - hours * HOUR_MS} where id = ${id}`;
+
 test('the later edit wins, whichever arrives first and however wrong the clocks', async () => {
   const couple = await newCouple();
   const { id } = await addGuest(couple);
-  const fast = await syncedDevice(couple, { skewMs: 5 * HOUR_MS });
-  const slow = await syncedDevice(couple, { skewMs: -5 * HOUR_MS });
+  await editedHoursAgo(9, id, 'First');
+  const [fast, slow] = [await offlineSince(couple, 2, 5), await offlineSince(couple, 1, -5)];
   await fast.replica.update('guest', id, { name: 'Earlier' });
-  await sleep(1500);
   await slow.replica.update('guest', id, { name: 'Later' });
+  fast.wait(2);
+  slow.wait(1);
   await slow.replica.sync();
   await fast.replica.sync();
   expect(fast.rows('guests')).toMatchObject([{ name: 'Later' }]);
 });
+
+test.each([-24 * 365, -3, 12, 24 * 365])(
+  'edits keep their true times when the clock is reset by %d hours while offline',
+  async (hours) => {
+    const couple = await newCouple();
+    const [won, lost, early] = await Promise.all([1, 2, 3].map(() => addGuest(couple)));
+    for (const { id } of [won, lost, early]) await editedHoursAgo(9, id, 'First');
+    const phone = await offlineSince(couple, 6);
+    phone.wait(1);
+    await phone.replica.update('guest', early.id, { name: 'Ours' });
+    phone.wait(1);
+    phone.skewMs += hours * HOUR_MS;
+    await phone.replica.update('guest', won.id, { name: 'Ours, mistyped' });
+    for (const { id } of [won, lost]) await phone.replica.update('guest', id, { name: 'Ours' });
+    phone.wait(4);
+    await editedHoursAgo(5.5, early.id, 'Theirs');
+    await editedHoursAgo(4.5, won.id, 'Theirs');
+    await editedHoursAgo(3.5, lost.id, 'Theirs');
+
+    const { view } = await syncedDevice(couple, { storage: phone.storage, skewMs: phone.skewMs });
+    const names = [early, won, lost].map(({ id }) => view.tables.guests[id].name);
+    expect(names).toEqual(['Ours', 'Ours', 'Theirs']);
+  },
+);
 
 test("a stale edit keeps a guest's answer, and a refused one rolls back without blocking the next", async () => {
   const couple = await newCouple();
@@ -150,14 +191,17 @@ test('a record deleted twice comes back with one Undo', async () => {
 test('a reply read after an hour in the background does not backdate the next edit', async () => {
   const couple = await newCouple();
   const { id } = await addGuest(couple);
-  const now = jest.spyOn(Date, 'now');
   const sleeper = await startDevice(couple, {
-    wire: (send) => send().then((reply) => ({ ...reply, serverMs: reply.serverMs - HOUR_MS })),
+    skewMs: -HOUR_MS,
+    wire: async (send) => {
+      const reply = await send();
+      const serverMs = reply.serverMs + sleeper.skewMs;
+      sleeper.skewMs = 0;
+      return { ...reply, serverMs };
+    },
   });
-  now.mockReturnValueOnce(Date.now() - HOUR_MS);
   await sleeper.replica.sync();
-  now.mockRestore();
-  await sql`update guests set name = 'Earlier', edited_ms = ${Date.now() - 60_000} where id = ${id}`;
+  await editedHoursAgo(0.5, id, 'Earlier');
 
   await sleeper.replica.update('guest', id, { name: 'Later' });
   await sleeper.replica.sync();

@@ -9,11 +9,15 @@ export async function startDevice(
   account,
   { storage = new MemoryStorage(), skewMs = 0, wire = (send) => send() } = {},
 ) {
-  const device = { storage, rows: (table) => Object.values(device.view.tables[table] ?? {}) };
+  const device = {
+    storage,
+    skewMs,
+    rows: (table) => Object.values(device.view.tables[table] ?? {}),
+  };
   device.replica = new Replica({
     disk: new UserDisk(storage, account.id),
     exchange: (request) => wire(() => dataOf(account.api.rpc('sync_plan', request)), request),
-    now: () => Date.now() + skewMs,
+    now: () => Date.now() + device.skewMs,
     newId: () => randomUUID(),
     onView: (view) => (device.view = view),
   });
