@@ -3,7 +3,7 @@ import { requiredText } from './fields';
 
 export const STARS = [1, 2, 3, 4, 5];
 
-export const reviewSchema = z.object({
+export const reviewForm = z.object({
   rating: z.literal(STARS, 'rating_required'),
   // Counted as Postgres counts, where an emoji is one character.
   text: requiredText(1000, 'review_too_short').refine(
@@ -12,4 +12,4 @@ export const reviewSchema = z.object({
   ),
 });
 
-export type ReviewAnswers = z.infer<typeof reviewSchema>;
+export type ReviewAnswers = z.infer<typeof reviewForm>;

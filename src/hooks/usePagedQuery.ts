@@ -5,7 +5,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import type { keptOffline } from '@/lib/queryClient';
-import type { PageRequest } from '@/types/catalogue';
+import type { PageRequest } from '@/services/paging';
 
 export interface PagedQuery<Item> {
   /** Every page so far. When the key changes, the old items stay until the new ones come. */

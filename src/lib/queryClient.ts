@@ -20,6 +20,11 @@ export const queryClient = new QueryClient({
 /** Spread into the options of a small query that should still show after a restart offline. */
 export const keptOffline = { meta: { keptOffline: true }, gcTime: KEPT_FOR_MS };
 
+/** For a change that can show on many screens. Signed links stay, or each photo would reload. */
+export function refreshEverything(): Promise<void> {
+  return queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'photo' });
+}
+
 /** Gives the function that stops it. */
 export function keepQueriesOn(disk: UserDisk): () => void {
   const [stop, restored] = persistQueryClient({

@@ -29,6 +29,20 @@ export class UserDisk {
     return entry?.[1] ?? null;
   }
 
+  /** For what the app can do without. Undefined if it is missing, unreadable or not of that shape. */
+  async getJson<Value>(
+    key: string,
+    shape: { parse: (value: unknown) => unknown },
+  ): Promise<Value | undefined> {
+    try {
+      const value: unknown = JSON.parse((await this.getItem(key)) ?? '');
+      shape.parse(value);
+      return value as Value;
+    } catch {
+      return undefined;
+    }
+  }
+
   /** The entries whose keys start with `folder`, in key order. */
   async list(folder: string): Promise<[key: string, value: string][]> {
     const keys = (await this.keys()).filter((key) => key.startsWith(folder)).sort();

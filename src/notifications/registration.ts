@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { getCalendars } from 'expo-localization';
 import { Platform } from 'react-native';
+import { serialised } from '@/lib/turns';
 import { registerPushToken, revokePushToken } from '@/services/notifications';
 import { requireOnline } from '@/store/connection';
 import { useDevice } from '@/store/device';
-import { serialised } from '@/sync/serialised';
 import { adapter } from './adapter';
 import { usePermission, usePushMemory } from './state';
 

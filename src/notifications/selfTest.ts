@@ -1,6 +1,5 @@
 import { Problem } from '@/domain/problem';
-import { callFunction } from '@/services/api';
-import { fetchTestOutcome, queueTestPush } from '@/services/notifications';
+import { fetchTestOutcome, queueTestPush, sendDuePushes } from '@/services/notifications';
 import { requireOnline } from '@/store/connection';
 import { syncPlan } from '@/store/plan';
 import { adapter } from './adapter';
@@ -41,7 +40,7 @@ export async function sendTestPush(onStep: (step: TestStep) => void): Promise<vo
   forgetToken();
   await Promise.all([reconcileRegistration(), syncPlan()]);
   const event = await queueTestPush(token);
-  await callFunction('push-send', {});
+  await sendDuePushes();
   const taken = await didExpoTake(event);
 
   onStep('expo');

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { PUSH_KINDS } from '@/domain/push';
-import { sendMessage } from '@/store/chat/outbox';
+import { sendMessage } from '@/store/chat/messages';
 import { checkForChanges } from '@/store/heartbeat';
 import { markRead } from '@/store/readMarks';
 import { dismissBanner } from './banner';

@@ -1,9 +1,9 @@
 import { trayKey } from '@/domain/push';
+import { serialised } from '@/lib/turns';
 import { fetchUnreadTargets } from '@/services/notifications';
 import { useAttention } from '@/store/attention';
 import { useConnection } from '@/store/connection';
 import { useDevice } from '@/store/device';
-import { serialised } from '@/sync/serialised';
 import { adapter } from './adapter';
 import { ownPayload } from './kinds';
 import { currentTasks } from './reminders';

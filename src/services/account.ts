@@ -1,5 +1,6 @@
 import { supabase } from '@/lib/supabase';
-import { callFunction, dataOf } from './api';
+import { callFunction } from './callFunction';
+import { dataOf } from './dataOf';
 
 export async function deleteAccountOnServer(account: string): Promise<void> {
   await callFunction('delete-account', { account });

@@ -1,6 +1,7 @@
 import type { Conversation, EndedThread, Thread, UnsentMessage } from '@/domain/chat';
 import { supabase } from '@/lib/supabase';
-import { callFunction, dataOf } from './api';
+import { dataOf } from './dataOf';
+import { hurryPushes } from './notifications';
 
 export type ThreadListName = 'my_threads' | 'staff_threads';
 
@@ -28,8 +29,7 @@ export async function storeMessage(
   const stored: unknown = await dataOf(
     supabase().rpc('send_message', { ...message, sender, after }),
   );
-  // If this call is lost, the minute sweep sends the push.
-  callFunction('push-send', {}).catch(() => undefined);
+  hurryPushes();
   return stored as Conversation;
 }
 

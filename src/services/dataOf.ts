@@ -1,5 +1,5 @@
 import type { PostgrestSingleResponse } from '@supabase/supabase-js';
-import { Problem } from '@/domain/problem';
+import { isProblem, Problem } from '@/domain/problem';
 
 const RAISED_BY_A_RULE = 'P0001';
 const UNREADABLE_BODY = 'PGRST102';
@@ -24,4 +24,14 @@ export async function dataOf<Data>(
   const response = await query;
   if (response.error) throw new Problem(codeOf(response), { cause: response.error });
   return response.data;
+}
+
+/** The row that a link names. A link that was cut short names none. */
+export function linkedRow<Row>(
+  query: PromiseLike<PostgrestSingleResponse<Row>>,
+): Promise<Row | null> {
+  return dataOf(query).catch((error: unknown) => {
+    if (isProblem(error, 'invalid_input')) return null;
+    throw error;
+  });
 }

@@ -1,7 +1,7 @@
 import { supabase } from '@/lib/supabase';
-import type { PageRequest } from '@/types/catalogue';
 import type { Deal } from '@/types/content';
-import { dataOf } from './api';
+import { dataOf } from './dataOf';
+import type { PageRequest } from './paging';
 
 export function fetchDeals({ after, size }: PageRequest<Deal>, vendor?: string): Promise<Deal[]> {
   return dataOf(

@@ -1,7 +1,7 @@
 import { supabase } from '@/lib/supabase';
-import type { PageRequest } from '@/types/catalogue';
 import type { Delivery, DeliveryCount, DeliveryState } from '@/types/deliveries';
-import { dataOf } from './api';
+import { dataOf } from './dataOf';
+import type { PageRequest } from './paging';
 
 export function fetchDeliveries(
   states: readonly DeliveryState[],

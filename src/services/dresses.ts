@@ -1,7 +1,6 @@
 import { sizePattern, wordPatterns } from '@/domain/dressSearch';
 import type { ListingDetails } from '@/domain/listings';
 import { supabase } from '@/lib/supabase';
-import type { PageRequest } from '@/types/catalogue';
 import type {
   DressSearch,
   Listing,
@@ -9,28 +8,23 @@ import type {
   ListingSummary,
   TrackedListing,
 } from '@/types/dresses';
-import { dataOf } from './api';
-import { linkedRow } from './rows';
+import { dataOf, linkedRow } from './dataOf';
+import { latestFirst, type PageRequest } from './paging';
 
 const SUMMARY = 'id, title, size, price_jmd, parish, photo_urls, created_at';
 const TRACKED = `${SUMMARY}, status, rejection_reason, submitted_at`;
 const DETAIL = `${TRACKED}, seller_id, designer, condition, description, version`;
 
-/** Newest first. Paging by the last one seen skips nothing when a dress sells meanwhile. */
 export function fetchLiveListings(
   search: DressSearch,
-  { after, size }: PageRequest<ListingSummary>,
+  page: PageRequest<ListingSummary>,
 ): Promise<ListingSummary[]> {
   let found = supabase().from('dress_listings').select(SUMMARY).eq('status', 'live');
   for (const word of wordPatterns(search.typed)) found = found.regexMatch('search_text', word);
   if (search.size) found = found.regexIMatch('size', sizePattern(search.size));
   if (search.maxPrice) found = found.lte('price_jmd', search.maxPrice);
   if (search.parish) found = found.eq('parish', search.parish);
-  if (after)
-    found = found
-      .lte('created_at', after.created_at)
-      .or(`created_at.lt.${after.created_at},id.gt.${after.id}`);
-  return dataOf(found.order('created_at', { ascending: false }).order('id').limit(size));
+  return dataOf(latestFirst(found, 'created_at', page));
 }
 
 export async function fetchListing(id: string): Promise<Listing | null> {

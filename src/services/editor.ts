@@ -1,9 +1,8 @@
 import type { Columns } from '@/domain/catalogueForms';
 import { supabase } from '@/lib/supabase';
-import type { PageRequest } from '@/types/catalogue';
 import type { EditorKind, Entry, EntryFilter } from '@/types/editor';
-import { dataOf } from './api';
-import { linkedRow } from './rows';
+import { dataOf, linkedRow } from './dataOf';
+import type { PageRequest } from './paging';
 
 const ALREADY_THERE = '23505';
 

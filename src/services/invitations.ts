@@ -1,5 +1,5 @@
 import type { Database } from '@/types/database';
-import { callFunction } from './api';
+import { callFunction } from './callFunction';
 
 export type MailResult = Database['public']['Functions']['invitation_report']['Returns'][number];
 

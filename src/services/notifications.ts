@@ -1,9 +1,10 @@
 import type { ReadMark } from '@/domain/inbox';
 import type { PushKind } from '@/domain/push';
 import { supabase } from '@/lib/supabase';
-import type { PageRequest } from '@/types/catalogue';
 import type { Database, Enums, Tables } from '@/types/database';
-import { dataOf } from './api';
+import { callFunction } from './callFunction';
+import { dataOf } from './dataOf';
+import type { PageRequest } from './paging';
 
 export type InboxEntry = Tables<'notifications'>;
 
@@ -62,6 +63,15 @@ export async function registerPushToken(
 
 export async function revokePushToken(token: string, secret: string): Promise<void> {
   await dataOf(supabase().rpc('revoke_push_token', { token, secret }));
+}
+
+export async function sendDuePushes(): Promise<void> {
+  await callFunction('push-send', {});
+}
+
+/** For after a write that tells someone. If this call is lost, the minute schedule tells them. */
+export function hurryPushes(): void {
+  sendDuePushes().catch(() => undefined);
 }
 
 export function queueTestPush(token: string): Promise<string> {

@@ -1,8 +1,7 @@
 import { supabase } from '@/lib/supabase';
-import type { PageRequest } from '@/types/catalogue';
 import type { Order, OrderWithRefunds, Refund } from '@/types/shop';
-import { dataOf } from './api';
-import { linkedRow } from './rows';
+import { dataOf, linkedRow } from './dataOf';
+import type { PageRequest } from './paging';
 
 const REFUND =
   'id, order_id, description, amount_jmd, state, refund_reason, processor_ref, created_at';

@@ -8,7 +8,7 @@ import type {
   StartAnswer,
 } from '@/domain/payments';
 import type { Payable } from '@/types/shop';
-import { callFunction } from './api';
+import { callFunction } from './callFunction';
 
 type Step = { action: 'start'; returnUrl: string } | { action: 'check' };
 

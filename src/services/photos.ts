@@ -3,7 +3,7 @@ import { Problem } from '@/domain/problem';
 import type { PreparedPhoto } from '@/lib/photoLibrary';
 import { storageOver, supabase } from '@/lib/supabase';
 import { uploadFetch, type Watch } from '@/lib/uploadFetch';
-import { dataOf } from './api';
+import { dataOf } from './dataOf';
 
 export const SIGNED_FOR_SECONDS = 3600;
 /** A file never changes, so it may be cached for a year. */

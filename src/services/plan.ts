@@ -2,7 +2,7 @@ import type { Day } from '@/domain/dates';
 import type { WeddingDetails } from '@/domain/wedding';
 import { supabase } from '@/lib/supabase';
 import type { SyncReply, SyncRequest } from '@/types/plan';
-import { dataOf } from './api';
+import { dataOf } from './dataOf';
 
 export async function exchangePlan(request: SyncRequest): Promise<SyncReply> {
   return (await dataOf(supabase().rpc('sync_plan', request))) as SyncReply;

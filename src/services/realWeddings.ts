@@ -1,8 +1,7 @@
 import { supabase } from '@/lib/supabase';
-import type { PageRequest } from '@/types/catalogue';
 import type { CreditedWedding, RealWedding } from '@/types/content';
-import { dataOf } from './api';
-import { linkedRow } from './rows';
+import { dataOf, linkedRow } from './dataOf';
+import type { PageRequest } from './paging';
 import { VENDOR_SUMMARY } from './vendors';
 
 export function fetchRealWeddings(

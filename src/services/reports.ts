@@ -1,8 +1,7 @@
 import type { FiledReport, ReportAction, ReportQueue } from '@/domain/moderation';
 import { supabase } from '@/lib/supabase';
-import type { PageRequest } from '@/types/catalogue';
-import { dataOf } from './api';
-import { linkedRow } from './rows';
+import { dataOf, linkedRow } from './dataOf';
+import type { PageRequest } from './paging';
 
 export async function fetchReports(
   queue: ReportQueue,
@@ -19,7 +18,7 @@ export async function fetchReport(id: string): Promise<FiledReport | null> {
   return report as FiledReport | null;
 }
 
-export function countOpenReports(): Promise<number> {
+export function fetchOpenReportCount(): Promise<number> {
   return dataOf(supabase().rpc('open_report_count'));
 }
 

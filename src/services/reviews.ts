@@ -1,8 +1,8 @@
 import type { ReviewAnswers } from '@/domain/reviews';
 import { supabase } from '@/lib/supabase';
-import type { PageRequest } from '@/types/catalogue';
 import type { OwnReview, Review } from '@/types/directory';
-import { dataOf } from './api';
+import { dataOf } from './dataOf';
+import type { PageRequest } from './paging';
 
 export function fetchReviews(
   vendor: string,

@@ -1,6 +1,6 @@
 import type { Report } from '@/domain/reports';
 import { supabase } from '@/lib/supabase';
-import { dataOf } from './api';
+import { dataOf } from './dataOf';
 
 export async function fileReport({ note, ...report }: Report): Promise<void> {
   await dataOf(supabase().rpc('file_report', { ...report, note: note ?? undefined }));

@@ -1,21 +1,16 @@
 import { supabase } from '@/lib/supabase';
-import type { PageRequest } from '@/types/catalogue';
 import type { Product, ProductCategory, ShopSettings } from '@/types/shop';
-import { dataOf } from './api';
-import { linkedRow } from './rows';
+import { dataOf, linkedRow } from './dataOf';
+import { latestFirst, type PageRequest } from './paging';
 
-/** Newest first. A null category is all of them. */
+/** A null category is all of them. */
 export function fetchProducts(
   category: ProductCategory | null,
-  { after, size }: PageRequest<Product>,
+  page: PageRequest<Product>,
 ): Promise<Product[]> {
   let query = supabase().from('shop_products').select<'*', Product>();
   if (category) query = query.eq('category', category);
-  if (after)
-    query = query
-      .lte('created_at', after.created_at)
-      .or(`created_at.lt.${after.created_at},id.gt.${after.id}`);
-  return dataOf(query.order('created_at', { ascending: false }).order('id').limit(size));
+  return dataOf(latestFirst(query, 'created_at', page));
 }
 
 /** Leaves out any that are no longer sold. */

@@ -1,6 +1,6 @@
 import type { KnownVendor, ListedVendor } from '@/domain/lists/vendorList';
 import { supabase } from '@/lib/supabase';
-import { dataOf } from './api';
+import { dataOf } from './dataOf';
 
 export async function fetchKnownVendors(): Promise<KnownVendor[]> {
   return (await dataOf(supabase().rpc('known_vendors'))) as KnownVendor[];

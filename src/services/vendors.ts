@@ -1,8 +1,8 @@
 import { supabase } from '@/lib/supabase';
-import type { PageRequest, Vendor } from '@/types/catalogue';
+import type { Vendor } from '@/types/catalogue';
 import type { FoundVendor, VendorSearch } from '@/types/directory';
-import { dataOf } from './api';
-import { linkedRow } from './rows';
+import { dataOf, linkedRow } from './dataOf';
+import type { PageRequest } from './paging';
 
 export const VENDOR_SUMMARY =
   'id, name, category, parish, photo_urls, avg_rating, review_count, price_min_jmd';

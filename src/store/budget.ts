@@ -1,9 +1,9 @@
-import type { VendorCopy } from '@/types/plan';
+import type { VendorSummary } from '@/types/catalogue';
 import { createRecords, updateRecord, usePlan } from './plan';
 
 /** Books a vendor in the budget. Hiring one again only changes the amount. */
 export async function hireVendor(
-  { id, name, category }: Pick<VendorCopy, 'id' | 'name' | 'category'>,
+  { id, name, category }: Pick<VendorSummary, 'id' | 'name' | 'category'>,
   planned_jmd: number,
 ): Promise<void> {
   const items = Object.values(usePlan.getState().tables.budget_items ?? {});

@@ -1,5 +1,6 @@
 import { QueryObserver, replaceEqualDeep } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { reconcile, withAdded, without, type CartChange, type CartLine } from '@/domain/cart';
 import { formatMoney } from '@/domain/money';
@@ -7,6 +8,7 @@ import { isPlaced } from '@/domain/orders';
 import type { Address, RequestedLine } from '@/domain/payments';
 import { Problem } from '@/domain/problem';
 import { queryClient } from '@/lib/queryClient';
+import { takingTurns } from '@/lib/turns';
 import type { UserDisk } from '@/lib/userDisk';
 import { reserveStock } from '@/services/payments';
 import { fetchProductsById } from '@/services/shop';
@@ -16,6 +18,7 @@ import { attempt } from './feedback';
 import type { Lane } from './lanes';
 import { orderQuery, refreshOrders } from './orders';
 import { beginPayment, checkPayment, showPayment } from './payment';
+import { SHOP_SETTINGS } from './shopSettings';
 
 const KEY = 'cart';
 
@@ -30,21 +33,25 @@ interface Cart {
 
 const EMPTY: Cart = { lines: [], changes: [], address: null, orderId: null };
 
+const storedCart = z.object({
+  lines: z.array(z.object({ productId: z.string(), qty: z.number() })),
+  changes: z.array(z.object({ kind: z.string() })),
+});
+
 export const useCart = create<Cart>(() => EMPTY);
 
+const inTurn = takingTurns();
 let disk: UserDisk | null = null;
-let lastEdit: Promise<unknown> = Promise.resolve();
 let stopFollowing: (() => void) | undefined;
 
-function read(from: UserDisk): Promise<Cart> {
-  const stored = from.getItem(KEY).then((text) => (text ? (JSON.parse(text) as Cart) : EMPTY));
-  return stored.catch(() => EMPTY);
+async function read(from: UserDisk): Promise<Cart> {
+  return (await from.getJson<Cart>(KEY, storedCart)) ?? EMPTY;
 }
 
 /** Edits take turns and start from the disk, which another browser tab may have changed. */
 function edit(change: (cart: Cart) => Partial<Cart>): Promise<Cart> {
   const owner = disk;
-  const edited = lastEdit.then(async () => {
+  return inTurn(async () => {
     if (!owner) throw new Problem('signed_out');
     const stored = await read(owner);
     const cart = { ...stored, ...change(stored) };
@@ -52,8 +59,6 @@ function edit(change: (cart: Cart) => Partial<Cart>): Promise<Cart> {
     if (owner === disk) show(cart);
     return cart;
   });
-  lastEdit = edited.catch(() => undefined);
-  return edited;
 }
 
 function show(cart: Cart): void {
@@ -124,10 +129,7 @@ export async function checkOut(
   requireOnline();
   const answer = await reserveStock({ orderId, lines, deliveryJmd, address });
   if (answer.state === 'changed') {
-    await Promise.all([
-      refreshCart(),
-      queryClient.invalidateQueries({ queryKey: ['shop', 'settings'] }),
-    ]);
+    await Promise.all([refreshCart(), queryClient.invalidateQueries({ queryKey: SHOP_SETTINGS })]);
     throw new Problem(
       answer.deliveryJmd === deliveryJmd
         ? 'cart_changed'

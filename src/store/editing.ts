@@ -1,17 +1,16 @@
 import { changedColumns, type Columns } from '@/domain/catalogueForms';
 import { picturesIn } from '@/domain/postPictures';
 import { Problem } from '@/domain/problem';
-import { queryClient } from '@/lib/queryClient';
+import { refreshEverything } from '@/lib/queryClient';
 import { changeRecord, fetchRecord, insertRecord, removeRecord } from '@/services/editor';
 import { releasePhotos } from '@/services/photos';
 import type { EditorKind } from '@/types/editor';
 import { requireOnline } from './connection';
 
-/** One record can show on many screens, so everything that was fetched is asked for again. */
 async function write(work: () => Promise<void>): Promise<void> {
   requireOnline();
   await work();
-  void queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'photo' });
+  void refreshEverything();
 }
 
 /** Gives the function that saves one open form. `record` is what the form opened on, if anything. */

@@ -1,6 +1,6 @@
 import { queryClient } from '@/lib/queryClient';
+import { serialised } from '@/lib/turns';
 import { fetchRevisions } from '@/services/plan';
-import { serialised } from '@/sync/serialised';
 import { recheckConnection, useConnection } from './connection';
 import { flushLanes } from './lanes';
 import { syncPlan, usePlan } from './plan';

@@ -1,6 +1,6 @@
 import type { UserDisk } from '@/lib/userDisk';
 import { cartLane } from './cart';
-import { messageLane } from './chat/outbox';
+import { messageLane } from './chat/messages';
 import { closePlan, openPlan, syncPlan, usePlan } from './plan';
 import { readMarksLane } from './readMarks';
 

@@ -1,7 +1,7 @@
 import type { ListingDetails } from '@/domain/listings';
 import { queryClient } from '@/lib/queryClient';
-import { callFunction } from '@/services/api';
 import { markDeleted, markReviewed, markSold, putListing } from '@/services/dresses';
+import { hurryPushes } from '@/services/notifications';
 import { releasePhotos } from '@/services/photos';
 import type { Listing, ListingStatus, ListingSummary } from '@/types/dresses';
 import { requireOnline } from './connection';
@@ -17,8 +17,7 @@ async function change<Result>(write: () => Promise<Result>): Promise<Result> {
     void refreshListings();
     throw error;
   });
-  // Tells the seller or staff now. If this is lost, the minute sweep does.
-  callFunction('push-send', {}).catch(() => undefined);
+  hurryPushes();
   await refreshListings();
   return result;
 }

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
+import { decodeList, requireSize } from '@/domain/lists/csv';
 import { guestsAsCsv } from '@/domain/lists/guestExport';
 import type { ListedGuest } from '@/domain/lists/guestList';
-import { decodeList, requireSize } from '@/domain/lists/table';
 import { Problem } from '@/domain/problem';
 import { t } from '@/i18n';
 import { shareCsv, withPickedFile } from '@/lib/files';

@@ -33,10 +33,14 @@ export async function runMailing({
   guestIds,
 }: Pick<Mailing, 'sendId' | 'guestIds'>): Promise<void> {
   const settled = new Map<string, MailResult>();
-  const report = (running: boolean, failure: unknown = null): void =>
+  const sender = useDevice.getState().identity?.id;
+  function report(running: boolean, failure: unknown = null): void {
+    // Whoever signs in next must not be shown it.
+    if (useDevice.getState().identity?.id !== sender) return;
     useMailing.setState({
       mailing: { sendId, guestIds, results: [...settled.values()], running, failure },
     });
+  }
 
   try {
     report(true);

@@ -1,13 +1,15 @@
+import { z } from 'zod';
 import { create } from 'zustand';
 import type { ReadMark } from '@/domain/inbox';
 import { queryClient } from '@/lib/queryClient';
+import { serialised } from '@/lib/turns';
 import type { UserDisk } from '@/lib/userDisk';
 import { sendReadMark } from '@/services/notifications';
-import { serialised } from '@/sync/serialised';
 import { requireOnline } from './connection';
 import type { Lane } from './lanes';
 
 const KEY = 'readMarks';
+const storedMarks = z.array(z.object({}));
 
 /** What has been read here that the server has yet to hear of. The inbox shows it as read. */
 export const useReadMarks = create<{ marks: ReadMark[] }>(() => ({ marks: [] }));
@@ -36,9 +38,8 @@ export function markRead(mark: ReadMark): void {
 export const readMarksLane: Lane = {
   open: async (opened) => {
     disk = opened;
-    const stored = opened.getItem(KEY).then((text) => JSON.parse(text ?? '[]') as ReadMark[]);
     // At worst, a few entries show as unread again.
-    useReadMarks.setState({ marks: await stored.catch(() => []) });
+    useReadMarks.setState({ marks: (await opened.getJson<ReadMark[]>(KEY, storedMarks)) ?? [] });
   },
   close: () => {
     disk = null;

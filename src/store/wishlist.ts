@@ -1,9 +1,18 @@
-import type { VendorCopy } from '@/types/plan';
+import type { VendorSummary } from '@/types/catalogue';
 import { createRecords } from './plan';
 
 /** Adds a vendor to the wishlist or takes them off it. It needs an account, but no wedding. */
 export async function setVendorSaved(
-  { id, name, category, parish, photo_urls, avg_rating, review_count, price_min_jmd }: VendorCopy,
+  {
+    id,
+    name,
+    category,
+    parish,
+    photo_urls,
+    avg_rating,
+    review_count,
+    price_min_jmd,
+  }: VendorSummary,
   saved: boolean,
 ): Promise<void> {
   const vendor = {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { mergeMessages, recentHistory, type Conversation, type UnsentMessage } from '@/domain/chat';
 import { Problem } from '@/domain/problem';
+import { serialised } from '@/lib/turns';
 import type { UserDisk } from '@/lib/userDisk';
 import { Outbox } from './outbox';
-import { serialised } from './serialised';
 
 const HISTORY_KEY = 'conversations';
 
@@ -23,6 +23,13 @@ const storedMessage = z.object({
   text: z.string(),
   sentAt: z.string(),
 });
+
+const storedHistory = z.array(
+  z.object({
+    thread: z.object({ id: z.string() }),
+    messages: z.array(z.object({ number: z.number() })),
+  }),
+);
 
 export interface ChatView {
   /** By thread id. Null is a thread that has ended. */
@@ -59,16 +66,12 @@ export class Messenger {
 
   /** Gives the number of unsent messages that were too damaged to read. */
   async load(): Promise<number> {
-    const [history, damaged] = await Promise.all([
-      this.world.disk
-        .getItem(HISTORY_KEY)
-        .then((json) => JSON.parse(json ?? '[]') as Conversation[])
-        .then((stored) => stored.map((kept) => [kept.thread.id, kept] as const))
-        .catch(() => []),
+    const [history = [], damaged] = await Promise.all([
+      this.world.disk.getJson<Conversation[]>(HISTORY_KEY, storedHistory),
       this.waiting.load(),
       this.refused.load(),
     ]);
-    this.conversations = Object.fromEntries(history);
+    this.conversations = Object.fromEntries(history.map((kept) => [kept.thread.id, kept]));
     this.publish();
     return damaged;
   }

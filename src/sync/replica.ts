@@ -1,11 +1,11 @@
 import { Problem } from '@/domain/problem';
+import { serialised, takingTurns } from '@/lib/turns';
 import type { UserDisk } from '@/lib/userDisk';
 import type { Change, PlanTables, SyncReply, SyncRequest } from '@/types/plan';
 import { LONGEST_ROUND_TRIP_MS, needTimeCheck, retimed } from './editTimes';
 import { kindOf, storedChange, type Fields, type KindName } from './kinds';
 import { Outbox } from './outbox';
-import { pushAll } from './push';
-import { serialised, takingTurns } from './serialised';
+import { sendAll } from './sendAll';
 import {
   EMPTY_SNAPSHOT,
   loadSnapshot,
@@ -137,7 +137,7 @@ export class Replica {
   /** Pushes all that is waiting and pulls what is new. If it throws, the changes are still kept. */
   readonly sync = serialised(async () => {
     await this.checkEditTimes();
-    await pushAll({
+    await sendAll({
       sendable: (stuck) => this.sendable(stuck),
       send: async (changes) =>
         this.accept(changes, await this.ask(changes, this.snapshot.revision)),

@@ -15,10 +15,3 @@ export type VendorSummary = Pick<
   | 'review_count'
   | 'price_min_jmd'
 >;
-
-/** The next page of a list, by position or by the item that it follows. */
-export interface PageRequest<Item> {
-  size: number;
-  offset: number;
-  after?: Item;
-}

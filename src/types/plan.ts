@@ -1,28 +1,19 @@
+import type { Timing } from '@/domain/checklist';
+import type { VendorSummary } from './catalogue';
 import type { Json, Tables } from './database';
 
 type Synced<Row> = Omit<Row, 'revision' | 'wedding_id'>;
 
-/** As much of a vendor as the wishlist draws. Only the first photo is kept. */
-export type VendorCopy = Pick<
-  Tables<'vendors'>,
-  | 'id'
-  | 'name'
-  | 'category'
-  | 'parish'
-  | 'photo_urls'
-  | 'avg_rating'
-  | 'review_count'
-  | 'price_min_jmd'
->;
-
 export type Profile = Omit<Synced<Tables<'users'>>, 'push_tokens'>;
 export type Wedding = Synced<Tables<'weddings'>>;
 export type Task = Synced<Tables<'tasks'>>;
+export type ScheduledTask = Task & Timing;
 export type Guest = Omit<Synced<Tables<'guests'>>, 'status'>;
 export type BudgetItem = Synced<Tables<'budget_items'>>;
 export type Payment = Synced<Tables<'payments'>>;
 export type WishlistItem = Omit<Synced<Tables<'wishlist_items'>>, 'user_id' | 'vendor'> & {
-  vendor: VendorCopy;
+  /** Only the first photo is kept. */
+  vendor: VendorSummary;
 };
 
 /** The tables that the device keeps a copy of. */

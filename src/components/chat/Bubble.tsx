@@ -7,7 +7,7 @@ import type { Line, UnsentMessage } from '@/domain/chat';
 import type { Day } from '@/domain/dates';
 import { dotted } from '@/domain/text';
 import { describeError, t } from '@/i18n';
-import { discardRefused, resendRefused } from '@/store/chat/outbox';
+import { discardRefused, resendRefused } from '@/store/chat/messages';
 import { formatTimeOf, useClock } from '@/store/clock';
 import { attempt, toast } from '@/store/feedback';
 import { TextButton } from '../ui/Button';

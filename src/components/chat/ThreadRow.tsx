@@ -8,7 +8,7 @@ import type { EndedThread, Thread, UnsentMessage } from '@/domain/chat';
 import type { Day } from '@/domain/dates';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
-import { useChat } from '@/store/chat/outbox';
+import { useChat } from '@/store/chat/messages';
 import { Avatar } from '../ui/Avatar';
 import { Icon } from '../ui/Icon';
 import { CountBadge } from '../ui/IconButton';

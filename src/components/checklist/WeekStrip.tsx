@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 import { formatDay, weekOf, type Day } from '@/domain/dates';
-import type { ScheduledTask } from '@/hooks/checklist/useSchedule';
 import { t } from '@/i18n';
+import type { ScheduledTask } from '@/types/plan';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { isProblem } from '@/domain/problem';
 import { dotted } from '@/domain/text';
 import { describeError, t } from '@/i18n';
-import { flushMessages, useChat } from '@/store/chat/outbox';
+import { flushMessages, useChat } from '@/store/chat/messages';
 import { useConnection } from '@/store/connection';
 import { attempt, toast } from '@/store/feedback';
 import { syncPlan, usePlan } from '@/store/plan';

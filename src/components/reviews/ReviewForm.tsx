@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { reviewSchema } from '@/domain/reviews';
-import { postReview, withdrawReview } from '@/hooks/reviews/useReviews';
+import { reviewForm } from '@/domain/reviews';
 import { useLeave } from '@/hooks/useLeave';
 import { useZodForm } from '@/hooks/useZodForm';
 import { t } from '@/i18n';
 import { confirm, toast } from '@/store/feedback';
+import { postReview, withdrawReview } from '@/store/reviews';
 import type { Vendor } from '@/types/catalogue';
 import type { OwnReview } from '@/types/directory';
 import { Button } from '../ui/Button';
@@ -26,7 +26,7 @@ interface Props {
 export function ReviewForm({ vendor, review, rating }: Props): ReactNode {
   const leave = useLeave(`/vendor/${vendor.id}`);
   const form = useZodForm(
-    reviewSchema,
+    reviewForm,
     { rating: review?.rating ?? rating, text: review?.text ?? '' },
     async (answers) => {
       await postReview(vendor.id, answers);

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { groupDigits } from '@/domain/money';
 import { shopSettingsForm } from '@/domain/orders';
-import { saveShopSettings } from '@/hooks/shop/useShop';
 import { useLeave } from '@/hooks/useLeave';
 import { useZodForm } from '@/hooks/useZodForm';
 import { t } from '@/i18n';
 import { toast } from '@/store/feedback';
+import { saveShopSettings } from '@/store/shopSettings';
 import type { ShopSettings } from '@/types/shop';
 import { FormScreen } from '../ui/form/FormScreen';
 import { MoneyField, TextField } from '../ui/form/TextFields';

@@ -3,8 +3,8 @@ import type { z } from 'zod';
 import { email, phone } from '../fields';
 import { Problem } from '../problem';
 import { fold } from '../text';
+import { withoutInvisibles } from './csv';
 import type { Line } from './kind';
-import { withoutInvisibles } from './table';
 
 const QUOTED_LENGTH = 40;
 const SAMPLES = 40;

@@ -1,7 +1,7 @@
 import { statusOf, type GuestSide, type GuestStatus } from '../guests';
 import { formatPhone } from '../phone';
+import { writeTable } from './csv';
 import type { ListedGuest } from './guestList';
-import { writeTable } from './table';
 
 const EXPORTED = [
   'name',

@@ -2,11 +2,11 @@ import fc from 'fast-check';
 import { guests as guestWords } from '../../i18n/en/guests';
 import { lists as listWords } from '../../i18n/en/lists';
 import { answerForm, GUEST_SIDES, guestForm } from '../guests';
+import { decodeList } from './csv';
 import { guestsAsCsv } from './guestExport';
 import { guestList } from './guestList';
 import { layOut, withColumnAs } from './layout';
 import { readRows } from './reader';
-import { decodeList } from './table';
 
 const couple = { partnerNames: ['Simone Hall', 'Marcus'], bride: 'shared' };
 const read = (text, kind = guestList([], couple)) => readRows(kind, layOut(kind, text));

@@ -1,10 +1,10 @@
 import { Problem } from '../problem';
 import { sampleColumns } from './cells';
+import { requireSize, splitTable, tooManyRows } from './csv';
 import { countHeadings, fieldsByHeading, findHeadings } from './headings';
 import { isNameField, type Line, type ListField, type ListKind } from './kind';
 import { sectionsOf, type Section } from './sections';
 import { stacked } from './sideBySide';
-import { requireSize, splitTable, tooManyRows } from './table';
 
 /** Room for titles, section names and totals among the rows. */
 const SPARE_LINES = 500;

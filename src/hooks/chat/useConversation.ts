@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo, useRef } from 'react';
 import { layOut, pollDelayMs, type Line, type Thread } from '@/domain/chat';
-import { messenger, useChat } from '@/store/chat/outbox';
-import { markRead } from '@/store/chat/threads';
+import { messenger, useChat } from '@/store/chat/messages';
+import { markThreadRead } from '@/store/chat/threads';
 import { useClock } from '@/store/clock';
 import { useReadingThread } from '../notifications/useReadingThread';
 import type { PagedQuery } from '../usePagedQuery';
@@ -43,7 +43,7 @@ export function useWatchedThread(
     queryKey: ['threads', 'newer', id],
     queryFn: async () => {
       await messenger().fetchNewer(id);
-      await markRead(id);
+      await markThreadRead(id);
       return null;
     },
     enabled: useIsFocused(),

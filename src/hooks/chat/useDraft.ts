@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { offerNotifications } from '@/store/attention';
 import { draftIn, keepDraft, type DraftContents } from '@/store/chat/drafts';
-import { sendMessage } from '@/store/chat/outbox';
+import { sendMessage } from '@/store/chat/messages';
 
 export interface Draft extends DraftContents {
   failure: unknown;

@@ -8,7 +8,7 @@ import {
   type ThreadCounts,
   type ThreadListName,
 } from '@/services/chat';
-import { THREAD_LISTS } from '@/store/chat/outbox';
+import { THREAD_LISTS } from '@/store/chat/messages';
 import { useDevice } from '@/store/device';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
 

@@ -1,9 +1,7 @@
 import { useMemo } from 'react';
-import { scheduleTasks, type Timing } from '@/domain/checklist';
-import type { Task } from '@/types/plan';
+import { scheduleTasks } from '@/domain/checklist';
+import type { ScheduledTask } from '@/types/plan';
 import { usePlanRows, useWedding } from '../usePlanRows';
-
-export type ScheduledTask = Task & Timing;
 
 export function useSchedule(): ScheduledTask[] {
   const tasks = usePlanRows('tasks');

@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { VENDORS_PER_CALL, type KnownVendor, type ListedVendor } from '@/domain/lists/vendorList';
-import { queryClient } from '@/lib/queryClient';
+import { refreshEverything } from '@/lib/queryClient';
 import { fetchKnownVendors, importVendors } from '@/services/vendorImport';
 import { requireOnline } from '@/store/connection';
 
@@ -33,7 +33,7 @@ export function useVendorImport(): VendorImport {
         added += await importVendors(vendors.slice(done, done + VENDORS_PER_CALL), publish);
       }
     } finally {
-      void queryClient.invalidateQueries();
+      void refreshEverything();
     }
     return added;
   }

@@ -1,7 +1,8 @@
 import { PUSH_KINDS, type PushKind } from '@/domain/push';
 import { keptOffline } from '@/lib/queryClient';
 import { fetchInbox, type InboxEntry } from '@/services/notifications';
-import { useSchedule, type ScheduledTask } from '../checklist/useSchedule';
+import type { ScheduledTask } from '@/types/plan';
+import { useSchedule } from '../checklist/useSchedule';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
 import { useToday } from '../useToday';
 

@@ -5,8 +5,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { FiledReport, ReportAction, ReportQueue } from '@/domain/moderation';
-import { queryClient } from '@/lib/queryClient';
-import { actOnReport, countOpenReports, fetchReport, fetchReports } from '@/services/reports';
+import { refreshEverything } from '@/lib/queryClient';
+import { actOnReport, fetchOpenReportCount, fetchReport, fetchReports } from '@/services/reports';
 import { requireOnline } from '@/store/connection';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
 
@@ -19,7 +19,7 @@ export function useReport(id: string): UseQueryResult<FiledReport | null> {
 }
 
 export function useOpenReportCount(): number {
-  return useQuery({ queryKey: ['reports', 'count'], queryFn: countOpenReports }).data ?? 0;
+  return useQuery({ queryKey: ['reports', 'count'], queryFn: fetchOpenReportCount }).data ?? 0;
 }
 
 export function useReportAction(id: string): UseMutationResult<void, Error, ReportAction> {
@@ -29,7 +29,6 @@ export function useReportAction(id: string): UseMutationResult<void, Error, Repo
       return actOnReport(id, action);
     },
     // An action also changes reviews, ratings, dresses and threads.
-    onSuccess: () =>
-      queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'photo' }),
+    onSuccess: () => refreshEverything(),
   });
 }

@@ -1,9 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { ReviewAnswers } from '@/domain/reviews';
-import { queryClient } from '@/lib/queryClient';
-import { deleteReview, fetchOwnReview, fetchReviews, saveReview } from '@/services/reviews';
-import { requireOnline } from '@/store/connection';
-import { syncPlan, usePlan } from '@/store/plan';
+import { fetchOwnReview, fetchReviews } from '@/services/reviews';
 import type { OwnReview, Review } from '@/types/directory';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
 
@@ -21,22 +17,4 @@ export function useOwnReview(vendorId: string): UseQueryResult<OwnReview | null>
     queryKey: ['vendors', 'ownReview', vendorId],
     queryFn: () => fetchOwnReview(vendorId),
   });
-}
-
-function refreshRatings(): void {
-  void queryClient.invalidateQueries({ queryKey: ['vendors'] });
-}
-
-export async function postReview(vendorId: string, answers: ReviewAnswers): Promise<void> {
-  requireOnline();
-  // The Hire that earns this review may still be in the outbox.
-  if (usePlan.getState().waiting > 0) await syncPlan();
-  await saveReview(vendorId, answers);
-  refreshRatings();
-}
-
-export async function withdrawReview(id: string): Promise<void> {
-  requireOnline();
-  await deleteReview(id);
-  refreshRatings();
 }

@@ -1,21 +1,21 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import type { z } from 'zod';
-import { reportSchema, type Report } from '@/domain/reports';
+import { reportForm, type Report } from '@/domain/reports';
 import { t } from '@/i18n';
 import { fileReport } from '@/services/safety';
 import { requireOnline } from '@/store/connection';
 import { toast } from '@/store/feedback';
 import { useZodForm } from '../useZodForm';
 
-type Schema = typeof reportSchema;
+type Schema = typeof reportForm;
 
 export function useReportForm(
   subject: Pick<Report, 'kind' | 'target'>,
   onSent: () => void,
 ): ReturnType<typeof useZodForm<z.input<Schema>, z.output<Schema>>> {
   const [id] = useState(randomUUID);
-  return useZodForm(reportSchema, { reason: '', note: '' }, async (answers) => {
+  return useZodForm(reportForm, { reason: '', note: '' }, async (answers) => {
     requireOnline();
     await fileReport({ id, ...subject, ...answers });
     onSent();

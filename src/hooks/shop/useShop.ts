@@ -2,14 +2,14 @@ import { useQuery, type InfiniteData, type UseQueryResult } from '@tanstack/reac
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { keptOffline, queryClient } from '@/lib/queryClient';
-import { fetchProduct, fetchProducts, fetchShopSettings, storeShopSettings } from '@/services/shop';
+import { fetchProduct, fetchProducts, fetchShopSettings } from '@/services/shop';
 import { refreshCart } from '@/store/cart';
-import { recheckConnection, requireOnline, useConnection } from '@/store/connection';
+import { recheckConnection, useConnection } from '@/store/connection';
+import { SHOP_SETTINGS } from '@/store/shopSettings';
 import type { Product, ProductCategory, ShopSettings } from '@/types/shop';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
 
 const GRIDS = ['shop', 'grid'];
-const SETTINGS = ['shop', 'settings'];
 
 export function useProducts(category: ProductCategory | null): PagedQuery<Product> {
   return usePagedQuery<Product>([...GRIDS, category], (page) => fetchProducts(category, page));
@@ -30,17 +30,16 @@ export function useProduct(id: string): UseQueryResult<Product | null> {
 }
 
 export function useShopSettings(): UseQueryResult<ShopSettings> {
-  return useQuery({ queryKey: SETTINGS, queryFn: fetchShopSettings, ...keptOffline });
+  return useQuery({ queryKey: SHOP_SETTINGS, queryFn: fetchShopSettings, ...keptOffline });
 }
 
 /** Never a kept copy, as saving one would undo a colleague's change. */
 export function useSettingsToEdit(): UseQueryResult<ShopSettings> {
-  return useQuery({ queryKey: [...SETTINGS, 'toEdit'], queryFn: fetchShopSettings, gcTime: 0 });
-}
-
-export async function saveShopSettings(settings: ShopSettings): Promise<void> {
-  requireOnline();
-  queryClient.setQueryData(SETTINGS, await storeShopSettings(settings));
+  return useQuery({
+    queryKey: [...SHOP_SETTINGS, 'toEdit'],
+    queryFn: fetchShopSettings,
+    gcTime: 0,
+  });
 }
 
 /** Checks the cart against the shop whenever its screen comes to the front. */

@@ -50,7 +50,6 @@ export const notifications = {
     unread: 'Unread',
     age: { now: 'Now', minutes: '{{minutes}}m', hours: '{{hours}}h' },
     markAllRead: 'Mark all read',
-    older: 'Show older',
     empty: {
       all: {
         title: 'All quiet for now',

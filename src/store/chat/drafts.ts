@@ -1,5 +1,6 @@
+import { z } from 'zod';
+import { serialised } from '@/lib/turns';
 import type { UserDisk } from '@/lib/userDisk';
-import { serialised } from '@/sync/serialised';
 
 export interface DraftContents {
   text: string;
@@ -10,6 +11,8 @@ type Drafts = [threadId: string, contents: DraftContents][];
 
 const KEY = 'drafts';
 const MOST_KEPT = 50;
+
+const storedDrafts = z.array(z.tuple([z.string(), z.object({ text: z.string() })]));
 
 let disk: UserDisk | null = null;
 let newestFirst: Drafts = [];
@@ -29,8 +32,7 @@ export function keepDraft(threadId: string, contents: DraftContents): void {
 }
 
 export async function openDrafts(opened: UserDisk): Promise<void> {
-  const stored = opened.getItem(KEY).then((json) => JSON.parse(json ?? '[]') as Drafts);
-  newestFirst = await stored.catch(() => []);
+  newestFirst = (await opened.getJson<Drafts>(KEY, storedDrafts)) ?? [];
   disk = opened;
 }
 

@@ -7,14 +7,14 @@ import { useAttention } from '../attention';
 import { requireOnline, useConnection } from '../connection';
 import { confirm, toast } from '../feedback';
 import { checkForChanges } from '../heartbeat';
-import { messenger, useChat } from './outbox';
+import { messenger, useChat } from './messages';
 
 function refreshThreads(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['threads'] });
 }
 
 /** Marks what this device has of a thread, if the user is looking at it. */
-export async function markRead(id: string): Promise<void> {
+export async function markThreadRead(id: string): Promise<void> {
   const thread = useChat.getState().conversations[id]?.thread;
   const isInSight =
     useConnection.getState().foreground && useAttention.getState().readingThread === id;

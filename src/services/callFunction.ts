@@ -1,8 +1,6 @@
 import { supabase } from '@/lib/supabase';
 import { answerOf } from './answerOf';
 
-export { dataOf } from './dataOf';
-
 export async function callFunction<Answer>(name: string, body: object): Promise<Answer> {
   return answerOf(supabase().functions.invoke<Answer>(name, { body }));
 }

@@ -18,7 +18,7 @@ interface Queue {
  * Sends all that is waiting. When a call fails for what it holds, halving finds the change to
  * blame. That one is refused, or kept for the next sync, and the others go on without it.
  */
-export async function pushAll({ sendable, send, refuse }: Queue): Promise<void> {
+export async function sendAll({ sendable, send, refuse }: Queue): Promise<void> {
   const stuck: Change[] = [];
   let failure: unknown;
   let size = CHANGES_PER_CALL;

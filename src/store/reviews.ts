@@ -1,0 +1,23 @@
+import type { ReviewAnswers } from '@/domain/reviews';
+import { queryClient } from '@/lib/queryClient';
+import { deleteReview, saveReview } from '@/services/reviews';
+import { requireOnline } from './connection';
+import { syncPlan, usePlan } from './plan';
+
+function refreshRatings(): void {
+  void queryClient.invalidateQueries({ queryKey: ['vendors'] });
+}
+
+export async function postReview(vendorId: string, answers: ReviewAnswers): Promise<void> {
+  requireOnline();
+  // The Hire that earns this review may still be in the outbox.
+  if (usePlan.getState().waiting > 0) await syncPlan();
+  await saveReview(vendorId, answers);
+  refreshRatings();
+}
+
+export async function withdrawReview(id: string): Promise<void> {
+  requireOnline();
+  await deleteReview(id);
+  refreshRatings();
+}
