@@ -44,7 +44,10 @@ module.exports = {
   forceExit: true,
   projects: [
     inNode('unit', ['<rootDir>/{src,dev}/**/*.test.ts']),
-    inNode('server', ['**/tests/server/**/*.test.ts']),
+    {
+      ...inNode('server', ['**/tests/server/**/*.test.ts']),
+      setupFilesAfterEnv: ['<rootDir>/tests/server/setup.ts'],
+    },
     onPhone('ios'),
     onPhone('android'),
   ],

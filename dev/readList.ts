@@ -1,11 +1,11 @@
 // `npm run -s read-list -- guests|vendors FILE` prints what the app's import would make of a file.
 import { readFileSync, statSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { decodeList, requireSize } from '@/domain/lists/csv';
 import { guestList } from '@/domain/lists/guestList';
 import type { ListKind } from '@/domain/lists/kind';
 import { layOut } from '@/domain/lists/layout';
 import { readRows } from '@/domain/lists/reader';
-import { decodeList, requireSize } from '@/domain/lists/table';
 import { vendorList } from '@/domain/lists/vendorList';
 import { Problem } from '@/domain/problem';
 import { describeError } from '@/i18n';

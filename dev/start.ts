@@ -1,16 +1,26 @@
-import { existsSync } from 'node:fs';
-import { seedDemo } from './seed';
+import { existsSync, rmSync, writeFileSync } from 'node:fs';
+import { hasDemo, seedDemo } from './seed';
 import { networkHost, shareApiOnNetwork } from './stack/network';
 import { DEV_PORTS } from './stack/ports';
 import { startSchedule } from './stack/schedule';
 import { run, runScript, type Settings } from './stack/script';
-import { startStack } from './stack/stack';
+import { emptyStack, startStack, type Stack } from './stack/stack';
+
+/** A first start that was interrupted leaves half a demo, which the next one replaces. */
+async function loadWholeDemo(stack: Stack): Promise<void> {
+  const unfinished = `.local/${stack.ports.api}/demo-unfinished`;
+  if (existsSync(unfinished)) await emptyStack(stack);
+  else if (await hasDemo(stack)) return;
+  writeFileSync(unfinished, '');
+  await seedDemo(stack);
+  rmSync(unfinished);
+}
 
 async function startLocalBackend(): Promise<Settings> {
   console.log('Starting the local Supabase…');
   const host = networkHost();
   const stack = await startStack(DEV_PORTS, 'keep', host);
-  await seedDemo(stack);
+  await loadWholeDemo(stack);
   startSchedule(stack.url);
   await shareApiOnNetwork(DEV_PORTS);
   console.log(`

@@ -4,11 +4,16 @@ import type { Emulator } from '../stack/emulator';
 import { seedAccounts, type Demo } from './accounts';
 import { DEMO_EMAILS } from './logins';
 
-/** Loads the demo, part by part in the order of their names, unless it is already there. */
+export async function hasDemo({ dbUrl }: Emulator): Promise<boolean> {
+  const sql = connectLocalDatabase(dbUrl);
+  return (
+    (await sql`select from users where email in ${sql(Object.values(DEMO_EMAILS))}`).length > 0
+  );
+}
+
+/** Loads the demo, part by part in the order of their names. */
 export async function seedDemo(emulator: Emulator): Promise<void> {
   const sql = connectLocalDatabase(emulator.dbUrl);
-  const [seeded] = await sql`select 1 from users where email = ${DEMO_EMAILS.staff}`;
-  if (seeded) return;
   const demo = await seedAccounts(emulator, sql);
   for (const file of readdirSync('dev/seed/parts').sort()) {
     const { seed } = (await import(`./parts/${file}`)) as { seed: (demo: Demo) => Promise<void> };

@@ -2,6 +2,7 @@ import { expect, test as base } from '@playwright/test';
 import { formatDay } from '@/domain/dates';
 import { CACHE_PREFIX } from '@/lib/userDisk';
 import { API_URL, PASSWORD, visitor } from '../../tests/support/backend';
+import { keepClearOfMidnight } from '../../tests/support/midnight';
 
 export { expect };
 
@@ -16,6 +17,8 @@ export const test = base.extend({
     },
     { auto: true },
   ],
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
+  oneDay: [({}, run) => keepClearOfMidnight(60_000).then(run), { auto: true, timeout: 90_000 }],
   /** Opens another person's browser. */
   newWindow: async ({ browser, pageErrors }, run) => {
     const contexts = [];

@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { jamaicaDayOf, shiftDay } from '@/domain/dates';
-import { signUp } from '../../dev/seed/accounts';
+import { newEmail, signUp, signUpStaff, startWedding } from '../../dev/seed/accounts';
 import { connectApi, connectLocalDatabase } from '../../dev/stack/clients';
 
+export { newEmail };
 export { DEMO_PASSWORD as PASSWORD } from '../../dev/seed/logins';
 
 export const API_URL = process.env.EXPO_PUBLIC_SUPABASE_URL;
@@ -12,30 +13,14 @@ const anonKey = process.env.EXPO_PUBLIC_SUPABASE_ANON_KEY;
 export const sql = connectLocalDatabase(process.env.TEST_DB_URL);
 
 export const visitor = () => connectApi(API_URL, anonKey);
-export const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
 export const daysFromNow = (days) => shiftDay(jamaicaDayOf(Date.now()), days);
 
-export function newUser() {
-  return signUp({ url: API_URL, anonKey }, newEmail());
-}
-
-export async function newStaff() {
-  const user = await newUser();
-  await sql`update users set role = 'staff', display_name = 'Marlene' where id = ${user.id}`;
-  return user;
-}
+export const newUser = () => signUp({ url: API_URL, anonKey });
+export const newStaff = () => signUpStaff({ url: API_URL, anonKey }, sql);
 
 export async function newCouple({ date = daysFromNow(100), names = ['Tanya', 'Andre'] } = {}) {
   const user = await newUser();
-  await user.api
-    .rpc('create_wedding', {
-      partner_names: names,
-      parish: 'St Ann',
-      est_budget_jmd: 1_500_000,
-      date,
-      started_on: daysFromNow(0),
-    })
-    .throwOnError();
+  await startWedding(user, { partner_names: names, date });
   const { data: wedding } = await user.api.from('weddings').select().single().throwOnError();
   return { ...user, wedding };
 }
@@ -51,6 +36,17 @@ export async function addGuest({ wedding }, columns = {}) {
 export async function invoke(name, body, account) {
   const { data, response } = await (account?.api ?? visitor()).functions.invoke(name, { body });
   return { status: response.status, body: response.ok ? data : await response.json() };
+}
+
+/** What `read` gives once `isDone` holds of it, for work that any test's call may be doing. */
+export async function eventually(read, isDone) {
+  const deadline = performance.now() + 45_000;
+  for (;;) {
+    const value = await read();
+    if (isDone(value)) return value;
+    if (performance.now() > deadline) throw new Error(`Stuck at ${JSON.stringify(value)}`);
+    await sleep(50);
+  }
 }
 
 /** Reads or steers a stand-in. */

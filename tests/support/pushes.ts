@@ -1,7 +1,6 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { registerDevice } from '../../dev/seed/devices';
 import { callAsSchedule } from '../../dev/stack/schedule';
-import { API_URL, invoke, outside, sql } from './backend';
+import { API_URL, eventually, invoke, outside, sql } from './backend';
 
 export { newToken } from '../../dev/seed/devices';
 
@@ -23,16 +22,13 @@ const standIn = (token, ...request) =>
 export const steer = (token, how) => standIn(token, 'PUT', how);
 
 /** A token's deliveries, once none is in any of the `passing` states, whichever run took them. */
-export async function deliveriesTo(token, passing = ['queued', 'sending']) {
-  const deadline = performance.now() + 45_000;
-  for (;;) {
-    const deliveries =
-      await sql`select state, reason, attempts from private.push_deliveries where token = ${token} order by id`;
-    if (!deliveries.some(({ state }) => passing.includes(state))) return [...deliveries];
-    if (performance.now() > deadline) throw new Error(`Stuck at ${JSON.stringify(deliveries)}`);
-    await sleep(50);
-  }
-}
+export const deliveriesTo = (token, passing = ['queued', 'sending']) =>
+  eventually(
+    async () => [
+      ...(await sql`select state, reason, attempts from private.push_deliveries where token = ${token} order by id`),
+    ],
+    (deliveries) => !deliveries.some(({ state }) => passing.includes(state)),
+  );
 
 /** The messages that Expo accepted for a token, once it has none waiting. */
 export async function pushesTo(token) {

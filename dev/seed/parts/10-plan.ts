@@ -1,6 +1,6 @@
 import { jamaicaDayOf, shiftDay } from '@/domain/dates';
 import { fold } from '@/domain/text';
-import type { Demo } from '../accounts';
+import { startWedding, type Demo } from '../accounts';
 
 /** Name, side, allowance, and how far their invitation has got: a number is the party coming. */
 const GUESTS = [
@@ -22,15 +22,7 @@ const GUESTS = [
 /** A couple a hundred days from their wedding. */
 export async function seed({ couple, sql }: Demo): Promise<void> {
   const today = jamaicaDayOf(Date.now());
-  await couple.api
-    .rpc('create_wedding', {
-      partner_names: ['Tanya', 'Andre'],
-      parish: 'St Ann',
-      est_budget_jmd: 1_500_000,
-      date: shiftDay(today, 100),
-      started_on: shiftDay(today, -120),
-    })
-    .throwOnError();
+  await startWedding(couple, { date: shiftDay(today, 100), started_on: shiftDay(today, -120) });
   const { data: wedding } = await couple.api
     .from('weddings')
     .update({

@@ -25,6 +25,9 @@ test('staff hear of a paid order until it is dealt with, and its buyer hears how
 
   await staff.api.rpc('ship_order', { target: sent.id });
   await staff.api.rpc('ship_order', { target: sent.id });
+  // Pushes about two orders may overtake each other.
+  await sendPushes(staff);
+  await deliveriesTo(token);
   await staff.api.rpc('cancel_order', { target: cancelled.id, reason: 'The last one was torn.' });
   await invoke('release-stock', {}, staff);
   expect(await pushesTo(token)).toMatchObject([

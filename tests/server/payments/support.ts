@@ -1,5 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { newUser, sql, visitor } from '../../support/backend';
+import { eventually, newUser, sql, visitor } from '../../support/backend';
 import { addProduct, cartOf, lineOf } from '../../support/payments';
 
 /** A new buyer with `qty` of a new product in their cart. */
@@ -22,15 +21,11 @@ export async function attemptAt(url) {
 }
 
 /** Any test's sweep may take an attempt, and be still at work when this test's own has ended. */
-export async function attemptOnce(state, url) {
-  const deadline = performance.now() + 20_000;
-  for (;;) {
-    const attempt = await attemptAt(url);
-    if (attempt.state === state) return attempt;
-    if (performance.now() > deadline) throw new Error(`Still ${attempt.state}, not ${state}.`);
-    await sleep(50);
-  }
-}
+export const attemptOnce = (state, url) =>
+  eventually(
+    () => attemptAt(url),
+    (attempt) => attempt.state === state,
+  );
 
 /** Runs SQL and undoes it, so that no other test sees a shared setting change. */
 export async function rolledBack(work) {

@@ -1,0 +1,3 @@
+import { keepClearOfMidnight } from '../support/midnight';
+
+beforeEach(() => keepClearOfMidnight(20_000));
