@@ -9,6 +9,10 @@ config.cacheVersion = JSON.stringify(
     .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
     .sort(),
 );
+// A module runs when it is first used, so launching pays for no screen but the first.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.local[\\/]\d+[\\/]/].flat();
 
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
