@@ -13,6 +13,13 @@ config.cacheVersion = JSON.stringify(
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+// On phones its resolvers ask for the CommonJS build, which would ship beside ours.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    name === 'react-hook-form' ? { ...context, isESMImport: true } : context,
+    name,
+    platform,
+  );
 config.resolver.blockList = [config.resolver.blockList, /[\\/]\.local[\\/]\d+[\\/]/].flat();
 
 module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
