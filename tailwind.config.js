@@ -5,11 +5,12 @@ module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Rules for every element slow each redraw, and react-native-web brings its own reset.
+  corePlugins: { preflight: false },
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',
-      // Tailwind's reset colours placeholders with this one.
-      gray: { 400: 'var(--muted)' },
       ...Object.fromEntries(Object.keys(palettes.light).map((name) => [name, `var(--${name})`])),
     },
     extend: {
