@@ -1,10 +1,10 @@
-import { Stack } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { MailingSheet } from '@/components/guests/MailingSheet';
 import { NotificationHost } from '@/components/notifications/NotificationHost';
 import { MissingSettingsScreen } from '@/components/shell/DeadEnds';
 import { RefusalDialog } from '@/components/shell/RefusalDialog';
+import { RootStack } from '@/components/shell/RootStack';
 import { useLaunch } from '@/hooks/useLaunch';
 import { isConfigured } from '@/lib/settings';
 import { AppProviders } from '@/providers/AppProviders';
@@ -18,7 +18,7 @@ export default function RootLayout(): ReactNode {
   if (!ready) return null;
   return (
     <AppProviders>
-      {isConfigured ? <Stack screenOptions={{ headerShown: false }} /> : <MissingSettingsScreen />}
+      {isConfigured ? <RootStack /> : <MissingSettingsScreen />}
       {isConfigured && <NotificationHost />}
       <MailingSheet />
       <RefusalDialog />
