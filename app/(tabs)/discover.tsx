@@ -5,15 +5,13 @@ import { TabScreen } from '@/components/shell/TabScreen';
 import { CartButton } from '@/components/shop/CartButton';
 import { Page } from '@/components/ui/Screen';
 import { AssistantInvitation } from '@/components/vendors/AssistantInvitation';
-import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { t } from '@/i18n';
 
 const TOPICS = ['real_weddings', 'dresses', 'posts'];
 
 export default function DiscoverRoute(): ReactNode {
-  useFreshOnFocus(TOPICS);
   return (
-    <TabScreen title={t('discover.title')} right={<CartButton />}>
+    <TabScreen topics={TOPICS} title={t('discover.title')} right={<CartButton />}>
       <Page>
         <Shortcuts />
         <Highlights />

@@ -9,7 +9,6 @@ import { SellDressSuggestion } from '@/components/home/SellDressSuggestion';
 import { UpNext } from '@/components/home/UpNext';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { Page } from '@/components/ui/Screen';
-import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { useWedding } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
 
@@ -17,9 +16,12 @@ const TOPICS = ['deals', 'real_weddings', 'posts'];
 
 export default function HomeRoute(): ReactNode {
   const wedding = useWedding();
-  useFreshOnFocus(TOPICS);
   return (
-    <TabScreen title={t('common.appName')} offlineMessage={wedding && t('shell.offlinePlanning')}>
+    <TabScreen
+      topics={TOPICS}
+      title={t('common.appName')}
+      offlineMessage={wedding && t('shell.offlinePlanning')}
+    >
       {wedding ? (
         <Page>
           <CountdownTile wedding={wedding} />

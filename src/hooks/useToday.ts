@@ -1,7 +1,7 @@
 import { useCalendars } from 'expo-localization';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import type { Day } from '@/domain/dates';
+import { jamaicaDayOf, type Day } from '@/domain/dates';
 import { followTimeZone, useClock } from '@/store/clock';
 
 function watchClock(onTick: () => void): () => void {
@@ -26,6 +26,10 @@ export function useTimeZoneWatch(): void {
 export function useToday(): Day {
   const { dayAt } = useClock();
   return useSyncExternalStore(watchClock, () => dayAt(Date.now()));
+}
+
+export function useJamaicaToday(): Day {
+  return useSyncExternalStore(watchClock, () => jamaicaDayOf(Date.now()));
 }
 
 /** The time in milliseconds, kept to within a tick of the clock. */

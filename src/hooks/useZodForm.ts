@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { describeError, t } from '@/i18n';
@@ -31,6 +31,7 @@ export function useZodForm<Values extends FieldValues, Output>(
     defaultValues: defaultValues as DefaultValues<Values>,
   });
   const [failure, setFailure] = useState<unknown>(null);
+  const [busy, setBusy] = useState(false);
   const navigation = useNavigation();
   const finishing = useRef(false);
   useFocusEffect(
@@ -43,6 +44,8 @@ export function useZodForm<Values extends FieldValues, Output>(
     if (finishing.current) return;
     finishing.current = true;
     setFailure(null);
+    // Not urgent: a save to the device closes the form before a spinner could be drawn.
+    startTransition(() => setBusy(true));
     try {
       await work();
     } catch (error) {
@@ -52,6 +55,7 @@ export function useZodForm<Values extends FieldValues, Output>(
       if (!navigation.isFocused()) toast(t('common.notSaved', { reason: describeError(error) }));
       suspectOutage(error);
     }
+    startTransition(() => setBusy(false));
   }
 
   return {
@@ -59,7 +63,7 @@ export function useZodForm<Values extends FieldValues, Output>(
     submit: () => void form.handleSubmit((output) => finish(() => save(output)))(),
     finishWith: (work) => void finish(work),
     isFinishing: () => finishing.current,
-    busy: form.formState.isSubmitting,
+    busy,
     dirty: form.formState.isDirty,
     failure,
   };

@@ -3,8 +3,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { daysBetween, formatDay, jamaicaDayOf } from '@/domain/dates';
-import { useNow } from '@/hooks/useToday';
+import { daysBetween, formatDay } from '@/domain/dates';
+import { useJamaicaToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
 import { attempt, toast } from '@/store/feedback';
 import type { Deal } from '@/types/content';
@@ -29,7 +29,7 @@ export function DealPhoto({ deal, className }: { deal: Deal; className: string }
 }
 
 export function DealEnd({ deal }: { deal: Deal }): ReactNode {
-  const days = daysBetween(jamaicaDayOf(useNow()), deal.ends_at);
+  const days = daysBetween(useJamaicaToday(), deal.ends_at);
   if (days === 0 || days === 1)
     return (
       <Text variant="control" tone="warning">

@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
 import { useCallback, useState, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { NO_FILTER, useGuestFilter } from '@/hooks/guests/useGuestFilter';
 import { usePlanRows } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
@@ -18,9 +18,6 @@ import { GuestFilters } from './GuestFilters';
 import { GuestRow } from './GuestRow';
 import { GuestTotals } from './GuestTotals';
 import { NoGuests } from './NoGuests';
-
-// Left to itself in a browser, the list draws three rows out of sight for each one in view.
-const DRAW_DISTANCE = Platform.select({ web: 150 });
 
 export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
   const guests = usePlanRows('guests');
@@ -48,7 +45,6 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
     <>
       <List
         data={shown}
-        drawDistance={DRAW_DISTANCE}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <GuestRow

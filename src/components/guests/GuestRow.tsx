@@ -55,29 +55,27 @@ export const GuestRow = memo(function GuestRow({
   ...edges
 }: Props): ReactNode {
   return (
-    <CardSlice {...edges}>
-      <View className="flex-row items-center pl-3">
-        <CheckCircle
-          size={40}
-          label={t('guests.select', { name: guest.name })}
-          checked={selected}
-          onChange={(checked) => onSelect(guest.id, checked)}
-        >
-          <Avatar name={guest.name} />
-        </CheckCircle>
-        <Row
-          className="flex-1 pl-2.5"
-          title={guest.name}
-          caption={dotted(sideLabel(guest.side, wedding), detailOf(guest))}
-          captionLines={2}
-          trailing={
-            <View className="items-end gap-1">
-              <GuestTags guest={guest} />
-            </View>
-          }
-          onPress={() => router.push(`/guest/${guest.id}`)}
-        />
-      </View>
+    <CardSlice {...edges} className="flex-row items-center pl-3">
+      <CheckCircle
+        size={40}
+        label={t('guests.select', { name: guest.name })}
+        checked={selected}
+        onChange={(checked) => onSelect(guest.id, checked)}
+      >
+        <Avatar name={guest.name} />
+      </CheckCircle>
+      <Row
+        className="flex-1 pl-2.5"
+        title={guest.name}
+        caption={dotted(sideLabel(guest.side, wedding), detailOf(guest))}
+        captionLines={2}
+        trailing={
+          <View className="items-end gap-1">
+            <GuestTags guest={guest} />
+          </View>
+        }
+        onPress={() => router.push(`/guest/${guest.id}`)}
+      />
     </CardSlice>
   );
 });

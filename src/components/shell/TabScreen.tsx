@@ -1,10 +1,22 @@
 import type { ReactNode } from 'react';
+import { useFreshOnFocus } from '@/hooks/useFreshOnFocus';
 import { MessagesButton } from '../chat/MessagesButton';
 import { BellButton } from '../notifications/BellButton';
 import { Screen, type ScreenProps } from '../ui/Screen';
 
+/** By itself, as watching for focus draws the watcher a second time. */
+function FreshOnFocus({ topics }: { topics: readonly string[] }): null {
+  useFreshOnFocus(topics);
+  return null;
+}
+
+interface Props extends Omit<ScreenProps, 'left' | 'inTabs'> {
+  /** The queries to refresh on coming back to this tab. */
+  topics?: readonly string[];
+}
+
 /** The frame that every tab shares. */
-export function TabScreen({ right, ...props }: Omit<ScreenProps, 'left' | 'inTabs'>): ReactNode {
+export function TabScreen({ right, topics, children, ...props }: Props): ReactNode {
   return (
     <Screen
       inTabs
@@ -16,6 +28,9 @@ export function TabScreen({ right, ...props }: Omit<ScreenProps, 'left' | 'inTab
         </>
       }
       {...props}
-    />
+    >
+      {topics && <FreshOnFocus topics={topics} />}
+      {children}
+    </Screen>
   );
 }

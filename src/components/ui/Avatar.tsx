@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 import { initials } from '@/domain/text';
@@ -9,7 +9,11 @@ import { TINTS, type Tint } from './tints';
 type Props = { tint?: Tint; size?: number } & ({ name: string } | { icon: Glyph });
 
 /** A disc with a person's initials or an icon. */
-export function Avatar({ tint = 'neutral', size = 40, ...face }: Props): ReactNode {
+export const Avatar = memo(function Avatar({
+  tint = 'neutral',
+  size = 40,
+  ...face
+}: Props): ReactNode {
   const tone = tint === 'neutral' ? 'ink' : TINTS[tint].tone;
   return (
     <View
@@ -31,4 +35,4 @@ export function Avatar({ tint = 'neutral', size = 40, ...face }: Props): ReactNo
       )}
     </View>
   );
-}
+});

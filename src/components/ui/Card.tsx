@@ -31,13 +31,19 @@ export interface Edges {
 }
 
 /** One row's share of a `RowGroup`, for long lists that draw each row by itself. */
-export function CardSlice({ first, last, children }: Edges & { children: ReactNode }): ReactNode {
+export function CardSlice({
+  first,
+  last,
+  className,
+  children,
+}: Edges & Pick<ViewProps, 'className' | 'children'>): ReactNode {
   return (
     <View
       className={twJoin(
         'border-x border-t border-line bg-surface',
         first && 'rounded-t-card',
         last && 'rounded-b-card border-b',
+        className,
       )}
     >
       {children}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePalette } from '@/theme/ThemeScope';
 import type { ColourName } from '@/theme/tokens';
@@ -13,11 +13,16 @@ interface Props {
   filled?: boolean;
 }
 
-export function Icon({ glyph: Shape, tone = 'ink', size = 20, filled }: Props): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Shape,
+  tone = 'ink',
+  size = 20,
+  filled,
+}: Props): ReactNode {
   const colour = usePalette()[tone];
   return (
     <View aria-hidden>
       <Shape size={size} color={colour} fill={filled ? colour : 'none'} />
     </View>
   );
-}
+});

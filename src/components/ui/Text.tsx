@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
@@ -38,14 +38,22 @@ interface Props extends TextProps {
   level?: 1 | 2;
 }
 
-export function Text({ variant = 'body', tone, level, className, ...rest }: Props): ReactNode {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  level,
+  className,
+  ...rest
+}: Props): ReactNode {
   const isQuiet = variant === 'caption' || variant === 'label';
+  // Already large, these would break mid-word at twice the size.
+  const isDisplay = variant === 'title' || variant === 'heading' || variant === 'figure';
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={isDisplay ? 1.4 : 2}
       className={twMerge(VARIANTS[variant], TONES[tone ?? (isQuiet ? 'muted' : 'ink')], className)}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
     />
   );
-}
+});

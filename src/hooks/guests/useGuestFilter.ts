@@ -38,7 +38,8 @@ export function useGuestFilter(guests: Guest[]): {
     [guests],
   );
   const shown = useMemo(() => {
-    const words = fold(filter.search).split(/\s+/);
+    // Brackets and dashes part words too, so a phone number is found as it is shown.
+    const words = fold(filter.search).split(/[\s()-]+/);
     return byName
       .filter(
         ({ guest, text }) =>
