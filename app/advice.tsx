@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { PostRow } from '@/components/advice/PostRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedGrid } from '@/components/ui/PagedGrid';
 import { Screen } from '@/components/ui/Screen';
 import { Bone } from '@/components/ui/Skeleton';
+import { Toolbar } from '@/components/ui/Toolbar';
 import { POST_TOPICS, type PostTopic } from '@/domain/posts';
 import { usePosts } from '@/hooks/advice/usePosts';
 import { t } from '@/i18n';
@@ -18,7 +18,7 @@ export default function AdviceRoute(): ReactNode {
   const posts = usePosts(chosen);
   return (
     <Screen title={t('advice.title')}>
-      <View className="w-full max-w-wide self-center px-4 pt-2">
+      <Toolbar className="max-w-wide pt-2">
         <ChipRow>
           {[undefined, ...POST_TOPICS].map((topic) => (
             <Chip
@@ -29,7 +29,7 @@ export default function AdviceRoute(): ReactNode {
             />
           ))}
         </ChipRow>
-      </View>
+      </Toolbar>
       <PagedGrid
         key={chosen}
         wideTiles

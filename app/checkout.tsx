@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { EmptyCart } from '@/components/shop/Cart';
 import { CheckoutForm } from '@/components/shop/CheckoutForm';
-import { QueryView } from '@/components/ui/QueryView';
+import { QueryPage } from '@/components/ui/QueryPage';
 import { Screen } from '@/components/ui/Screen';
 import { useShopSettings } from '@/hooks/shop/useShop';
 import { t } from '@/i18n';
@@ -13,7 +13,7 @@ export default function CheckoutRoute(): ReactNode {
   if (settings.data && !isEmpty) return <CheckoutForm settings={settings.data} />;
   return (
     <Screen title={t('shop.checkout.title')}>
-      <QueryView query={settings}>{() => <EmptyCart />}</QueryView>
+      {isEmpty ? <EmptyCart /> : <QueryPage query={settings} />}
     </Screen>
   );
 }

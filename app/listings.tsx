@@ -20,7 +20,7 @@ export default function MyListingsRoute(): ReactNode {
         />
       }
     >
-      <WithAccount>{({ id }) => <MyListings sellerId={id} />}</WithAccount>
+      <WithAccount>{(id) => <MyListings sellerId={id} />}</WithAccount>
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 export default function OrdersRoute(): ReactNode {
   return (
     <Screen title={t('orders.title')}>
-      <WithAccount>{({ id }) => <MyOrders userId={id} />}</WithAccount>
+      <WithAccount>{(id) => <MyOrders userId={id} />}</WithAccount>
     </Screen>
   );
 }

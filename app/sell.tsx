@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { NewListing } from '@/components/selling/NewListing';
-import { WithSeller } from '@/components/selling/WithSeller';
+import { WithAccount } from '@/components/shell/WithAccount';
 import { t } from '@/i18n';
 
 export default function SellRoute(): ReactNode {
   return (
-    <WithSeller screenTitle={t('selling.title')}>
+    <WithAccount screenTitle={t('selling.title')}>
       {(sellerId) => <NewListing sellerId={sellerId} />}
-    </WithSeller>
+    </WithAccount>
   );
 }

@@ -1,8 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AuthForm } from '@/components/auth/AuthForm';
-import { FirstPull } from '@/components/shell/WithWedding';
+import { FirstPull } from '@/components/shell/FirstPull';
 import { Button } from '@/components/ui/Button';
-import { Screen } from '@/components/ui/Screen';
 import { WeddingBasics, weddingInputOf } from '@/components/wedding/WeddingFields';
 import { weddingForm } from '@/domain/wedding';
 import { useProfile, useWedding } from '@/hooks/usePlanRows';
@@ -20,13 +19,7 @@ export default function FirstRunRoute(): ReactNode {
     if (nothingToAsk) goBack();
   }, [nothingToAsk]);
 
-  if (!profile || nothingToAsk) {
-    return (
-      <Screen title={t('common.appName')}>
-        <FirstPull />
-      </Screen>
-    );
-  }
+  if (!profile || nothingToAsk) return <FirstPull screenTitle={t('common.appName')} />;
   return (
     <AuthForm
       form={form}

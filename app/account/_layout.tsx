@@ -1,12 +1,15 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { AccountScreen } from '@/components/profile/AccountScreen';
+import { WithProfile } from '@/components/shell/WithAccount';
+import { t } from '@/i18n';
 
 export default function AccountLayout(): ReactNode {
   return (
     <Stack
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <AccountScreen>{children}</AccountScreen>}
+      screenLayout={({ children }) => (
+        <WithProfile screenTitle={t('profile.account')}>{() => children}</WithProfile>
+      )}
     />
   );
 }

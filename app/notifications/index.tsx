@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Inbox } from '@/components/notifications/Inbox';
-import { WithAccount } from '@/components/shell/WithAccount';
+import { WithProfile } from '@/components/shell/WithAccount';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
+import { Toolbar } from '@/components/ui/Toolbar';
 import { INBOX_FILTERS } from '@/hooks/notifications/useInbox';
 import { t } from '@/i18n';
 
@@ -24,10 +24,10 @@ export default function InboxRoute(): ReactNode {
         />
       }
     >
-      <WithAccount>
+      <WithProfile>
         {() => (
           <>
-            <View className="w-full max-w-page self-center px-4 pt-3">
+            <Toolbar>
               <Segments
                 role="tab"
                 label={t('notifications.inbox.show')}
@@ -38,11 +38,11 @@ export default function InboxRoute(): ReactNode {
                 value={filter}
                 onChange={(chosen) => router.setParams({ show: chosen })}
               />
-            </View>
+            </Toolbar>
             <Inbox key={filter} filter={filter} />
           </>
         )}
-      </WithAccount>
+      </WithProfile>
     </Screen>
   );
 }

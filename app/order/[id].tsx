@@ -4,10 +4,8 @@ import { OrderDetail } from '@/components/orders/OrderDetail';
 import { WithAccount } from '@/components/shell/WithAccount';
 import { WithFetched } from '@/components/shell/WithFetched';
 import { BackToShop } from '@/components/shop/BackToShop';
-import { Screen } from '@/components/ui/Screen';
 import { useOrder } from '@/hooks/orders/useOrders';
 import { t } from '@/i18n';
-import { useDevice } from '@/store/device';
 
 function FetchedOrder(): ReactNode {
   const { id, placed } = useLocalSearchParams<{ id: string; placed?: string }>();
@@ -23,11 +21,5 @@ function FetchedOrder(): ReactNode {
 }
 
 export default function OrderRoute(): ReactNode {
-  const signedIn = useDevice((device) => device.identity !== null);
-  if (signedIn) return <FetchedOrder />;
-  return (
-    <Screen title={t('orders.one')}>
-      <WithAccount>{() => null}</WithAccount>
-    </Screen>
-  );
+  return <WithAccount screenTitle={t('orders.one')}>{() => <FetchedOrder />}</WithAccount>;
 }

@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 export default function StaffRoute(): ReactNode {
   return (
     <Screen title={t('staff.title')}>
-      <Page>
+      <Page className="lg:max-w-wide">
         <StaffTools />
       </Page>
     </Screen>

@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 
 export default function ShopSettingsRoute(): ReactNode {
   return (
-    <WithFetched query={useSettingsToEdit()} screenTitle={t('shop.settings.title')} gone={null}>
+    <WithFetched query={useSettingsToEdit()} screenTitle={t('shop.settings.title')}>
       {(settings) => <SettingsForm settings={settings} />}
     </WithFetched>
   );

@@ -1,16 +1,13 @@
 import type { ReactNode } from 'react';
 import { VendorImport } from '@/components/lists/VendorImport';
-import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
+import { WithFetched } from '@/components/shell/WithFetched';
 import { useKnownVendors } from '@/hooks/lists/useVendorImport';
 import { t } from '@/i18n';
 
 export default function VendorImportRoute(): ReactNode {
-  const known = useKnownVendors();
-  if (known.data) return <VendorImport known={known.data} />;
   return (
-    <Screen title={t('lists.vendors.title')}>
-      <QueryView query={known}>{() => null}</QueryView>
-    </Screen>
+    <WithFetched query={useKnownVendors()} screenTitle={t('lists.vendors.title')}>
+      {(known) => <VendorImport known={known} />}
+    </WithFetched>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { threadTitle } from '@/components/chat/labels';
 import { ThreadMenu } from '@/components/chat/ThreadMenu';
 import { ThreadPane } from '@/components/chat/ThreadPane';
-import { WithAccount } from '@/components/chat/WithAccount';
+import { WithAccount } from '@/components/shell/WithAccount';
 import { Screen } from '@/components/ui/Screen';
 import { useThread } from '@/hooks/chat/useConversation';
 import { t } from '@/i18n';
@@ -19,8 +19,8 @@ export default function ThreadRoute(): ReactNode {
       right={<ThreadMenu id={id} />}
       offlineMessage={t('chat.offline')}
     >
-      <WithAccount>
-        <ThreadPane key={id} id={id} vendorId={vendor} />
+      <WithAccount why="chat.signIn">
+        {() => <ThreadPane key={id} id={id} vendorId={vendor} />}
       </WithAccount>
     </Screen>
   );

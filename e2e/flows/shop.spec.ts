@@ -71,7 +71,7 @@ test('a declined card keeps the cart and address, and the next card buys it once
   await expect(button(page, 'Cart')).toBeVisible();
 
   await page.goto('/orders');
-  await expect(button(page, /^Order #.*2 items.*Paid/)).toBeVisible();
+  await expect(button(page, /^Order #.*Paid.*2 items/)).toBeVisible();
   await page.goto('/profile');
   await button(page, 'Sign out').click();
   await expect

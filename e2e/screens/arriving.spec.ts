@@ -37,7 +37,7 @@ test('the first-run form', async ({ page }) => {
 
 test('browsing signed out', async ({ page }) => {
   await openAsVisitor(page);
-  for (const name of ['Home', 'Plan', 'Profile']) {
+  for (const name of ['Plan', 'Profile']) {
     await tab(page, name).click();
     await photograph(page, `visitor-${name.toLowerCase()}`);
   }

@@ -79,7 +79,7 @@ test('the staff console', async ({ page }) => {
 
 test('what a visitor sees', async ({ page }) => {
   await openAsVisitor(page, '/messages');
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(button(page, 'Sign in with email')).toBeVisible();
   await photograph(page, 'messages-visitor');
   await page.goto('/staff/chats');
   await expect(text(page, 'For Irie Do staff')).toBeVisible();

@@ -23,6 +23,9 @@ test('the checklist', async ({ page }) => {
   await openAs(page, tanya, '/plan');
   await button(page, 'Hide done').click();
   await photograph(page, 'checklist');
+  await button(page, 'Add a task').click();
+  await photograph(page, 'task-new');
+  await button(page, 'Close').click();
   await button(page, /^Book your marriage officer/).click();
   await goOffline(page);
   await photograph(page, 'task-offline');
@@ -32,6 +35,9 @@ test('guests', async ({ page }) => {
   await openAs(page, tanya, '/plan?tool=guests');
   await page.getByRole('checkbox', { name: 'Select Devon Campbell' }).click();
   await photograph(page, 'guests');
+  await button(page, 'Add a guest').click();
+  await photograph(page, 'guest-new');
+  await button(page, 'Close').click();
   await button(page, /^Aunt Pearl/).click();
   await photograph(page, 'guest');
   await button(page, /^Change their answer/).click();
@@ -55,4 +61,8 @@ test('a first guest list and its invitations', async ({ page }) => {
   await button(page, 'Send invitations').click();
   await expect(button(page, 'Done')).toBeVisible();
   await photograph(page, 'invitations-report');
+
+  await page.goto('/guest/cut-short');
+  await expect(page.getByRole('heading', { level: 2 })).toBeVisible();
+  await photograph(page, 'guest-gone');
 });

@@ -11,7 +11,6 @@ test('finding and selling a dress', async ({ page }) => {
   await photograph(page, 'selling-marketplace');
   await searchBox(page).fill('tartan');
   await expect(text(page, 'No dresses match')).toBeVisible();
-  await photograph(page, 'selling-no-match');
 
   await button(page, 'My listings').click();
   await expect(text(page, 'Give your dress another big day')).toBeVisible();
@@ -40,7 +39,6 @@ test('listings in every status', async ({ page }) => {
     .first()
     .click();
   await expect(text(page, 'This is your listing, as buyers see it.')).toBeVisible();
-  await photograph(page, 'selling-own');
   for (const [status, label] of Object.entries({
     pendingReview: 'In review',
     awaitingFee: 'Fee not paid',
@@ -49,6 +47,13 @@ test('listings in every status', async ({ page }) => {
     await expect(text(page, label)).toBeVisible();
     await photograph(page, `selling-${status}`);
   }
+
+  await page.goto(`/listing/${ids.rejected}/edit`);
+  await expect(button(page, 'Send for review')).toBeVisible();
+  await photograph(page, 'selling-edit');
+  await page.goto(`/thread/dress/${ids.live}`);
+  await expect(page.getByRole('heading', { level: 2 })).toBeVisible();
+  await photograph(page, 'thread-own-dress');
 });
 
 test('the moderation queue', async ({ page }) => {
@@ -71,5 +76,4 @@ test('the moderation queue', async ({ page }) => {
   await page.route('**/rest/v1/dress_listings*', (route) => route.fulfill({ json: [] }));
   await page.reload();
   await expect(text(page, 'Nothing to review')).toBeVisible();
-  await photograph(page, 'moderation-empty');
 });

@@ -11,6 +11,9 @@ test('the budget and its forms', async ({ page }) => {
   await button(page, 'Edit item').click();
   await photograph(page, 'budget-item');
   await button(page, 'Close').click();
+  await button(page, /Deposit/).click();
+  await photograph(page, 'budget-payment-edit');
+  await button(page, 'Close').click();
   await button(page, 'Record a payment').click();
   await field(page, 'Amount').fill('0');
   await button(page, 'Save').click();
@@ -23,6 +26,10 @@ test('an empty budget, and a lavish one overspent', async ({ page }) => {
   await openAs(page, couple, '/plan?tool=budget');
   await expect(text(page, 'Where will it go?')).toBeVisible();
   await photograph(page, 'budget-empty');
+  await text(page, 'Add a budget item').click();
+  await photograph(page, 'budget-item-new');
+  await button(page, 'Close').click();
+  await expect(page).toHaveURL('/plan?tool=budget');
 
   await sql`insert into budget_items (wedding_id, category, label, planned_jmd)
     select ${couple.wedding.id}, category, 'The great house, its lawns and the beach for a whole weekend', 9000000

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListingStanding } from '@/components/selling/ListingStanding';
-import { WithOwnListing } from '@/components/selling/WithSeller';
+import { WithOwnListing } from '@/components/selling/WithOwnListing';
 import { t } from '@/i18n';
 
 export default function ListingRoute(): ReactNode {

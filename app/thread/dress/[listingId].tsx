@@ -1,10 +1,10 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactNode } from 'react';
-import { WithAccount } from '@/components/chat/WithAccount';
+import { WithAccount } from '@/components/shell/WithAccount';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
-import { Screen } from '@/components/ui/Screen';
+import { Page, Screen } from '@/components/ui/Screen';
 import { isProblem } from '@/domain/problem';
 import { useDressThreadId } from '@/hooks/chat/useThreads';
 import { describeError, t } from '@/i18n';
@@ -27,8 +27,12 @@ export default function DressThreadRoute(): ReactNode {
   const { listingId } = useLocalSearchParams<{ listingId: string }>();
   return (
     <Screen title={t('chat.conversation')}>
-      <WithAccount>
-        <ToThread listingId={listingId} />
+      <WithAccount why="chat.signIn">
+        {() => (
+          <Page>
+            <ToThread listingId={listingId} />
+          </Page>
+        )}
       </WithAccount>
     </Screen>
   );

@@ -35,7 +35,7 @@ export function Article({ post }: { post: Post }): ReactNode {
           bucket="catalogue"
           path={post.cover_url}
           fallback="bouquet"
-          className="aspect-[3/2] w-full rounded-[20px]"
+          className="aspect-[3/2] w-full rounded-[20px] md:aspect-[2/1]"
         />
         <View className="gap-1.5 border-b border-line pb-4">
           <Text variant="label" tone="accent">

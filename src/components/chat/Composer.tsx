@@ -88,7 +88,7 @@ export function Composer({
             value={draft.text}
             onChangeText={(text) => draft.edit({ text })}
             onKeyPress={Platform.OS === 'web' ? sendOnEnter : undefined}
-            className="max-h-32 min-h-0 web:[field-sizing:content]"
+            className="max-h-32 min-h-0"
           />
         </View>
         <IconButton

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Line } from '@/domain/chat';
 import { useOlderMessages } from '@/hooks/chat/useConversation';
 import { useToday } from '@/hooks/useToday';
-import { MoreToLoad } from '../ui/PagedGrid';
+import { MoreToLoad } from '../ui/MoreToLoad';
 import { Bubble } from './Bubble';
 
 const FROM_THE_BOTTOM = {

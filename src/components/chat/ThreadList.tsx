@@ -5,7 +5,7 @@ import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { useToday } from '@/hooks/useToday';
 import { CardSlice } from '../ui/Card';
 import { List } from '../ui/List';
-import { MoreToLoad } from '../ui/PagedGrid';
+import { MoreToLoad } from '../ui/MoreToLoad';
 import { QueryView } from '../ui/QueryView';
 import { GroupLabel } from '../ui/Section';
 import { ThreadRow } from './ThreadRow';
@@ -60,11 +60,7 @@ export function ThreadList({
       }}
       onEndReached={query.loadMore}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <View className="-mx-4">
-          <QueryView query={query}>{() => empty}</QueryView>
-        </View>
-      }
+      ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
       ListFooterComponent={<MoreToLoad query={query} />}
     />
   );

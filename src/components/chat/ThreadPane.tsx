@@ -82,7 +82,7 @@ export function ThreadPane({ id, vendorId }: { id: string; vendorId?: string }):
       {lines.length > 0 ? (
         <History threadId={id} lines={lines} />
       ) : (
-        <Page className="p-0">
+        <Page>
           {isOwn && query.isPaused ? (
             empty
           ) : (

@@ -15,11 +15,14 @@ import { VendorPhoto } from '../vendors/VendorPhoto';
 
 type Column = ComparedVendor & { listed: boolean };
 
+/** Any larger, and a price breaks between its digits. */
+const LARGEST_TEXT = 1.3;
+
 const ROWS = [
   {
     name: 'category',
     cell: ({ category }: Column): ReactNode => (
-      <Text variant="caption" tone="ink">
+      <Text variant="caption" maxFontSizeMultiplier={LARGEST_TEXT} tone="ink">
         {t(`vendors.categories.${category}`)}
       </Text>
     ),
@@ -27,7 +30,7 @@ const ROWS = [
   {
     name: 'price',
     cell: (vendor: Column): ReactNode => (
-      <Text variant="mono" className="text-[13px]">
+      <Text variant="mono" maxFontSizeMultiplier={LARGEST_TEXT} className="text-[13px]">
         {priceRange(vendor)}
       </Text>
     ),
@@ -43,7 +46,7 @@ const ROWS = [
   {
     name: 'parish',
     cell: ({ parish }: Column): ReactNode => (
-      <Text variant="caption" tone="ink">
+      <Text variant="caption" maxFontSizeMultiplier={LARGEST_TEXT} tone="ink">
         {parish}
       </Text>
     ),
@@ -58,9 +61,11 @@ function ColumnHead({ vendor, alone }: { vendor: Column; alone: boolean }): Reac
           vendor={vendor}
           className={`w-full rounded-xl ${alone ? 'aspect-[2/1]' : 'aspect-square'}`}
         />
-        <Text variant="strong">{vendor.name}</Text>
+        <Text variant="strong" maxFontSizeMultiplier={LARGEST_TEXT}>
+          {vendor.name}
+        </Text>
         {!vendor.listed && (
-          <Text variant="caption" tone="warning">
+          <Text variant="caption" maxFontSizeMultiplier={LARGEST_TEXT} tone="warning">
             {t('vendors.unlisted')}
           </Text>
         )}

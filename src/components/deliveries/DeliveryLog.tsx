@@ -11,7 +11,8 @@ import { t } from '@/i18n';
 import { CardSlice } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
-import { MoreToLoad } from '../ui/PagedGrid';
+import { MoreToLoad } from '../ui/MoreToLoad';
+import { QueryPage } from '../ui/QueryPage';
 import { QueryView } from '../ui/QueryView';
 import { Segments } from '../ui/Segments';
 import { DeliveryRow } from './DeliveryRow';
@@ -47,29 +48,26 @@ export function DeliveryLog(): ReactNode {
     </QueryView>
   );
 
+  if (!counts.data) return <QueryPage query={{ ...counts, refetch: refreshDeliveries }} />;
   return (
-    <QueryView query={{ ...counts, refetch: refreshDeliveries }}>
-      {(totals) => (
-        <List
-          tabIndex={0}
-          data={deliveries}
-          keyExtractor={({ id }) => String(id)}
-          renderItem={({ item, index }) => (
-            <CardSlice first={index === 0} last={index === deliveries.length - 1}>
-              <DeliveryRow delivery={item} />
-            </CardSlice>
-          )}
-          onEndReached={query.loadMore}
-          ListHeaderComponent={
-            <View className="gap-3 pb-3">
-              <DeliveryTotals counts={totals} />
-              {filters}
-            </View>
-          }
-          ListEmptyComponent={empty}
-          ListFooterComponent={<MoreToLoad query={query} />}
-        />
+    <List
+      tabIndex={0}
+      data={deliveries}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item, index }) => (
+        <CardSlice first={index === 0} last={index === deliveries.length - 1}>
+          <DeliveryRow delivery={item} />
+        </CardSlice>
       )}
-    </QueryView>
+      onEndReached={query.loadMore}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          <DeliveryTotals counts={counts.data} />
+          {filters}
+        </View>
+      }
+      ListEmptyComponent={empty}
+      ListFooterComponent={<MoreToLoad query={query} />}
+    />
   );
 }

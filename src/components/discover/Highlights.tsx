@@ -15,9 +15,9 @@ import { Bone, Skeleton } from '../ui/Skeleton';
 function Loading(): ReactNode {
   return (
     <Skeleton>
-      <View className="-mx-4 gap-4">
+      <View className="gap-4 py-4">
         <Bone className="h-4 w-1/3" />
-        <Bone className="aspect-[16/10] w-full rounded-[20px]" />
+        <Bone className="aspect-[16/10] w-full rounded-[20px] md:aspect-[5/2]" />
         <Bone className="h-4 w-2/5" />
         <View className="flex-row gap-3">
           {[0, 1, 2].map((place) => (

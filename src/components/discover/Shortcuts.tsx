@@ -21,13 +21,13 @@ const SHORTCUTS = [
 
 export function Shortcuts(): ReactNode {
   return (
-    <View className="flex-row flex-wrap gap-y-3">
+    <View className="flex-row gap-1">
       {SHORTCUTS.map(({ name, icon, href }) => (
         <Tap key={name} onPress={() => router.push(href)} className="grow items-center gap-1.5">
-          <View className="h-[54px] w-[54px] items-center justify-center rounded-[18px] bg-accent-soft">
+          <View className="h-[52px] w-[52px] items-center justify-center rounded-[18px] bg-accent-soft">
             <Icon glyph={icon} tone="accent" size={22} />
           </View>
-          <Text variant="control" className="text-[12px]">
+          <Text variant="control" maxFontSizeMultiplier={1.3} className="text-[12px]">
             {t(`discover.shortcuts.${name}`)}
           </Text>
         </Tap>

@@ -1,6 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { PRICE_CEILINGS, SIZES } from '@/domain/dressSearch';
 import { formatMoney } from '@/domain/money';
 import { EVERY_DRESS, useLiveListings } from '@/hooks/dresses/useListings';
@@ -12,7 +11,8 @@ import { EmptyState } from '../ui/EmptyState';
 import { FilterChip } from '../ui/FilterChip';
 import { PagedGrid } from '../ui/PagedGrid';
 import { SearchField } from '../ui/SearchField';
-import { PARISH_OPTIONS } from '../wedding/WeddingFields';
+import { Toolbar } from '../ui/Toolbar';
+import { PARISH_OPTIONS } from '../wedding/labels';
 import { DressTile, DressTileBones, NoDresses } from './DressTile';
 
 interface FiltersProps {
@@ -22,7 +22,7 @@ interface FiltersProps {
 
 function DressFilters({ search, onChange }: FiltersProps): ReactNode {
   return (
-    <View className="w-full max-w-wide gap-1.5 self-center px-4 pt-3">
+    <Toolbar className="max-w-wide gap-1.5">
       <SearchField
         label={t('dresses.search.label')}
         placeholder={t('dresses.search.hint')}
@@ -52,7 +52,7 @@ function DressFilters({ search, onChange }: FiltersProps): ReactNode {
           onChange={(parish) => onChange({ parish })}
         />
       </ChipRow>
-    </View>
+    </Toolbar>
   );
 }
 

@@ -3,22 +3,19 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { groupDigits } from '@/domain/money';
 import { useEntries } from '@/hooks/editor/useEntries';
 import { t } from '@/i18n';
 import type { EditorKind, Entry } from '@/types/editor';
 import { Button } from '../ui/Button';
-import { CardSlice } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
-import { List } from '../ui/List';
-import { MoreToLoad } from '../ui/PagedGrid';
-import { QueryView } from '../ui/QueryView';
-import { Page, Screen } from '../ui/Screen';
+import { PagedRows } from '../ui/PagedRows';
+import { Screen } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { Segments } from '../ui/Segments';
 import { Text } from '../ui/Text';
+import { Toolbar } from '../ui/Toolbar';
 import { EntryMenu } from './EntryMenu';
 import { EntryRow } from './EntryRow';
 import { EDITORS } from './kinds';
@@ -70,7 +67,7 @@ export function EntryList({ kind }: { kind: EditorKind }): ReactNode {
         />
       }
     >
-      <View className="w-full max-w-page gap-3 self-center px-4 pt-4">
+      <Toolbar className="gap-3">
         <SearchField label={t(`${words}.search`)} value={typed} onChange={setTyped} />
         <Segments
           label={t('editor.show')}
@@ -78,39 +75,26 @@ export function EntryList({ kind }: { kind: EditorKind }): ReactNode {
           value={filter}
           onChange={setFilter}
         />
-      </View>
-      <QueryView query={query}>
-        {(entries) =>
-          entries.length === 0 ? (
-            <Page>{empty}</Page>
-          ) : (
-            <List
-              data={entries}
-              keyExtractor={({ id }) => id}
-              ListHeaderComponent={
-                <Text variant="label" role="status" className="pb-2">
-                  {t(`${words}.count`, { count: total, total: groupDigits(total) })}
-                </Text>
-              }
-              renderItem={({ item, index }) => (
-                <CardSlice first={index === 0} last={index === entries.length - 1}>
-                  <EntryRow kind={kind} entry={item} onPress={() => open(item.id)}>
-                    <IconButton
-                      look="bare"
-                      icon={Ellipsis}
-                      label={t('common.more', { label: item.title })}
-                      onPress={() => setChosen(item)}
-                    />
-                  </EntryRow>
-                </CardSlice>
-              )}
-              onEndReached={query.loadMore}
-              onEndReachedThreshold={1}
-              ListFooterComponent={<MoreToLoad query={query} />}
-            />
-          )
+      </Toolbar>
+      <PagedRows
+        query={query}
+        header={
+          <Text variant="label" role="status" className="pb-2">
+            {t(`${words}.count`, { count: total, total: groupDigits(total) })}
+          </Text>
         }
-      </QueryView>
+        renderRow={(item) => (
+          <EntryRow kind={kind} entry={item} onPress={() => open(item.id)}>
+            <IconButton
+              look="bare"
+              icon={Ellipsis}
+              label={t('common.more', { label: item.title })}
+              onPress={() => setChosen(item)}
+            />
+          </EntryRow>
+        )}
+        empty={empty}
+      />
       {chosen && <EntryMenu kind={kind} entry={chosen} onClose={() => setChosen(null)} />}
     </Screen>
   );

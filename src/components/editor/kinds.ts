@@ -2,13 +2,13 @@
 import type { Href } from 'expo-router';
 import { formatDay, jamaicaDayOf } from '@/domain/dates';
 import { formatMoney, groupDigits } from '@/domain/money';
-import { PARISHES } from '@/domain/parishes';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
 import { Constants, type Tables } from '@/types/database';
 import type { EditorKind, Entry } from '@/types/editor';
 import type { Scene } from '../ui/Art';
 import type { Option } from '../ui/Segments';
+import { PARISH_OPTIONS } from '../wedding/labels';
 import type { FieldSpec } from './fieldTypes';
 
 interface Editor<Kind extends EditorKind> {
@@ -31,7 +31,7 @@ function labelled<Value extends string>(
 }
 
 const PHOTOS = { name: 'photo_urls', type: 'photos' } as const;
-const PARISH = { name: 'parish', type: 'select', options: labelled(PARISHES, String) } as const;
+const PARISH = { name: 'parish', type: 'select', options: PARISH_OPTIONS } as const;
 
 export const EDITORS: { [Kind in EditorKind]: Editor<Kind> } = {
   vendors: {

@@ -8,6 +8,7 @@ import { t } from '@/i18n';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { CloseButton } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 import { PhotoPager } from './PhotoPager';
 
@@ -29,10 +30,20 @@ export function PhotoViewer({ title, onClose, ...pager }: Props): ReactNode {
     >
       <ThemeScope scheme="dark" role="none">
         <StatusBar style="light" />
-        <View className="flex-1 bg-background" style={{ paddingTop: top, paddingBottom: bottom }}>
+        <View
+          onAccessibilityEscape={onClose}
+          className="flex-1 bg-background"
+          style={{ paddingTop: top, paddingBottom: bottom }}
+        >
           <View className="min-h-[58px] flex-row items-center gap-2 pl-3 pr-16">
             <CloseButton onPress={onClose} />
-            <Text variant="header" level={1} numberOfLines={1} className="flex-1 text-center">
+            <Text
+              variant="header"
+              level={1}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              className="flex-1 text-center"
+            >
               {title}
             </Text>
           </View>
@@ -44,9 +55,9 @@ export function PhotoViewer({ title, onClose, ...pager }: Props): ReactNode {
               disabled={index === 0}
               onPress={() => onIndex(index - 1)}
             />
-            <Text variant="mono" aria-live="polite">
+            <LiveText variant="mono">
               {t('photos.counter', { number: index + 1, total: count })}
-            </Text>
+            </LiveText>
             <IconButton
               icon={ChevronRight}
               label={t('photos.next')}

@@ -9,7 +9,7 @@ import { createRecords, updateRecord } from '@/store/plan';
 import type { Guest, Wedding } from '@/types/plan';
 import { SegmentsField, StepperField } from '../ui/form/ChoiceFields';
 import { FormScreen } from '../ui/form/FormScreen';
-import { EmailField, TextField } from '../ui/form/TextFields';
+import { EmailField, leadsTo, TextField } from '../ui/form/TextFields';
 import { sideLabel } from './labels';
 
 export function GuestForm({ wedding, guest }: { wedding: Wedding; guest?: Guest }): ReactNode {
@@ -45,6 +45,7 @@ export function GuestForm({ wedding, guest }: { wedding: Wedding; guest?: Guest 
         autoFocus={!guest}
         autoCapitalize="words"
         autoComplete="off"
+        {...leadsTo(form, 'email')}
       />
       <EmailField
         control={control}
@@ -52,6 +53,7 @@ export function GuestForm({ wedding, guest }: { wedding: Wedding; guest?: Guest 
         label={t('guests.form.email')}
         autoComplete="off"
         optional
+        {...leadsTo(form, 'phone')}
       />
       <TextField
         control={control}

@@ -10,7 +10,7 @@ import { useDevice } from '@/store/device';
 import { FirstPosts } from '../advice/PostRow';
 import { FeaturedDeals } from '../deals/FeaturedDeals';
 import { LatestWedding } from '../realWeddings/LatestWedding';
-import { FirstPull } from '../shell/WithWedding';
+import { FirstPull } from '../shell/FirstPull';
 import { ChatInboxRow } from '../staff/StaffTools';
 import { Art } from '../ui/Art';
 import { Button } from '../ui/Button';

@@ -24,7 +24,7 @@ export function SummaryTile({ label, figure, unit, meter, caption, onPress }: Pr
         <Text variant="label">{label}</Text>
         <Icon glyph={ChevronRight} tone="muted" size={16} />
       </View>
-      <Text variant="caption" className="leading-[34px]">
+      <Text variant="caption" maxFontSizeMultiplier={1.2} className="leading-[34px]">
         <Text variant="figure" maxFontSizeMultiplier={1.2}>
           {figure}
         </Text>{' '}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { ListKind } from '@/domain/lists/kind';
 import { groupDigits } from '@/domain/money';
 import { useListImport } from '@/hooks/lists/useListImport';
+import { useBackButton } from '@/hooks/useBackButton';
 import { t } from '@/i18n';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/form/FieldFrame';
@@ -44,6 +45,7 @@ export function ImportScreen<Row>({
   const [pasted, setPasted] = useState('');
   const { preview, ...list } = useListImport(kind);
   useDiscardGuard(pasted !== '' || preview !== null, list.isFinishing);
+  useBackButton(preview !== null, list.startOver);
 
   if (!preview) {
     return (

@@ -6,6 +6,7 @@ import { isNameField, type Line, type ListField } from '@/domain/lists/kind';
 import type { ReadRow } from '@/domain/lists/reader';
 import { dotted } from '@/domain/text';
 import type { Preview } from '@/hooks/lists/useListImport';
+import { useIsWide } from '@/hooks/useIsWide';
 import { describeError, t } from '@/i18n';
 import { CardSlice } from '../ui/Card';
 import { CheckCircle } from '../ui/CheckCircle';
@@ -45,6 +46,15 @@ function Unread({ line, cells, code }: UnreadLine): ReactNode {
         </Text>
       )}
     </View>
+  );
+}
+
+/** They wrap on a wide window, where a mouse could not scroll them sideways. */
+function Columns({ children }: { children: ReactNode }): ReactNode {
+  return useIsWide() ? (
+    <View className="flex-row flex-wrap gap-2">{children}</View>
+  ) : (
+    <ChipRow>{children}</ChipRow>
   );
 }
 
@@ -96,7 +106,7 @@ export function ListPreview<Listed>({
       ListHeaderComponent={
         <View className="-mt-1 gap-3 pb-3">
           <GroupLabel label={t('lists.columns')} />
-          <ChipRow>
+          <Columns>
             {columns.map(
               (column, index) =>
                 (column.field !== null || column.samples.length > 0) && (
@@ -109,7 +119,7 @@ export function ListPreview<Listed>({
                   />
                 ),
             )}
-          </ChipRow>
+          </Columns>
           {!columns.some(({ field }) => isNameField(field)) && (
             <Notice message={t('lists.noNames')} />
           )}

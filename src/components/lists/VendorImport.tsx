@@ -8,9 +8,9 @@ import { useLeave } from '@/hooks/useLeave';
 import { t } from '@/i18n';
 import { toast } from '@/store/feedback';
 import { Card } from '../ui/Card';
+import { LiveText } from '../ui/LiveText';
 import { Meter } from '../ui/Meter';
 import { SwitchRow } from '../ui/SwitchRow';
-import { Text } from '../ui/Text';
 import { priceRange } from '../vendors/labels';
 import { ImportScreen } from './ImportScreen';
 
@@ -66,12 +66,12 @@ export function VendorImport({ known }: { known: KnownVendor[] }): ReactNode {
         !!progress?.done && (
           <>
             <Meter total={progress.total} parts={{ accent: progress.done }} />
-            <Text variant="caption" aria-live="polite" className="text-center">
+            <LiveText variant="caption" className="text-center">
               {t('lists.vendors.progress', {
                 done: groupDigits(progress.done),
                 total: groupDigits(progress.total),
               })}
-            </Text>
+            </LiveText>
           </>
         )
       }

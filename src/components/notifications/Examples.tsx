@@ -18,7 +18,8 @@ const REST_OF_SCREEN = 440;
 export function Examples(): ReactNode {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
-  const room = useWindowDimensions().height - top - bottom - REST_OF_SCREEN;
+  const { height, fontScale } = useWindowDimensions();
+  const room = (height - top - bottom) / fontScale - REST_OF_SCREEN;
   return (
     <View
       aria-hidden

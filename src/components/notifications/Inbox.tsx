@@ -15,7 +15,7 @@ import { TextButton } from '../ui/Button';
 import { CardSlice } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
-import { MoreToLoad } from '../ui/PagedGrid';
+import { MoreToLoad } from '../ui/MoreToLoad';
 import { QueryView } from '../ui/QueryView';
 import { Page } from '../ui/Screen';
 import { GroupLabel } from '../ui/Section';
@@ -37,6 +37,7 @@ function MarkAllRead(): ReactNode {
 
 export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
   const { pages, entries, dueToday } = useInbox(filter);
+  const query = { ...pages, data: entries };
   const nowMs = useNow();
   const today = dayOf(nowMs);
   const lines: Line[] = [
@@ -48,15 +49,19 @@ export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
     })),
   ];
 
-  if (entries && lines.length === 0) {
+  if (lines.length === 0) {
     return (
       <Page>
         <PermissionRow />
-        <EmptyState
-          picture={filter === 'all' ? 'posy' : Bell}
-          title={t(`notifications.inbox.empty.${filter}.title`)}
-          message={t(`notifications.inbox.empty.${filter}.message`)}
-        />
+        <QueryView query={query}>
+          {() => (
+            <EmptyState
+              picture={filter === 'all' ? 'posy' : Bell}
+              title={t(`notifications.inbox.empty.${filter}.title`)}
+              message={t(`notifications.inbox.empty.${filter}.message`)}
+            />
+          )}
+        </QueryView>
       </Page>
     );
   }
@@ -90,9 +95,7 @@ export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
         );
       }}
       ListFooterComponent={
-        <QueryView query={{ ...pages, data: entries }}>
-          {() => <MoreToLoad query={pages} />}
-        </QueryView>
+        <QueryView query={query}>{() => <MoreToLoad query={pages} />}</QueryView>
       }
     />
   );

@@ -71,7 +71,9 @@ export function EntryRow({ entry, nowMs }: { entry: InboxEntry; nowMs: number })
       onPress={open}
       trailing={
         <View className="items-end gap-2">
-          <Text variant="caption">{ageOrTime(entry.created_at, nowMs)}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+            {ageOrTime(entry.created_at, nowMs)}
+          </Text>
           {unread && (
             <View
               role="img"
@@ -93,7 +95,11 @@ export function ReminderRow({ task }: { task: Task }): ReactNode {
         tint="warning"
         title={task.title}
         caption={t('notifications.reminder.title', { count: 1 })}
-        trailing={<Text variant="caption">{formatTime(REMINDER_TIME)}</Text>}
+        trailing={
+          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+            {formatTime(REMINDER_TIME)}
+          </Text>
+        }
         onPress={() => router.navigate(routeOf({ kind: 'task', targetId: task.id }))}
         className="min-h-[52px] pb-0"
       />

@@ -62,13 +62,13 @@ export function Fulfilment({ order }: { order: Order }): ReactNode {
             look="secondary"
             label={t('orders.cancel.action')}
             onPress={() => setCancelling(true)}
-            className="shrink"
+            className="flex-1 px-3"
           />
           <Button
             label={t('orders.ship.action')}
             busy={shipping.isPending}
             onPress={() => attempt(ship())}
-            className="flex-1"
+            className="flex-1 px-3"
           />
         </StickyBar>
       )}

@@ -11,6 +11,7 @@ import type { Address } from '@/domain/payments';
 import { formatPhone } from '@/domain/phone';
 import { dotted } from '@/domain/text';
 import { useShopSettings } from '@/hooks/shop/useShop';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useProfile } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
 import { finishPaying } from '@/store/cart';
@@ -117,6 +118,8 @@ export function OrderDetail({ order, justPlaced }: Props): ReactNode {
   const isStaff = useProfile()?.role === 'staff';
   const isMine = useDevice((device) => device.identity?.id === order.user_id);
   const confirming = justPlaced && order.status === 'paid';
+  useBackButton(confirming, backToShop);
+
   return (
     <Screen
       title={t('orders.numbered', { number: order.number })}

@@ -1,57 +1,17 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useOrdersOf, usePlacedOrders, useRefunds } from '@/hooks/orders/useOrders';
-import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { t } from '@/i18n';
 import type { PlacedStatus } from '@/services/orders';
 import { BackToShop } from '../shop/BackToShop';
-import { CardSlice } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { List } from '../ui/List';
-import { MoreToLoad } from '../ui/PagedGrid';
-import { QueryView } from '../ui/QueryView';
-import { Page } from '../ui/Screen';
+import { PagedRows } from '../ui/PagedRows';
 import { Segments } from '../ui/Segments';
+import { Toolbar } from '../ui/Toolbar';
 import { OrderRow, RefundRow } from './OrderRows';
 
 const PILES = ['paid', 'shipped', 'cancelled', 'refunds'] as const;
 type Pile = (typeof PILES)[number];
-
-interface RowsProps<Item> {
-  query: PagedQuery<Item>;
-  renderRow: (item: Item) => ReactNode;
-  empty: ReactNode;
-}
-
-function PagedRows<Item extends { id: string }>({
-  query,
-  renderRow,
-  empty,
-}: RowsProps<Item>): ReactNode {
-  return (
-    <QueryView query={query}>
-      {(items) =>
-        items.length === 0 ? (
-          <Page>{empty}</Page>
-        ) : (
-          <List
-            tabIndex={0}
-            data={items}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item, index }) => (
-              <CardSlice first={index === 0} last={index === items.length - 1}>
-                {renderRow(item)}
-              </CardSlice>
-            )}
-            onEndReached={query.loadMore}
-            ListFooterComponent={<MoreToLoad query={query} />}
-          />
-        )
-      }
-    </QueryView>
-  );
-}
 
 export function MyOrders({ userId }: { userId: string }): ReactNode {
   return (
@@ -97,7 +57,7 @@ export function StaffOrders(): ReactNode {
   const [pile, setPile] = useState<Pile>('paid');
   return (
     <>
-      <View className="w-full max-w-page self-center px-4 pt-4">
+      <Toolbar>
         <Segments
           role="tab"
           label={t('orders.title')}
@@ -105,7 +65,7 @@ export function StaffOrders(): ReactNode {
           value={pile}
           onChange={setPile}
         />
-      </View>
+      </Toolbar>
       {pile === 'refunds' ? <Refunds /> : <PlacedOrders key={pile} status={pile} />}
     </>
   );

@@ -11,6 +11,7 @@ import { ActivityIndicator } from 'react-native';
 import { formatMoney } from '@/domain/money';
 import { isProblem } from '@/domain/problem';
 import { useCardPage, usePaymentState } from '@/hooks/payments/usePayment';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/i18n';
 import { recheckConnection } from '@/store/connection';
 import { giveUp } from '@/store/payment';
@@ -47,10 +48,12 @@ function Stage({
   children?: ReactNode;
 }): ReactNode {
   const { accent } = usePalette();
+  const title = t(`payments.stages.${name}.title`);
+  useAnnouncement(title);
   return (
     <EmptyState
       picture={PICTURES[name]}
-      title={t(`payments.stages.${name}.title`)}
+      title={title}
       message={t(`payments.stages.${name}.message`)}
     >
       {children ?? <ActivityIndicator aria-label={t('common.loading')} color={accent} />}

@@ -1,29 +1,17 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
 import { useDevice } from '@/store/device';
+import { SignInInvitation } from '../shell/SignInInvitation';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
 export function ProfileHeader(): ReactNode {
   const identity = useDevice((device) => device.identity);
   const profile = useProfile();
-  if (!identity) {
-    return (
-      <EmptyState
-        picture="bouquet"
-        title={t('profile.visitor.title')}
-        message={t('profile.visitor.message')}
-      >
-        <Button label={t('auth.signInWithEmail')} onPress={() => router.push('/sign-in')} />
-      </EmptyState>
-    );
-  }
+  if (!identity) return <SignInInvitation />;
   return (
     <View className="items-center gap-1 py-2">
       <Avatar name={profile?.display_name ?? identity.email} tint="accent" size={80} />

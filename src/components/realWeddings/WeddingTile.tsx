@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
 import { usePalette } from '@/theme/ThemeScope';
@@ -23,7 +24,10 @@ export function WeddingTile({
   return (
     <Tap
       onPress={() => router.push(`/real-wedding/${wedding.id}`)}
-      className="aspect-[16/10] w-full justify-end overflow-hidden rounded-[20px] bg-tile"
+      className={twJoin(
+        'aspect-[16/10] w-full justify-end overflow-hidden rounded-[20px] bg-tile',
+        lead && 'md:aspect-[5/2]',
+      )}
     >
       <Photo
         bucket="catalogue"

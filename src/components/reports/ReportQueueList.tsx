@@ -11,15 +11,13 @@ import { useReports } from '@/hooks/reports/useReports';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
 import { timeOrDay } from '../chat/labels';
-import { CardSlice } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { List } from '../ui/List';
-import { MoreToLoad } from '../ui/PagedGrid';
-import { QueryView } from '../ui/QueryView';
+import { PagedRows } from '../ui/PagedRows';
 import { Row } from '../ui/Row';
 import { Segments } from '../ui/Segments';
 import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
+import { Toolbar } from '../ui/Toolbar';
 
 const ICONS = { review: Star, listing: Shirt, thread: MessagesSquare };
 
@@ -39,7 +37,9 @@ function ReportRow({ report }: { report: FiledReport }): ReactNode {
           ) : (
             <Tag label={t(`reports.statuses.${report.status}`)} />
           )}
-          <Text variant="caption">{timeOrDay(report.createdAt, today)}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.3}>
+            {timeOrDay(report.createdAt, today)}
+          </Text>
         </View>
       }
       onPress={() => router.push(`/staff/reports/${report.id}`)}
@@ -49,43 +49,30 @@ function ReportRow({ report }: { report: FiledReport }): ReactNode {
 
 export function ReportQueueList(): ReactNode {
   const [queue, setQueue] = useState<ReportQueue>('open');
-  const query = useReports(queue);
-  const reports = query.data ?? [];
   return (
-    <List
-      data={reports}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item, index }) => (
-        <CardSlice first={index === 0} last={index === reports.length - 1}>
-          <ReportRow report={item} />
-        </CardSlice>
-      )}
-      onEndReached={query.loadMore}
-      ListHeaderComponent={
-        <View className="pb-3">
-          <Segments
-            label={t('reports.show')}
-            options={REPORT_QUEUES.map((value) => ({
-              value,
-              label: t(`reports.queues.${value}.label`),
-            }))}
-            value={queue}
-            onChange={setQueue}
+    <>
+      <Toolbar>
+        <Segments
+          label={t('reports.show')}
+          options={REPORT_QUEUES.map((value) => ({
+            value,
+            label: t(`reports.queues.${value}.label`),
+          }))}
+          value={queue}
+          onChange={setQueue}
+        />
+      </Toolbar>
+      <PagedRows
+        query={useReports(queue)}
+        renderRow={(report) => <ReportRow report={report} />}
+        empty={
+          <EmptyState
+            picture={ShieldCheck}
+            title={t(`reports.queues.${queue}.emptyTitle`)}
+            message={t(`reports.queues.${queue}.emptyMessage`)}
           />
-        </View>
-      }
-      ListEmptyComponent={
-        <QueryView query={query}>
-          {() => (
-            <EmptyState
-              picture={ShieldCheck}
-              title={t(`reports.queues.${queue}.emptyTitle`)}
-              message={t(`reports.queues.${queue}.emptyMessage`)}
-            />
-          )}
-        </QueryView>
-      }
-      ListFooterComponent={<MoreToLoad query={query} />}
-    />
+        }
+      />
+    </>
   );
 }

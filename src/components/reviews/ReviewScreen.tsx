@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 import type { Vendor } from '@/types/catalogue';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { QueryView } from '../ui/QueryView';
+import { QueryPage } from '../ui/QueryPage';
 import { Screen } from '../ui/Screen';
 import { ReviewForm } from './ReviewForm';
 
@@ -19,8 +19,9 @@ export function ReviewScreen({ vendor, rating }: { vendor: Vendor; rating: numbe
     return <ReviewForm vendor={vendor} review={own.data} rating={rating} />;
   return (
     <Screen title={t('reviews.write')}>
-      <QueryView query={own}>
-        {() => (
+      <QueryPage
+        query={own}
+        empty={
           <EmptyState
             picture={Star}
             title={t('reviews.notHired.title')}
@@ -31,8 +32,8 @@ export function ReviewScreen({ vendor, rating }: { vendor: Vendor; rating: numbe
               onPress={() => router.dismissTo(`/vendor/${vendor.id}`)}
             />
           </EmptyState>
-        )}
-      </QueryView>
+        }
+      />
     </Screen>
   );
 }

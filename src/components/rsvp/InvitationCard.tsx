@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatOccasion } from '@/domain/dates';
 import { coupleName, placeName, type Invitation, type RsvpLink } from '@/domain/invitation';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/i18n';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -72,6 +73,7 @@ export function InvitationCard({
   const [changing, setChanging] = useState(false);
   const couple = coupleName(invitation.partnerNames);
   const answering = changing || invitation.attending === null;
+  useAnnouncement(invitation.open && !answering && t('rsvp.thanks'));
 
   return (
     <View className="grow gap-5 px-5 pt-6">

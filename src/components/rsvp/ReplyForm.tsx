@@ -97,6 +97,7 @@ export function ReplyForm({ link, invitation, onSent }: Props): ReactNode {
             <Input
               filled
               label={t('rsvp.dietary')}
+              placeholder={t('rsvp.dietaryExample')}
               value={dietary}
               onChangeText={setDietary}
               maxLength={MAX_DIETARY_LENGTH}

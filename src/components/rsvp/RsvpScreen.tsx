@@ -14,7 +14,7 @@ import { Bone } from '../ui/Skeleton';
 import { InvitationCard } from './InvitationCard';
 
 const OUTLINE = (
-  <View className="items-center gap-3 pt-3">
+  <View className="items-center gap-3 px-5 pt-7">
     <Bone className="h-3 w-1/2" />
     <Bone className="h-9 w-3/4" />
     <Bone className="h-4 w-2/3" />
@@ -32,11 +32,11 @@ export function RsvpScreen({ link, exit }: { link: RsvpLink; exit?: ReactNode })
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          contentContainerClassName="grow"
+          contentContainerClassName="grow justify-center md:p-8"
         >
-          <View className="w-full max-w-[520px] grow self-center">
-            <Art scene="beach" className="h-[228px]" />
-            <View className="-mt-7 grow rounded-t-sheet bg-surface pb-5">
+          <View className="w-full max-w-[520px] grow self-center overflow-hidden border-line md:min-h-[600px] md:max-w-[960px] md:grow-0 md:flex-row md:rounded-sheet md:border">
+            <Art scene="beach" className="min-h-[228px] md:w-1/2" />
+            <View className="-mt-7 grow rounded-t-sheet bg-surface pb-5 md:mt-0 md:w-1/2 md:rounded-t-none md:px-3 md:pt-4">
               {isProblem(query.error, 'invitation_not_found', 'invalid_input') ? (
                 <EmptyState
                   level={1}

@@ -15,7 +15,7 @@ import { PhotoField } from '../photos/PhotoField';
 import { SegmentsField, SelectField } from '../ui/form/ChoiceFields';
 import { FormScreen } from '../ui/form/FormScreen';
 import { MoneyField, TextField } from '../ui/form/TextFields';
-import { PARISH_OPTIONS } from '../wedding/WeddingFields';
+import { PARISH_OPTIONS } from '../wedding/labels';
 
 interface Props {
   title: string;

@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 import { offerNotifications } from '@/store/attention';
 import type { Listing } from '@/types/dresses';
 import { ListingRow } from '../dresses/ListingRow';
-import { Button } from '../ui/Button';
+import { Button, TextButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Page, Screen, StickyBar } from '../ui/Screen';
@@ -34,16 +34,20 @@ export function ListingStanding({ listing }: { listing: Listing }): ReactNode {
             onPress={() => router.push(`/dress/${id}`)}
           />
         </Card>
+        {status !== 'pendingReview' && (
+          <TextButton
+            label={t('selling.mine')}
+            onPress={leaveForMyListings}
+            className="self-center"
+          />
+        )}
       </Page>
       <StickyBar>
-        {status !== 'pendingReview' && (
+        {status === 'pendingReview' ? (
+          <Button label={t('selling.mine')} onPress={leaveForMyListings} />
+        ) : (
           <SellerActions listing={listing} onDeleted={leaveForMyListings} />
         )}
-        <Button
-          look={status === 'pendingReview' ? 'primary' : 'quiet'}
-          label={t('selling.mine')}
-          onPress={leaveForMyListings}
-        />
       </StickyBar>
     </Screen>
   );

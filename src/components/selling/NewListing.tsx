@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { saveListing } from '@/store/listings';
 import { beginPayment } from '@/store/payment';
 import { Notice } from '../ui/Notice';
-import { QueryView } from '../ui/QueryView';
+import { QueryPage } from '../ui/QueryPage';
 import { Screen } from '../ui/Screen';
 import { feeLabel } from './labels';
 import { ListingForm } from './ListingForm';
@@ -17,7 +17,7 @@ export function NewListing({ sellerId }: { sellerId: string }): ReactNode {
   if (!settings.data)
     return (
       <Screen title={t('selling.title')}>
-        <QueryView query={settings}>{() => null}</QueryView>
+        <QueryPage query={settings} />
       </Screen>
     );
 

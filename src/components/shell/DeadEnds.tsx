@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 function DeadEnd(props: ComponentProps<typeof EmptyState>): ReactNode {
   return (
     <View className="flex-1 bg-background">
-      <Page>
+      <Page className="py-16">
         <EmptyState level={1} {...props} />
       </Page>
     </View>

@@ -1,33 +1,29 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useProfile } from '@/hooks/usePlanRows';
-import { t } from '@/i18n';
 import { useDevice } from '@/store/device';
 import type { Profile } from '@/types/plan';
-import { Button } from '../ui/Button';
-import { EmptyState } from '../ui/EmptyState';
-import { Page } from '../ui/Screen';
-import { FirstPull } from './WithWedding';
+import { FirstPull } from './FirstPull';
+import { SignInInvitation, type SignInReason } from './SignInInvitation';
+import { StandIn, type StandInProps } from './StandIn';
 
-/** Draws what belongs to an account, or else the way to sign in. */
-export function WithAccount({
-  children,
-}: {
-  children: (profile: Profile) => ReactNode;
-}): ReactNode {
-  const signedIn = useDevice((device) => device.identity !== null);
+interface Props<Given> extends StandInProps, SignInReason {
+  children: (given: Given) => ReactNode;
+}
+
+/** Draws what belongs to an account, given its id, or else the way to sign in. */
+export function WithAccount({ screenTitle, why, children }: Props<string>): ReactNode {
+  const userId = useDevice((device) => device.identity?.id);
+  if (userId) return children(userId);
+  return (
+    <StandIn screenTitle={screenTitle}>
+      <SignInInvitation why={why} />
+    </StandIn>
+  );
+}
+
+/** The same, for what must also wait for the account's profile. */
+export function WithProfile({ children, ...gate }: Props<Profile>): ReactNode {
   const profile = useProfile();
   if (profile) return children(profile);
-  if (signedIn) return <FirstPull />;
-  return (
-    <Page>
-      <EmptyState
-        picture="posy"
-        title={t('profile.visitor.title')}
-        message={t('profile.visitor.message')}
-      >
-        <Button label={t('auth.signInWithEmail')} onPress={() => router.push('/sign-in')} />
-      </EmptyState>
-    </Page>
-  );
+  return <WithAccount {...gate}>{() => <FirstPull screenTitle={gate.screenTitle} />}</WithAccount>;
 }

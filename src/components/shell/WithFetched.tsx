@@ -1,14 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { QueryView } from '../ui/QueryView';
-import { Page, Screen } from '../ui/Screen';
+import { QueryPage } from '../ui/QueryPage';
+import { Screen } from '../ui/Screen';
 import { Bone } from '../ui/Skeleton';
 
 interface Props<Row> {
   query: UseQueryResult<Row | null>;
   screenTitle: string;
   /** Shown when there is no such row to see. */
-  gone: ReactNode;
+  gone?: ReactNode;
   children: (row: Row) => ReactNode;
 }
 
@@ -25,9 +25,7 @@ export function WithFetched<Row>({ query, screenTitle, gone, children }: Props<R
   );
   return (
     <Screen title={screenTitle}>
-      <QueryView query={query} skeleton={skeleton}>
-        {() => <Page>{gone}</Page>}
-      </QueryView>
+      <QueryPage query={query} skeleton={skeleton} empty={gone} />
     </Screen>
   );
 }

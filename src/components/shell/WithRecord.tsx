@@ -6,8 +6,8 @@ import { t } from '@/i18n';
 import { checkForChanges } from '@/store/heartbeat';
 import type { PlanRows, TableName, Wedding } from '@/types/plan';
 import { EmptyState } from '../ui/EmptyState';
-import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
+import { StandIn } from './StandIn';
 import { WithWedding } from './WithWedding';
 
 /** A notification can name a record that this device has yet to pull, so it looks before it says. */
@@ -41,9 +41,9 @@ export function WithRecord<Name extends TableName>({
         row ? (
           children(row, wedding)
         ) : (
-          <Screen title={screenTitle}>
+          <StandIn screenTitle={screenTitle}>
             <MissingRecord />
-          </Screen>
+          </StandIn>
         )
       }
     </WithWedding>

@@ -7,8 +7,8 @@ import { dotted } from '@/domain/text';
 import { t } from '@/i18n';
 import { RowGroup } from '../ui/Card';
 import { Photo } from '../ui/Photo';
-import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
+import { PricedRow } from './PricedRow';
 
 interface Props {
   lines: OrderLine[];
@@ -66,12 +66,12 @@ export function Bill({ lines, deliveryJmd }: Props): ReactNode {
   return (
     <RowGroup>
       {lines.map((line) => (
-        <Row
+        <PricedRow
           key={keyOf(line)}
           leading={<LinePhoto line={line} />}
           title={line.name}
           caption={dotted(line.option, `${line.qty} × ${formatMoney(line.priceJmd)}`)}
-          trailing={<Text variant="mono">{formatMoney(subtotalOf([line]))}</Text>}
+          amount={subtotalOf([line])}
         />
       ))}
       <Sums lines={lines} deliveryJmd={deliveryJmd} />

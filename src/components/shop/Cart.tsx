@@ -14,6 +14,7 @@ import { attempt, dismissToast, offer } from '@/store/feedback';
 import { Button } from '../ui/Button';
 import { Card, RowGroup } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
+import { LiveText } from '../ui/LiveText';
 import { Photo } from '../ui/Photo';
 import { Page, StickyBar } from '../ui/Screen';
 import { Tap } from '../ui/Tap';
@@ -67,9 +68,9 @@ function CartRow({ line, room }: { line: CartLine; room: number }): ReactNode {
               disabled={line.qty === 1}
               onPress={() => attempt(takeFromCart(one))}
             />
-            <Text variant="mono" aria-live="polite" className="min-w-7 text-center text-[16px]">
+            <LiveText variant="mono" className="min-w-7 text-center text-[16px]">
               {line.qty}
-            </Text>
+            </LiveText>
             <IconButton
               icon={Plus}
               label={t('common.more', { label })}

@@ -10,11 +10,11 @@ import { checkOut, useCart } from '@/store/cart';
 import type { ShopSettings } from '@/types/shop';
 import { SelectField } from '../ui/form/ChoiceFields';
 import { FormScreen } from '../ui/form/FormScreen';
-import { TextField } from '../ui/form/TextFields';
+import { leadsTo, TextField } from '../ui/form/TextFields';
 import { Notice } from '../ui/Notice';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { PARISH_OPTIONS } from '../wedding/WeddingFields';
+import { PARISH_OPTIONS } from '../wedding/labels';
 import { Bill } from './Bill';
 import { NewCartChanges } from './CartChanges';
 
@@ -52,6 +52,7 @@ export function CheckoutForm({ settings }: { settings: ShopSettings }): ReactNod
         label={t('shop.checkout.recipient')}
         autoComplete="name"
         autoCapitalize="words"
+        {...leadsTo(form, 'phone')}
       />
       <TextField
         control={control}
@@ -59,6 +60,7 @@ export function CheckoutForm({ settings }: { settings: ShopSettings }): ReactNod
         label={t('shop.checkout.phone')}
         inputMode="tel"
         autoComplete="tel"
+        {...leadsTo(form, 'street')}
       />
       <TextField
         control={control}
@@ -66,6 +68,7 @@ export function CheckoutForm({ settings }: { settings: ShopSettings }): ReactNod
         label={t('shop.checkout.street')}
         autoComplete="street-address"
         autoCapitalize="words"
+        {...leadsTo(form, 'town')}
       />
       <TextField
         control={control}

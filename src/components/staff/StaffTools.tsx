@@ -11,7 +11,8 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Store from 'lucide-react-native/icons/store';
 import PriceTag from 'lucide-react-native/icons/tag';
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useThreadCounts } from '@/hooks/chat/useThreads';
 import { useToReviewCount } from '@/hooks/dresses/useListings';
 import { useToShipCount } from '@/hooks/orders/useOrders';
@@ -100,14 +101,18 @@ export function ChatInboxRow(): ReactNode {
 }
 
 export function StaffTools(): ReactNode {
-  return GROUPS.map(({ name, tools }) => (
-    <Fragment key={name}>
-      <GroupLabel label={t(`staff.groups.${name}`)} />
-      <RowGroup>
-        {tools.map((tool) => (
-          <ToolRow key={tool.name} {...tool} />
-        ))}
-      </RowGroup>
-    </Fragment>
-  ));
+  return (
+    <View className="gap-3 lg:flex-row">
+      {GROUPS.map(({ name, tools }) => (
+        <View key={name} className="gap-3 lg:flex-1">
+          <GroupLabel label={t(`staff.groups.${name}`)} />
+          <RowGroup>
+            {tools.map((tool) => (
+              <ToolRow key={tool.name} {...tool} />
+            ))}
+          </RowGroup>
+        </View>
+      ))}
+    </View>
+  );
 }

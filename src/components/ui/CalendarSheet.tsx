@@ -11,6 +11,7 @@ import { formatDay, weekOf, type Day } from '@/domain/dates';
 import { t } from '@/i18n';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 import { Sheet } from './Sheet';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -38,9 +39,9 @@ function MonthHeader({ month, addMonth }: MonthHeaderProps): ReactNode {
           label={t('common.calendar.previousMonth')}
           onPress={() => addMonth(-1)}
         />
-        <Text variant="strong" aria-live="polite" className="flex-1 text-center">
+        <LiveText variant="strong" maxFontSizeMultiplier={1.4} className="flex-1 text-center">
           {formatDay(day, 'monthYear')}
-        </Text>
+        </LiveText>
         <IconButton
           icon={ChevronRight}
           label={t('common.calendar.nextMonth')}

@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 import { Art, type Scene } from './Art';
 import { Avatar } from './Avatar';
 import type { Glyph } from './Icon';
 import { Text } from './Text';
+
+const ROOMY_FROM = 680;
 
 interface Props {
   /** A scene for a tool not yet used; an icon for a passing state, such as no results. */
@@ -16,10 +19,24 @@ interface Props {
 }
 
 export function EmptyState({ picture, title, message, level = 2, children }: Props): ReactNode {
+  // The picture gives way, so that the next step stays in sight.
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = height / fontScale >= ROOMY_FROM;
   return (
-    <View className="w-full max-w-[380px] grow items-center justify-center gap-2 self-center px-4 py-8">
+    <View
+      className={twJoin(
+        'w-full max-w-[358px] grow items-center justify-center gap-2 self-center px-4',
+        isRoomy && 'py-8',
+      )}
+    >
       {typeof picture === 'string' ? (
-        <Art scene={picture} className="h-[168px] w-[168px] rounded-full" />
+        <Art
+          scene={picture}
+          className={twJoin(
+            'rounded-full bg-accent-soft',
+            isRoomy ? 'h-[168px] w-[168px]' : 'h-24 w-24',
+          )}
+        />
       ) : (
         <Avatar icon={picture} tint="accent" size={72} />
       )}

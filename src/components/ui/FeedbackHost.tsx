@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Portal, Snackbar } from 'react-native-paper';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { t } from '@/i18n';
 import { useFeedback } from '@/store/feedback';
@@ -18,6 +19,7 @@ export function FeedbackHost(): ReactNode {
   const { question, toast } = useFeedback();
   const palette = usePalette();
   const keyboardHeight = useKeyboardHeight();
+  useAnnouncement(toast?.message);
   return (
     <>
       {question && (
@@ -49,7 +51,13 @@ export function FeedbackHost(): ReactNode {
               maxWidth: 560,
               alignSelf: 'center',
             }}
-            style={{ backgroundColor: palette.tile, borderRadius: 24, marginHorizontal: 16 }}
+            style={{
+              backgroundColor: palette.tile,
+              borderColor: palette.outline,
+              borderWidth: 1,
+              borderRadius: 24,
+              marginHorizontal: 16,
+            }}
           >
             <View className="flex-row items-center gap-3">
               <Text tone="on-tile" className="flex-1">

@@ -21,11 +21,7 @@ export function Header({ title, left, right }: HeaderProps): ReactNode {
     <View className="border-b border-line bg-surface" style={{ paddingTop: top }}>
       <View className="min-h-[58px] w-full max-w-wide flex-row items-center self-center px-3">
         <View className="min-w-11 flex-1 flex-row">
-          {left === undefined ? (
-            <IconButton icon={ArrowLeft} label={t('common.back')} onPress={() => goBack()} />
-          ) : (
-            left
-          )}
+          {left === undefined ? <BackButton /> : left}
         </View>
         <Text
           variant="header"
@@ -39,6 +35,12 @@ export function Header({ title, left, right }: HeaderProps): ReactNode {
         <View className="min-w-11 flex-1 flex-row justify-end">{right}</View>
       </View>
     </View>
+  );
+}
+
+export function BackButton({ look }: { look?: 'sunken' | 'surface' }): ReactNode {
+  return (
+    <IconButton look={look} icon={ArrowLeft} label={t('common.back')} onPress={() => goBack()} />
   );
 }
 

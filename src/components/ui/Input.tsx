@@ -61,7 +61,7 @@ export function Input({
         textAlignVertical={rest.multiline ? 'top' : 'center'}
         className={twMerge(
           'min-w-0 flex-1 py-3 text-[16px] text-ink web:outline-none',
-          rest.multiline && 'min-h-24',
+          rest.multiline && 'min-h-24 web:[field-sizing:content]',
           className,
         )}
         onFocus={() => setFocused(true)}

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { describeError } from '@/i18n';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -15,6 +16,7 @@ interface Props {
 
 export function Notice({ message, tint = 'warning', icon = CircleAlert }: Props): ReactNode {
   const { ground, tone } = TINTS[tint];
+  useAnnouncement(tint === 'danger' && message);
   return (
     <View
       role={tint === 'danger' ? 'alert' : 'status'}

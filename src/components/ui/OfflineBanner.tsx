@@ -16,7 +16,7 @@ export function OfflineBanner({ message }: { message?: string }): ReactNode {
       className="flex-row items-center justify-center gap-2 bg-warning-soft px-4 py-1.5"
     >
       <Icon glyph={CloudOff} tone="warning" size={15} />
-      <Text variant="control" tone="warning" className="shrink">
+      <Text variant="control" tone="warning" maxFontSizeMultiplier={1.4} className="shrink">
         {message ?? t('common.offline')}
       </Text>
     </View>

@@ -3,13 +3,18 @@ import { Keyboard, KeyboardAvoidingView, useWindowDimensions, View } from 'react
 import { Modal, Portal } from 'react-native-paper';
 import { twJoin } from 'tailwind-merge';
 import { create } from 'zustand';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useEscapeKey } from '@/hooks/useEscapeKey';
+import { useIsWide } from '@/hooks/useIsWide';
 import { t } from '@/i18n';
+
+const WIDEST = { centre: 400, bottom: 520 };
 
 const useOpenOverlays = create(() => 0);
 
 interface Props {
   label: string;
+  /** On a wide window, everything is in the centre. */
   place: 'centre' | 'bottom';
   /** Left out, the overlay cannot be dismissed. */
   onClose?: () => void;
@@ -25,9 +30,10 @@ export function Overlay({ label, place, onClose, children }: Props): ReactNode {
   }, []);
 
   useEscapeKey(onClose);
+  useAnnouncement(label);
 
   const { width } = useWindowDimensions();
-  const atBottom = place === 'bottom';
+  const atBottom = !useIsWide() && place === 'bottom';
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
@@ -43,7 +49,7 @@ export function Overlay({ label, place, onClose, children }: Props): ReactNode {
                 : { paddingVertical: 24 }
             }
             contentContainerStyle={{
-              width: atBottom ? Math.min(width, 560) : Math.min(width - 48, 400),
+              width: Math.min(atBottom ? width : width - 48, WIDEST[place]),
               // On iOS, Paper puts limits on an inner view, where they are relative to this one.
               maxHeight: '100%',
               flexShrink: 1,

@@ -1,14 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ActivityIndicator, Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
-import { describeError, t } from '@/i18n';
-import { usePalette } from '@/theme/ThemeScope';
-import { TextButton } from './Button';
 import { List } from './List';
-import { QueryView } from './QueryView';
-import { Page } from './Screen';
-import { Text } from './Text';
+import { MoreToLoad } from './MoreToLoad';
+import { QueryPage } from './QueryPage';
 
 const WIDEST_GRID = 1120;
 const ROOMY_TILE = 210;
@@ -21,22 +17,6 @@ function useColumns(wideTiles?: boolean): number {
   const fewest = wideTiles || fontScale > 1.5 ? 1 : 2;
   const tile = wideTiles ? WIDE_TILE : ROOMY_TILE;
   return Math.max(fewest, Math.floor(Math.min(width, WIDEST_GRID) / (tile * fontScale)));
-}
-
-/** The foot of a list that has more to come. */
-export function MoreToLoad({ query }: { query: PagedQuery<unknown> }): ReactNode {
-  const { accent } = usePalette();
-  if (!query.hasMore) return null;
-  if (!query.error && !query.isPaused)
-    return <ActivityIndicator aria-label={t('common.loading')} color={accent} className="p-4" />;
-  return (
-    <View role="status" className="items-center p-4">
-      <Text variant="caption" className="text-center">
-        {query.isPaused ? t('common.offlineAdvice') : describeError(query.error)}
-      </Text>
-      {!query.isPaused && <TextButton label={t('common.tryAgain')} onPress={query.loadMore} />}
-    </View>
-  );
 }
 
 interface Props<Item> {
@@ -80,35 +60,29 @@ export function PagedGrid<Item extends { id: string }>({
     </View>
   );
 
+  if (!query.data?.length)
+    return <QueryPage query={query} skeleton={skeleton} empty={empty} className="max-w-wide" />;
   return (
-    <QueryView query={query} skeleton={skeleton}>
-      {(items) =>
-        items.length === 0 ? (
-          <Page>{empty}</Page>
-        ) : (
-          <List
-            key={columns}
-            ref={list}
-            keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-            className="max-w-wide"
-            contentContainerStyle={PADDING}
-            data={items}
-            numColumns={columns}
-            keyExtractor={(item) => item.id}
-            renderItem={({ item }) => <View className="grow p-1.5">{renderTile(item)}</View>}
-            onEndReached={query.loadMore}
-            onEndReachedThreshold={1}
-            refreshing={pulled && !query.isPaused}
-            onRefresh={refresh}
-            ListFooterComponent={
-              <>
-                <MoreToLoad query={query} />
-                {footer}
-              </>
-            }
-          />
-        )
+    <List
+      key={columns}
+      ref={list}
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      className="max-w-wide"
+      contentContainerStyle={PADDING}
+      data={query.data}
+      numColumns={columns}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => <View className="grow p-1.5">{renderTile(item)}</View>}
+      onEndReached={query.loadMore}
+      onEndReachedThreshold={1}
+      refreshing={pulled && !query.isPaused}
+      onRefresh={refresh}
+      ListFooterComponent={
+        <>
+          <MoreToLoad query={query} />
+          {footer}
+        </>
       }
-    </QueryView>
+    />
   );
 }

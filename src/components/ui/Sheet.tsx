@@ -29,8 +29,8 @@ export function Sheet({
   const { height } = useWindowDimensions();
   return (
     <Overlay label={title} place="bottom" onClose={onClose}>
-      <View className="min-h-16 flex-row items-center gap-2 pl-5 pr-3">
-        <Text variant="header" level={1} className="flex-1">
+      <View className="min-h-16 flex-row items-center gap-2 py-2.5 pl-5 pr-3">
+        <Text variant="header" level={1} maxFontSizeMultiplier={1.7} className="flex-1">
           {title}
         </Text>
         {onClose && <CloseButton onPress={onClose} />}
@@ -38,7 +38,7 @@ export function Sheet({
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        style={{ maxHeight: height * 0.7 }}
+        style={{ maxHeight: height * 0.75 }}
       >
         <View className="gap-3 px-4" style={{ paddingBottom: bottom + 16 }}>
           {children}

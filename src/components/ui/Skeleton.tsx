@@ -11,11 +11,7 @@ export function Bone({ className }: { className: string }): ReactNode {
 /** The outline of what is loading: `Bone`s, or by default a few rows. */
 export function Skeleton({ children }: { children?: ReactNode }): ReactNode {
   return (
-    <View
-      role="progressbar"
-      aria-label={t('common.loading')}
-      className="w-full max-w-page gap-3 self-center p-4"
-    >
+    <View role="progressbar" aria-label={t('common.loading')} className="gap-3">
       {children ?? (
         <RowGroup>
           {['w-2/3', 'w-1/2', 'w-3/4', 'w-2/5'].map((width) => (

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/i18n';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 export interface StepperProps {
@@ -41,13 +42,13 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <Text
+      <LiveText
         variant="figure"
-        aria-live="polite"
+
         className="min-w-8 text-center text-[22px] leading-[30px]"
       >
         {value}
-      </Text>
+      </LiveText>
       <IconButton
         icon={Plus}
         label={t('common.more', { label })}

@@ -12,7 +12,7 @@ export function AssistantInvitation(): ReactNode {
   return (
     <Tap onPress={() => messageAssistant()}>
       <Card>
-        <Art scene="house" className="aspect-[2/1] w-full" />
+        <Art scene="house" className="aspect-[2/1] w-full md:aspect-[3/1]" />
         <Row
           title={t('discover.assistant.title')}
           caption={t('discover.assistant.caption')}

@@ -25,8 +25,14 @@ export function Rating({
       className="flex-row flex-wrap items-center gap-x-1"
     >
       <Icon glyph={Star} tone="star" size={14} filled />
-      <Text variant="control">{average}</Text>
-      {withCount && <Text variant="caption">{reviews}</Text>}
+      <Text variant="control" maxFontSizeMultiplier={1.3}>
+        {average}
+      </Text>
+      {withCount && (
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          {reviews}
+        </Text>
+      )}
     </View>
   );
 }

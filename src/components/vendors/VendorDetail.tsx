@@ -86,6 +86,7 @@ export function VendorDetail({ vendor }: { vendor: Vendor }): ReactNode {
           tint="accent"
           title={t('vendors.messageHelp.title')}
           caption={t('vendors.messageHelp.caption')}
+          onPress={() => messageAssistant(vendor.id)}
         />
       </RowGroup>
       <RoomForCompareBar />

@@ -3,17 +3,19 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { groupDigits } from '@/domain/money';
-import { PARISHES } from '@/domain/parishes';
 import { VENDOR_SORTS } from '@/domain/vendorSearch';
 import { t } from '@/i18n';
 import type { VendorSearch } from '@/types/directory';
 import { Chip, ChipRow } from '../ui/Chip';
 import { FilterChip } from '../ui/FilterChip';
 import { Icon } from '../ui/Icon';
+import { LiveText } from '../ui/LiveText';
 import { SearchField } from '../ui/SearchField';
 import { OptionSheet } from '../ui/Sheet';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { Toolbar } from '../ui/Toolbar';
+import { PARISH_OPTIONS } from '../wedding/labels';
 import { VENDOR_CATEGORIES } from './labels';
 
 interface Props {
@@ -59,7 +61,7 @@ export function VendorFilters({
   total,
 }: Props & { total: number | undefined }): ReactNode {
   return (
-    <View className="w-full max-w-wide self-center px-4 pt-3">
+    <Toolbar className="max-w-wide">
       <View className="pb-1.5">
         <SearchField
           label={t('vendors.picker.search')}
@@ -80,7 +82,7 @@ export function VendorFilters({
         />
         <FilterChip<string>
           label={t('vendors.search.parish')}
-          options={PARISHES.map((value) => ({ value, label: value }))}
+          options={PARISH_OPTIONS}
           value={search.parish}
           onChange={(parish) => onChange({ parish })}
         />
@@ -92,12 +94,13 @@ export function VendorFilters({
         />
       </ChipRow>
       <View className="-my-1.5 flex-row items-center justify-between gap-3">
-        <Text variant="label" role="status" aria-live="polite" className="shrink">
-          {total !== undefined &&
-            t('vendors.search.found', { count: total, total: groupDigits(total) })}
-        </Text>
+        <LiveText variant="label" role="status" className="shrink">
+          {total === undefined
+            ? ''
+            : t('vendors.search.found', { count: total, total: groupDigits(total) })}
+        </LiveText>
         <SortButton search={search} onChange={onChange} />
       </View>
-    </View>
+    </Toolbar>
   );
 }

@@ -39,7 +39,7 @@ export function VendorSearchSheet<Vendor>({
         onChange={onType}
       />
       {/* Always fills the sheet, so that the field stays put as results come and go. */}
-      <View className="gap-3" style={{ minHeight: height * 0.62 }}>
+      <View className="gap-3" style={{ minHeight: height * 0.7 }}>
         <QueryView query={search}>
           {(vendors) =>
             vendors.length === 0 && !search.hasMore ? (

@@ -2,14 +2,12 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { formatTime } from '@/domain/dates';
 import { groupDigits } from '@/domain/money';
-import { PARISHES } from '@/domain/parishes';
 import { CEREMONY_TIMES, type WeddingDetails, type WeddingInput } from '@/domain/wedding';
 import { t } from '@/i18n';
 import type { Wedding } from '@/types/plan';
 import { DateField, SelectField } from '../ui/form/ChoiceFields';
 import { MoneyField, TextField } from '../ui/form/TextFields';
-
-export const PARISH_OPTIONS = PARISHES.map((parish) => ({ value: parish, label: parish }));
+import { PARISH_OPTIONS } from './labels';
 
 export function weddingInputOf(wedding?: Wedding): WeddingInput {
   return {

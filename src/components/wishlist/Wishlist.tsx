@@ -8,7 +8,7 @@ import { useWishlist } from '@/hooks/wishlist/useWishlist';
 import { t } from '@/i18n';
 import { useDevice } from '@/store/device';
 import type { WishlistItem } from '@/types/plan';
-import { FirstPull } from '../shell/WithWedding';
+import { FirstPull } from '../shell/FirstPull';
 import { Button } from '../ui/Button';
 import { CardSlice, type Edges } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';

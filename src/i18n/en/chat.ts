@@ -8,7 +8,6 @@ export const chat = {
   signIn: {
     title: 'Your conversations live here',
     message: 'Sign in to chat with your free wedding assistant, and with people selling dresses.',
-    action: 'Sign in',
   },
   list: {
     invitation: 'Free help from a real person',

@@ -12,6 +12,7 @@ export const rsvp = {
   overAllowance_other:
     'This invitation is for up to {{count}} people. Please lower the number, or ask {{couple}} about more seats.',
   dietary: 'Dietary note',
+  dietaryExample: 'Such as “no shellfish”',
   send: 'Send reply',
   changeUntil: 'You can change it until {{day}}.',
   changeAnyTime: 'You can change it later from the same link.',

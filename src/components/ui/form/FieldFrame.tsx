@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Control, FieldError, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { describeError, t } from '@/i18n';
+import { LiveText } from '../LiveText';
 import { Text } from '../Text';
 
 export interface FieldProps<Values extends FieldValues, Output> {
@@ -26,9 +27,9 @@ export function FieldFrame({ label, hint, optional, error, children }: Props): R
       {!!label && <Text variant="label">{optional ? t('common.optional', { label }) : label}</Text>}
       {children}
       {error ? (
-        <Text variant="caption" tone="danger" role="alert" aria-live="polite">
+        <LiveText variant="caption" tone="danger" role="alert">
           {describeError(error.message)}
-        </Text>
+        </LiveText>
       ) : (
         !!hint && <Text variant="caption">{hint}</Text>
       )}

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { isProblem } from '@/domain/problem';
 import { useBrowserExitGuard } from '@/hooks/useBrowserExitGuard';
 import type { Submission } from '@/hooks/useZodForm';
@@ -58,12 +59,15 @@ export function FormScreen({
     : (submitLabel ?? t('common.save'));
   return (
     <Screen left={leaveFreely ? undefined : <CloseButton />} {...screen}>
-      <Page className="gap-4">{children}</Page>
-      <StickyBar>
-        <FailureNotice error={form.failure} />
-        <Button label={label} busy={form.busy} onPress={form.submit} />
-        {footer}
-      </StickyBar>
+      {/* On a wide window it is a card, which keeps the action close to the fields. */}
+      <View className="shrink grow overflow-hidden border-line md:my-6 md:w-[600px] md:grow-0 md:self-center md:rounded-card md:border md:bg-surface">
+        <Page className="gap-4 md:p-6">{children}</Page>
+        <StickyBar className="md:px-6">
+          <FailureNotice error={form.failure} />
+          <Button label={label} busy={form.busy} onPress={form.submit} />
+          {footer}
+        </StickyBar>
+      </View>
     </Screen>
   );
 }

@@ -1,7 +1,12 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode } from 'react';
-import { Controller, type FieldValues } from 'react-hook-form';
+import {
+  Controller,
+  type FieldPath,
+  type FieldValues,
+  type UseFormSetFocus,
+} from 'react-hook-form';
 import { t } from '@/i18n';
 import { IconButton } from '../IconButton';
 import { Input, type InputProps } from '../Input';
@@ -9,6 +14,18 @@ import { Text } from '../Text';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> & InputProps;
+
+/** For a field whose Return key moves on to another, with the keyboard staying up. */
+export function leadsTo<Values extends FieldValues>(
+  form: { setFocus: UseFormSetFocus<Values> },
+  next: FieldPath<Values>,
+): Pick<InputProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> {
+  return {
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(next),
+  };
+}
 
 export function TextField<Values extends FieldValues, Output>({
   control,
@@ -29,6 +46,8 @@ export function TextField<Values extends FieldValues, Output>({
             onChangeText={field.onChange}
             onBlur={field.onBlur}
             invalid={!!error}
+            // It grows instead: iOS leaves a field that scrolls by itself under the keyboard.
+            scrollEnabled={false}
             {...input}
           />
         </FieldFrame>
