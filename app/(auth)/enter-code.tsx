@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { signInWithCode } from '@/store/signIn';
 
 export default function EnterCodeRoute(): ReactNode {
-  const { email } = useLocalSearchParams<{ email: string }>();
+  const { email, purpose } = useLocalSearchParams<{ email: string; purpose?: string }>();
   const form = useZodForm(codeForm, { code: '' }, ({ code }) => signInWithCode(email, code));
   if (!email) return <Redirect href="/ask-code" />;
   return (
@@ -23,7 +23,7 @@ export default function EnterCodeRoute(): ReactNode {
         control={form.control}
         name="code"
         email={email}
-        purpose="signIn"
+        purpose={purpose === 'confirmation' ? purpose : 'signIn'}
         onSubmitEditing={form.submit}
       />
     </AuthForm>

@@ -15,7 +15,10 @@ export default function SignInRoute(): ReactNode {
   const form = useZodForm(signInForm, { email: '', password: '' }, async (credentials) => {
     const next = await signIn(credentials);
     if (next === 'enterCode')
-      router.push({ pathname: '/enter-code', params: { email: credentials.email } });
+      router.push({
+        pathname: '/enter-code',
+        params: { email: credentials.email, purpose: 'confirmation' },
+      });
   });
   const open = (pathname: string, purpose?: string): void =>
     router.push({ pathname, params: { email: form.getValues('email'), purpose } });

@@ -12,7 +12,10 @@ export default function SignUpRoute(): ReactNode {
   const form = useZodForm(signUpForm, { email, password: '' }, async (credentials) => {
     const next = await createAccount(credentials);
     if (next === 'enterCode')
-      router.push({ pathname: '/enter-code', params: { email: credentials.email } });
+      router.push({
+        pathname: '/enter-code',
+        params: { email: credentials.email, purpose: 'confirmation' },
+      });
   });
 
   return (

@@ -15,12 +15,14 @@ export interface Emulator {
 }
 
 interface Cli {
-  call: (args: string[]) => Promise<string>;
+  supabase: (...args: string[]) => Promise<string>;
   /** The standard CLI runs in Docker and takes its ports from config.toml. A light one has `--port`. */
   inDocker: boolean;
 }
 
-async function findCli(): Promise<Cli> {
+const workdirOf = (ports: Ports): string => `.local/${ports.api}`;
+
+async function findCli(ports: Ports): Promise<Cli> {
   const onPath = await run('supabase', ['--help'], {}, 'nothing');
   const inDocker = !onPath.output.includes('--port');
   if (inDocker && !(await run('docker', ['info'], {}, 'nothing')).ok) {
@@ -29,16 +31,19 @@ async function findCli(): Promise<Cli> {
         'or set EXPO_PUBLIC_SUPABASE_URL and EXPO_PUBLIC_SUPABASE_ANON_KEY to use a hosted project.',
     );
   }
+  const flags = ['--workdir', workdirOf(ports), ...(inDocker ? [] : ['--port', String(ports.api)])];
   return {
     inDocker,
-    call: (args) =>
-      onPath.ok ? outputOf('supabase', args) : outputOf('npx', ['--yes', 'supabase', ...args]),
+    supabase: (...args) =>
+      onPath.ok
+        ? outputOf('supabase', [...args, ...flags])
+        : outputOf('npx', ['--yes', 'supabase', ...args, ...flags]),
   };
 }
 
 /** Each stack runs from its own copy of supabase/, with its own ports and secrets. */
-async function prepareWorkdir(ports: Ports, secrets: Settings): Promise<string> {
-  const workdir = `.local/${ports.api}`;
+async function prepareWorkdir(ports: Ports, secrets: Settings): Promise<void> {
+  const workdir = workdirOf(ports);
   rmSync(`${workdir}/supabase`, { recursive: true, force: true });
   await cp('supabase', `${workdir}/supabase`, { recursive: true, dereference: true });
   const config = readFileSync('supabase/config.toml', 'utf8')
@@ -53,7 +58,6 @@ async function prepareWorkdir(ports: Ports, secrets: Settings): Promise<string> 
       .map(([name, value]) => `${name}=${value}\n`)
       .join(''),
   );
-  return workdir;
 }
 
 /** `secretsFor` is given the name by which functions reach this computer. */
@@ -62,13 +66,8 @@ export async function startEmulator(
   data: 'keep' | 'reset',
   secretsFor: (host: string) => Settings,
 ): Promise<Emulator> {
-  const { call, inDocker } = await findCli();
-  const workdir = await prepareWorkdir(
-    ports,
-    secretsFor(inDocker ? 'host.docker.internal' : '127.0.0.1'),
-  );
-  const supabase = (...args: string[]): Promise<string> =>
-    call([...args, '--workdir', workdir, ...(inDocker ? [] : ['--port', String(ports.api)])]);
+  const { supabase, inDocker } = await findCli(ports);
+  await prepareWorkdir(ports, secretsFor(inDocker ? 'host.docker.internal' : '127.0.0.1'));
 
   onExit(() => supabase('stop'));
   if (inDocker) await supabase('start');
@@ -86,4 +85,16 @@ export async function startEmulator(
     testDatabase: () => supabase('test', 'db'),
     resetDatabase: () => supabase('db', 'reset'),
   };
+}
+
+/** Restarts a running emulator, keeping its data. Hosted projects have confirmation on by default. */
+export async function setEmailConfirmation(ports: Ports, required: boolean): Promise<void> {
+  const { supabase } = await findCli(ports);
+  const config = `${workdirOf(ports)}/supabase/config.toml`;
+  writeFileSync(
+    config,
+    readFileSync(config, 'utf8').replace(/(?<=enable_confirmations = )\w+/, String(required)),
+  );
+  await supabase('stop');
+  await supabase('start');
 }

@@ -57,6 +57,11 @@ export async function emailSignInCode(email: string): Promise<void> {
   await succeed((auth) => auth.signInWithOtp({ email }));
 }
 
+/** A sign-in code would confirm the address too, but Auth erases the password when it sends one. */
+export async function emailConfirmationCode(email: string): Promise<void> {
+  await succeed((auth) => auth.resend({ type: 'signup', email }));
+}
+
 export async function emailRecoveryCode(email: string): Promise<void> {
   await succeed((auth) => auth.resetPasswordForEmail(email));
 }
