@@ -1,5 +1,5 @@
 // The device keeps its signal here and only the backend goes, so nothing tells the app but its own requests.
-import { API_URL, newCouple, newStaff, sql } from '../../tests/support/backend';
+import { addGuest, API_URL, newCouple, newStaff, sql } from '../../tests/support/backend';
 import { addVendor } from '../../tests/support/catalogue';
 import { hire, newMark } from '../../tests/support/directory';
 import {
@@ -74,6 +74,30 @@ test("each list says that it can't load, then loads by itself", async ({ page })
     });
     await expect(text(page, content).first(), path).toBeVisible();
   }
+});
+
+test('Home loads by itself after an outage, and carries on through the next', async ({ page }) => {
+  const couple = await newCouple();
+  await withBackendDown(page, async () => {
+    await openAs(page, couple);
+    await expect(text(page, WILL_LOAD)).toBeVisible();
+  });
+  await expect(text(page, /^Ends /).first()).toBeVisible();
+
+  await withBackendDown(page, async () => {
+    await page.getByRole('checkbox', { name: 'Done: Book your marriage officer' }).click();
+    await addGuest(couple, { attending: true, party_count: 2 });
+    await expect(text(page, '100 days')).toBeVisible();
+  });
+  await expect(button(page, /^RSVPs.*2 attending/)).toBeVisible();
+  await expect
+    .poll(() => sql`select title from tasks where wedding_id = ${couple.wedding.id} and done`)
+    .toEqual([{ title: 'Book your marriage officer' }]);
+});
+
+test("a visitor's Home says that it is offline, then fills by itself", async ({ page }) => {
+  await withBackendDown(page, () => openAsVisitor(page));
+  await expect(text(page, /^Ends /).first()).toBeVisible();
 });
 
 test('a guest added during an outage shows at once, and syncs by itself', async ({ page }) => {
