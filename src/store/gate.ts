@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
+import { t } from '@/i18n';
 import { useDevice } from './device';
+import { toast } from './feedback';
 import { usePlan } from './plan';
 
 type Need = 'account' | 'wedding';
@@ -11,9 +13,14 @@ function isMet(need: Need): boolean {
   return Object.keys(usePlan.getState().tables.weddings ?? {}).length > 0;
 }
 
+function isStaff(): boolean {
+  return Object.values(usePlan.getState().tables.users ?? {})[0]?.role === 'staff';
+}
+
 /** Does `action` now, or back on this screen once the user has signed in or set up a wedding. */
 export function gate(need: Need, action: () => void): void {
   if (isMet(need)) return action();
+  if (isStaff()) return toast(t('shell.start.staff'));
   postponed = { need, action };
   router.push(isMet('account') ? '/first-run' : '/sign-in');
 }
