@@ -122,14 +122,26 @@ test('guests are searched and filtered, answered for by hand, and their link cop
   await expect(text(page, 'Nobody matches')).toBeVisible();
 });
 
-test('a new venue offers to send the invitations again', async ({ page }) => {
+test('a new venue offers to send the invitations again, and points out guests with no email', async ({
+  page,
+}) => {
   const couple = await newCouple();
+  await addGuest(couple, { name: 'Miss Ivy', email: null, invited_at: new Date() });
+  await openAs(page, couple, '/');
+  await text(page, '100 days').click();
+  await field(page, 'Venue').fill('Seagrape Lawn');
+  await button(page, 'Save').click();
+  await expect(text(page, /^1 invited guest has no email/)).toBeVisible();
+
   const guest = await addGuest(couple, { invited_at: new Date() });
-  await openAs(page, couple, '/wedding');
+  await page.reload();
+  await expect(text(page, /2 waiting/)).toBeVisible();
+  await text(page, '100 days').click();
   await field(page, 'Venue').fill('Pimento Hill');
   await button(page, 'Save').click();
   await button(page, 'Send again').click();
   await expect(text(page, '1 invitation sent')).toBeVisible();
+  await expect(text(page, 'Miss Ivy')).toBeVisible();
   expect((await mailTo(guest.email))[0].text).toContain('Pimento Hill, St Ann');
 });
 

@@ -21,16 +21,18 @@ export async function startWedding(details: WeddingDetails): Promise<void> {
   offerNotifications();
 }
 
-/** Offers to mail those who have had an invitation. */
+/** Offers to mail those who have had an invitation. The send's report names any with no email. */
 async function offerToMailInvited(date: Day | null, why: (count: number) => string): Promise<void> {
   const told = Object.values(usePlan.getState().tables.guests ?? {}).filter(
-    (guest) => guest.email && statusOf(guest) !== 'notInvited',
+    (guest) => statusOf(guest) !== 'notInvited',
   );
   if (told.length === 0) return;
+  const withEmail = told.filter(({ email }) => email).length;
+  if (withEmail === 0) return toast(t('invitations.changed.shareAgain', { count: told.length }));
 
   const agreed = await confirm({
     title: t('invitations.changed.title'),
-    message: why(told.length),
+    message: why(withEmail),
     confirmLabel: t('invitations.sendAgain'),
     cancelLabel: t('common.notNow'),
   });

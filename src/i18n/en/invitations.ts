@@ -26,6 +26,9 @@ export const invitations = {
     title: 'Tell your guests?',
     message_one: 'The date, time or place has changed since you invited 1 guest.',
     message_other: 'The date, time or place has changed since you invited {{count}} guests.',
+    shareAgain_one: '1 invited guest has no email. Share their link again to tell them.',
+    shareAgain_other:
+      '{{count}} invited guests have no email. Share their links again to tell them.',
   },
   report: {
     title: 'Invitations',
