@@ -69,7 +69,7 @@ export const chat = {
   },
   ended: {
     title: 'This conversation has ended',
-    message: 'When an account or a listing is deleted, its messages go too.',
+    message: 'When an account is deleted, its messages go too.',
     action: 'Go to Messages',
   },
   errors: {
