@@ -7,7 +7,7 @@ import { t } from '@/i18n';
 import { serialised } from '@/lib/turns';
 import { followTimeZone } from '@/store/clock';
 import { attempt, offer } from '@/store/feedback';
-import { updateRecord, usePlan } from '@/store/plan';
+import { planRows, updateRecord, usePlan } from '@/store/plan';
 import type { Fields } from '@/sync/kinds';
 import type { ScheduledTask } from '@/types/plan';
 import { adapter } from './adapter';
@@ -20,9 +20,8 @@ const TITLES_SHOWN = 3;
 const LEAD_MS = 2000;
 
 export function currentTasks(): ScheduledTask[] {
-  const { tasks = {}, weddings = {} } = usePlan.getState().tables;
-  const [wedding] = Object.values(weddings);
-  return wedding ? scheduleTasks(Object.values(tasks), wedding) : [];
+  const [wedding] = planRows('weddings');
+  return wedding ? scheduleTasks(planRows('tasks'), wedding) : [];
 }
 
 function notificationOf({ day, atMs, tasks, quiet }: Reminder, userId: string): LocalNotification {
@@ -51,7 +50,7 @@ function notificationOf({ day, atMs, tasks, quiet }: Reminder, userId: string): 
 }
 
 function wantedNotifications(): LocalNotification[] {
-  const [profile] = Object.values(usePlan.getState().tables.users ?? {});
+  const [profile] = planRows('users');
   if (!profile || usePermission.getState().permission !== 'granted') return [];
   return wantedReminders(currentTasks(), profile, Date.now(), followTimeZone()).map((reminder) =>
     notificationOf(reminder, profile.id),

@@ -5,7 +5,7 @@ import { useConnection } from '@/store/connection';
 import { useDevice } from '@/store/device';
 import { attempt } from '@/store/feedback';
 import { slowHeartbeatWhile } from '@/store/heartbeat';
-import { usePlan } from '@/store/plan';
+import { planRows, usePlan } from '@/store/plan';
 import { adapter } from './adapter';
 import { announceArrival, dismissBanner } from './banner';
 import { refreshPermission } from './permission';
@@ -43,7 +43,7 @@ export function reflectUnread(count: number): void {
 }
 
 function isEverythingPushed(): boolean {
-  const [profile] = Object.values(usePlan.getState().tables.users ?? {});
+  const [profile] = planRows('users');
   return (
     isRegistered() &&
     !!profile?.push_enabled &&

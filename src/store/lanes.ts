@@ -1,7 +1,7 @@
 import type { UserDisk } from '@/lib/userDisk';
 import { cartLane } from './cart';
 import { messageLane } from './chat/messages';
-import { closePlan, openPlan, syncPlan, usePlan } from './plan';
+import { planLane } from './plan';
 import { readMarksLane } from './readMarks';
 
 /** Something kept on the user's disk, with any outbox of its own. One lane never waits for another. */
@@ -12,18 +12,7 @@ export interface Lane {
   flush: () => Promise<void>;
 }
 
-export const lanes: Lane[] = [
-  {
-    open: openPlan,
-    close: closePlan,
-    flush: async () => {
-      if (usePlan.getState().waiting > 0) await syncPlan();
-    },
-  },
-  messageLane,
-  readMarksLane,
-  cartLane,
-];
+export const lanes: Lane[] = [planLane, messageLane, readMarksLane, cartLane];
 
 /** Never throws: what could not be sent goes on waiting. */
 export async function flushLanes(): Promise<void> {

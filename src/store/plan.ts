@@ -6,8 +6,10 @@ import type { UserDisk } from '@/lib/userDisk';
 import { exchangePlan } from '@/services/plan';
 import type { Fields, KindName } from '@/sync/kinds';
 import { Replica, type PlanView } from '@/sync/replica';
+import type { PlanRows, TableName } from '@/types/plan';
 import { requireOnline } from './connection';
 import { attempt, offer, toast } from './feedback';
+import type { Lane } from './lanes';
 
 interface Plan extends PlanView {
   /** Why the last sync failed, if it did. */
@@ -18,14 +20,19 @@ const NO_PLAN: Plan = { tables: {}, revision: 0, waiting: 0, refusals: [], failu
 
 export const usePlan = create<Plan>(() => NO_PLAN);
 
+/** For actions. A screen calls `usePlanRows`, which redraws it. */
+export function planRows<Name extends TableName>(table: Name): PlanRows[Name][] {
+  return Object.values<PlanRows[Name]>(usePlan.getState().tables[table] ?? {});
+}
+
 let replica: Replica | null = null;
 
-function openReplica(): Replica {
+function currentReplica(): Replica {
   if (!replica) throw new Problem('signed_out');
   return replica;
 }
 
-export async function openPlan(disk: UserDisk): Promise<void> {
+async function openPlan(disk: UserDisk): Promise<void> {
   const opened: Replica = new Replica({
     disk,
     exchange: exchangePlan,
@@ -37,14 +44,14 @@ export async function openPlan(disk: UserDisk): Promise<void> {
   if ((await opened.load()).wasDamaged) toast(describeError('cache_damaged'));
 }
 
-export function closePlan(): void {
+function closePlan(): void {
   replica = null;
   usePlan.setState(NO_PLAN);
 }
 
 /** Resolves once the server has everything that was waiting. */
 export async function syncPlan(): Promise<void> {
-  const syncing = openReplica();
+  const syncing = currentReplica();
   let failure: unknown = null;
   try {
     requireOnline();
@@ -59,6 +66,11 @@ export async function syncPlan(): Promise<void> {
   }
 }
 
+/** Syncs only if something is waiting. */
+export async function flushPlan(): Promise<void> {
+  if (usePlan.getState().waiting > 0) await syncPlan();
+}
+
 function syncInBackground(): void {
   // The failure is in the store, and the heartbeat tries again.
   syncPlan().catch(() => undefined);
@@ -68,7 +80,7 @@ export async function createRecords<Name extends KindName>(
   kind: Name,
   records: Fields<Name>[],
 ): Promise<string[]> {
-  const ids = await openReplica().create(kind, records);
+  const ids = await currentReplica().create(kind, records);
   syncInBackground();
   return ids;
 }
@@ -78,7 +90,7 @@ export async function updateRecord<Name extends KindName>(
   id: string,
   edits: Partial<Fields<Name>>,
 ): Promise<void> {
-  await openReplica().update(kind, id, edits);
+  await currentReplica().update(kind, id, edits);
   syncInBackground();
 }
 
@@ -86,13 +98,13 @@ export async function updateRecords<Name extends KindName>(
   kind: Name,
   editsById: Record<string, Partial<Fields<Name>>>,
 ): Promise<void> {
-  await openReplica().updateMany(kind, editsById);
+  await currentReplica().updateMany(kind, editsById);
   syncInBackground();
 }
 
 /** Hides the records at once, and deletes them when the offer to undo has gone. */
 export async function deleteRecords(kind: KindName, ids: string[], message: string): Promise<void> {
-  const settle = await openReplica().remove(kind, ids);
+  const settle = await currentReplica().remove(kind, ids);
   if (!settle) return;
   attempt(
     offer(message, t('common.undo'))
@@ -103,11 +115,13 @@ export async function deleteRecords(kind: KindName, ids: string[], message: stri
 
 /** For a deletion that the user has confirmed, so there is no Undo. */
 export async function deleteRecordForGood(kind: KindName, id: string): Promise<void> {
-  const settle = await openReplica().remove(kind, [id]);
+  const settle = await currentReplica().remove(kind, [id]);
   await settle?.('send');
   syncInBackground();
 }
 
 export function forgetRefusals(): void {
-  attempt(openReplica().forgetRefusals());
+  attempt(currentReplica().forgetRefusals());
 }
+
+export const planLane: Lane = { open: openPlan, close: closePlan, flush: flushPlan };

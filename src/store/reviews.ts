@@ -2,7 +2,7 @@ import type { ReviewAnswers } from '@/domain/reviews';
 import { queryClient } from '@/lib/queryClient';
 import { deleteReview, saveReview } from '@/services/reviews';
 import { requireOnline } from './connection';
-import { syncPlan, usePlan } from './plan';
+import { flushPlan } from './plan';
 
 function refreshRatings(): void {
   void queryClient.invalidateQueries({ queryKey: ['vendors'] });
@@ -11,7 +11,7 @@ function refreshRatings(): void {
 export async function postReview(vendorId: string, answers: ReviewAnswers): Promise<void> {
   requireOnline();
   // The Hire that earns this review may still be in the outbox.
-  if (usePlan.getState().waiting > 0) await syncPlan();
+  await flushPlan();
   await saveReview(vendorId, answers);
   refreshRatings();
 }

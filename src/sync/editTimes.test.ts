@@ -22,3 +22,8 @@ test('whatever the clock did, edits stay in order, between the last sync and now
     }),
   );
 });
+
+test('an edit stays after the version that it was made from, though the clock said earlier', () => {
+  const clock = { readMs: SYNCED_MS + 1000, offsetMs: 0, syncedMs: SYNCED_MS };
+  expect(retimed([{ editedMs: SYNCED_MS + 9000, clock }], NOW_MS, 0)).toEqual([]);
+});

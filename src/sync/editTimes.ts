@@ -32,7 +32,9 @@ export function retimed(changes: Change[], serverMs: number, offsetMs: number): 
     const isPossible = supposedMs > earliestMs - LEEWAY_MS && supposedMs < serverMs + LEEWAY_MS;
     // It errs late, so as not to lose to an earlier edit of its own that has already arrived.
     const likelyMs = isPossible ? supposedMs : clock.readMs + offsetMs + LEEWAY_MS;
-    earliestMs = Math.max(earliestMs, Math.min(likelyMs, serverMs));
+    // Only a time in the future is ever lowered, so an edit stays after the version that it changed.
+    const standingMs = change.editedMs <= serverMs ? change.editedMs : 0;
+    earliestMs = Math.max(earliestMs, standingMs, Math.min(likelyMs, serverMs));
     return earliestMs === change.editedMs ? [] : { ...change, editedMs: earliestMs };
   });
 }

@@ -15,6 +15,10 @@ export function requireSize(bytes: number, maxMegabytes: number): void {
   if (bytes > maxMegabytes * 1024 * 1024) throw new Problem(`list_too_large:${maxMegabytes}`);
 }
 
+export function requireWidth(columns: number): void {
+  if (columns > MAX_COLUMNS) throw new Problem(`list_too_wide:${MAX_COLUMNS}`);
+}
+
 export function tooManyRows(maxRows: number): Problem {
   return new Problem(`list_too_long:${groupDigits(maxRows)}`);
 }
@@ -96,7 +100,6 @@ export function splitTable(
   const text = whole.slice(hint.length);
   const delimiter = hinted ?? chooseDelimiter(text, countHeadings);
   const lines = split(text, delimiter, most);
-  if (lines.some(({ cells }) => cells.length > MAX_COLUMNS))
-    throw new Problem(`list_too_wide:${MAX_COLUMNS}`);
+  for (const { cells } of lines) requireWidth(cells.length);
   return { lines, hasProseCommas: delimiter === ',' && !/,\S/.test(text) };
 }

@@ -14,11 +14,13 @@ const MENTIONS: HeadingRule[] = [
   ['phone', /phone|\b(tel|cell|mobile)\b/, (samples) => samples.some(looksLikePhone)],
 ];
 
+function fits(rules: HeadingRule[], words: string): boolean {
+  return rules.some(([, pattern]) => pattern.test(words));
+}
+
 export function countHeadings(rules: HeadingRule[], cells: string[]): number {
   if (cells.some(looksLikeContact)) return 0;
-  return [...new Set(cells.map(wordsOf))].filter((words) =>
-    rules.some(([, pattern]) => pattern.test(words)),
-  ).length;
+  return [...new Set(cells.map(wordsOf))].filter((words) => fits(rules, words)).length;
 }
 
 /** The likeliest row of headings near the top. */
@@ -40,14 +42,11 @@ export function startsTable(rules: HeadingRule[], { cells }: Line): boolean {
   if (filled.length < 2 || filled.some((cell) => isFigure(cell) || looksLikeContact(cell)))
     return false;
   const words = filled.map(wordsOf);
-  const fieldsOf = (heading: string): ListField[] =>
-    rules.filter(([, pattern]) => pattern.test(heading)).map(([field]) => field);
-  const isFamiliar = (heading: string): boolean =>
-    HOUSEHOLD.test(heading) || NEVER_A_NAME.test(heading) || fieldsOf(heading).length > 0;
-  const name = words.findIndex(
-    (heading) => HOUSEHOLD.test(heading) || fieldsOf(heading).some(isNameField),
-  );
+  const nameRules = rules.filter(([field]) => isNameField(field));
+  const name = words.findIndex((heading) => HOUSEHOLD.test(heading) || fits(nameRules, heading));
   if (name < 0) return false;
+  const isFamiliar = (heading: string): boolean =>
+    HOUSEHOLD.test(heading) || NEVER_A_NAME.test(heading) || fits(rules, heading);
   const sure = words.filter((heading) => isFamiliar(heading) && !ALSO_A_VALUE.test(heading));
   return ALSO_A_VALUE.test(words[name] ?? '')
     ? sure.length > 0 && words.every(isFamiliar)

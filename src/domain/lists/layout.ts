@@ -1,6 +1,6 @@
 import { Problem } from '../problem';
 import { sampleColumns } from './cells';
-import { requireSize, splitTable, tooManyRows } from './csv';
+import { requireSize, requireWidth, splitTable, tooManyRows } from './csv';
 import { countHeadings, fieldsByHeading, findHeadings } from './headings';
 import { isNameField, type Line, type ListField, type ListKind } from './kind';
 import { sectionsOf, type Section } from './sections';
@@ -82,6 +82,7 @@ export function layOut<Row>(kind: ListKind<Row>, text: string): Layout {
     // Beside a table of names, one with none is its summary.
     if (named.length > 0 && !named.includes(table)) skipped.push(...section.lines);
     else layout.tables.push({ ...section, places: placeAmong(layout.columns, own) });
+    requireWidth(layout.columns.length);
   }
   const rows = layout.tables.reduce((count, table) => count + table.lines.length, 0);
   if (rows === 0) throw new Problem('list_empty');
