@@ -10,7 +10,7 @@ import { dayOf } from './clock';
 import { requireOnline } from './connection';
 import { confirm, toast } from './feedback';
 import { sendInvitations } from './mailing';
-import { syncPlan, usePlan } from './plan';
+import { planRows, syncPlan } from './plan';
 
 const ON_THE_INVITATION = ['date', 'time', 'venue_text', 'parish'] as const;
 
@@ -23,9 +23,7 @@ export async function startWedding(details: WeddingDetails): Promise<void> {
 
 /** Offers to mail those who have had an invitation. The send's report names any with no email. */
 async function offerToMailInvited(date: Day | null, why: (count: number) => string): Promise<void> {
-  const told = Object.values(usePlan.getState().tables.guests ?? {}).filter(
-    (guest) => statusOf(guest) !== 'notInvited',
-  );
+  const told = planRows('guests').filter((guest) => statusOf(guest) !== 'notInvited');
   if (told.length === 0) return;
   const withEmail = told.filter(({ email }) => email).length;
   if (withEmail === 0) return toast(t('invitations.changed.shareAgain', { count: told.length }));
