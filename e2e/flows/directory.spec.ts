@@ -144,6 +144,18 @@ test('the wishlist, budget and compare outlive vendors that are unpublished or d
   await expect(text(page, 'This vendor is no longer listed')).toBeVisible();
 });
 
+test('signing out empties compare, also when no vendor was opened since launch', async ({
+  page,
+}) => {
+  const [couple, vendor] = await Promise.all([newCouple(), addVendor()]);
+  await openAs(page, couple, '/vendors');
+  await compare(page, [vendor.name]);
+  await page.goto('/profile');
+  await button(page, 'Sign out').click();
+  await expect(button(page, 'Continue browsing')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(vendor.name);
+});
+
 test('a review stays text, and its author can edit and delete it', async ({ page }) => {
   const [couple, vendor] = await Promise.all([newCouple(), addVendor()]);
   const words = '<b>Lovely</b> [see](javascript:void(0))';

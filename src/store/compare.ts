@@ -3,7 +3,6 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import { t } from '@/i18n';
 import type { ComparedVendor } from '@/types/directory';
-import { useDevice } from './device';
 import { confirm } from './feedback';
 import { keptOnDevice } from './keptOnDevice';
 
@@ -48,12 +47,9 @@ export function removeFromCompare(vendorId: string): void {
   useCompare.setState({ vendors: allBut(vendorId) });
 }
 
-export function clearCompare(): void {
+export async function clearCompare(): Promise<void> {
+  // A first read that is still on its way would bring them back.
+  await useCompare.persist.rehydrate();
   useCompare.setState({ vendors: [] });
   useCompare.persist.clearStorage();
 }
-
-// Signing out leaves nothing for the next person to see.
-useDevice.subscribe(({ identity }, before) => {
-  if (before.identity && !identity) clearCompare();
-});

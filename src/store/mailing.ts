@@ -81,5 +81,3 @@ export async function sendInvitations(guestIds: string[], weddingDate: Day | nul
 export function closeMailing(): void {
   useMailing.setState({ mailing: null });
 }
-
-useDevice.subscribe(({ identity }) => identity ?? closeMailing());

@@ -8,11 +8,13 @@ import { UserDisk } from '@/lib/userDisk';
 import { deleteAccountOnServer } from '@/services/account';
 import { changePassword, onSignInLost, signOutHere, type Identity } from '@/services/auth';
 import { OUTBOX_FOLDER } from '@/sync/outbox';
+import { clearCompare } from './compare';
 import { requireOnline, watchConnection } from './connection';
 import { useDevice } from './device';
 import { attempt, confirm, dismissToast, toast } from './feedback';
 import { startHeartbeat } from './heartbeat';
 import { flushLanes, lanes } from './lanes';
+import { closeMailing } from './mailing';
 import { syncPlan, usePlan } from './plan';
 
 let session: { disk: UserDisk; stops: (() => void)[] } | null = null;
@@ -39,8 +41,10 @@ async function endSession(unsent: 'keep' | 'discard'): Promise<void> {
   const { disk } = session;
   closeSession();
   await disk.wipe(unsent === 'keep' ? OUTBOX_FOLDER : undefined);
+  await clearCompare();
   useDevice.setState({ identity: null, welcomed: false });
   queryClient.clear();
+  closeMailing();
   signOutHere();
   forgetSharedFiles();
 }
