@@ -1,13 +1,27 @@
 const { palettes, fonts } = require('./src/theme/tokens');
 
+// Used or not, each of these slows every redraw in a browser. react-native-web has its own reset.
+const STYLING_EVERY_ELEMENT = [
+  'preflight',
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'touchAction',
+  'transform',
+];
+
 /** @type {import('tailwindcss').Config} */
 module.exports = {
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Rules for every element slow each redraw, and react-native-web brings its own reset.
-  corePlugins: { preflight: false },
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(STYLING_EVERY_ELEMENT.map((name) => [name, false])),
   theme: {
     colors: {
       transparent: 'transparent',

@@ -30,7 +30,7 @@ function Donut({ slices, totals }: { slices: ColouredSlice[]; totals: Sums }): R
 
   return (
     <View className="items-center justify-center">
-      <View aria-hidden className="-rotate-90">
+      <View aria-hidden style={{ transform: [{ rotate: '-90deg' }] }}>
         <Svg width={SIZE} height={SIZE}>
           {slices.length === 0 && <Circle {...RING} stroke={palette.line} />}
           {slices.map((slice, index) => (
