@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { MyOrders } from '@/components/orders/OrderLists';
+import { MyOrders } from '@/components/orders/MyOrders';
 import { WithAccount } from '@/components/shell/WithAccount';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';

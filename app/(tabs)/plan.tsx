@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Budget } from '@/components/budget/Budget';
 import { Checklist } from '@/components/checklist/Checklist';
 import { GuestList } from '@/components/guests/GuestList';
@@ -9,6 +8,7 @@ import { TabScreen } from '@/components/shell/TabScreen';
 import { WithWedding } from '@/components/shell/WithWedding';
 import { IconButton } from '@/components/ui/IconButton';
 import { Segments } from '@/components/ui/Segments';
+import { Toolbar } from '@/components/ui/Toolbar';
 import { Wishlist } from '@/components/wishlist/Wishlist';
 import { t } from '@/i18n';
 import { gate } from '@/store/gate';
@@ -42,7 +42,7 @@ export default function PlanRoute(): ReactNode {
         />
       }
     >
-      <View className="w-full max-w-page self-center px-4 pt-3">
+      <Toolbar>
         <Segments
           role="tab"
           label={t('shell.tools.label')}
@@ -53,7 +53,7 @@ export default function PlanRoute(): ReactNode {
           value={name}
           onChange={(tool) => router.setParams({ tool })}
         />
-      </View>
+      </Toolbar>
       {isWishlist ? (
         <Wishlist />
       ) : (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StaffOrders } from '@/components/orders/OrderLists';
+import { StaffOrders } from '@/components/orders/StaffOrders';
 import { Screen } from '@/components/ui/Screen';
 import { t } from '@/i18n';
 

@@ -153,6 +153,7 @@ test('closing a form while its save is on the way keeps the new photo', async ({
   await page.route(`${API_URL}/rest/v1/vendors*`, (route) => cleared.then(() => route.continue()));
   await button(page, 'Save draft').click();
   await button(page, 'Close').click();
+  await button(page, 'Leave anyway').click();
   expect(await (await cleared).json()).toEqual([]);
   await expect(text(page, 'Draft saved')).toBeVisible();
   const [{ photo_urls }] = await sql`select photo_urls from vendors where id = ${vendor.id}`;

@@ -7,6 +7,8 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** Once this ends, the question is withdrawn as if declined. */
+  until?: Promise<unknown>;
 }
 
 interface Feedback {
@@ -30,6 +32,9 @@ export function confirm(question: Question): Promise<boolean> {
       resolve(confirmed);
     };
     useFeedback.setState({ question: { ...question, answer } });
+    void question.until?.then(() => {
+      if (useFeedback.getState().question?.answer === answer) answer(false);
+    });
   });
 }
 

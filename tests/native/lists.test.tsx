@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 import { addGuest, newCouple, sql } from '../support/backend';
-import { openApp, press, rememberSignIn } from '../support/phone';
+import { openApp, press, rememberSignIn, type } from '../support/phone';
 
 // Both only open a sheet that belongs to the phone.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -28,6 +29,13 @@ test('a picked file is read as strict UTF-8, and its copy is not kept', async ()
   offerFile(Buffer.from(list, 'latin1'));
   await press('Choose a CSV file');
   await screen.findByText(/Save it as "CSV UTF-8"/);
+  if (Platform.OS === 'ios')
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+        expect.stringContaining('CSV UTF-8'),
+        { queue: true },
+      ),
+    );
 
   const copy = offerFile(Buffer.from(`\ufeff${list}`));
   await press('Choose a CSV file');
@@ -39,6 +47,17 @@ test('a picked file is read as strict UTF-8, and its copy is not kept', async ()
     ]).toEqual([{ name: 'Zoë Blake', allowance: 2 }]),
   );
 });
+
+if (Platform.OS === 'android')
+  test("Android's Back goes from the preview to what was pasted", async () => {
+    await rememberSignIn(await newCouple());
+    await openApp('/guest/import');
+    await type(/paste your list/i, 'Miss Ivy');
+    await press('Preview');
+    await screen.findByText('Add 1 guest');
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    await screen.findByDisplayValue('Miss Ivy');
+  });
 
 test('the share sheet gets the guest list as a file, which goes with the account', async () => {
   const couple = await newCouple();

@@ -34,7 +34,7 @@ export function WelcomeSlides(): ReactNode {
         {SLIDES.map(({ name, scene }, index) => (
           <View key={name} aria-hidden={index !== current} className="grow" style={{ width }}>
             <Art scene={scene} className="min-h-44 grow" />
-            <View className="-mt-7 min-h-[212px] items-center gap-3 rounded-t-sheet bg-surface px-6 pt-7">
+            <View className="-mt-7 min-h-[212px] items-center gap-3 rounded-t-sheet bg-surface px-6 pt-7 md:min-h-44">
               <Text variant="label" tone="accent" className="text-[13px]">
                 {t('common.appName')}
               </Text>

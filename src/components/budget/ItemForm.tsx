@@ -49,7 +49,7 @@ export function ItemForm({ item }: { item?: BudgetItem }): ReactNode {
 
   async function remove(doomed: BudgetLine<BudgetItem>): Promise<void> {
     if (!(await mayDelete(doomed))) return;
-    form.finishWith(async () => {
+    await form.finishWith(async () => {
       await deleteRecordForGood('budgetItem', doomed.item.id);
       goBack('/plan?tool=budget');
     });

@@ -34,7 +34,7 @@ export function PaymentForm({ itemId, payment }: { itemId: string; payment?: Pay
   });
 
   const remove = (id: string): void =>
-    form.finishWith(async () => {
+    void form.finishWith(async () => {
       await deleteRecords('payment', [id], t('budget.payment.deleted'));
       goBack('/plan?tool=budget');
     });

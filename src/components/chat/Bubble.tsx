@@ -12,6 +12,7 @@ import { formatTimeOf, useClock } from '@/store/clock';
 import { attempt, toast } from '@/store/feedback';
 import { TextButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { LiveText } from '../ui/LiveText';
 import { Text } from '../ui/Text';
 import { VendorChatCard } from '../vendors/VendorChatCard';
 import { dayName } from './labels';
@@ -27,9 +28,9 @@ function Refusal({ message }: { message: UnsentMessage }): ReactNode {
     attempt(setStringAsync(message.text).then(() => toast(t('chat.message.copied'))));
   return (
     <View className="items-end">
-      <Text variant="caption" tone="danger" role="alert" className="text-right">
+      <LiveText variant="caption" tone="danger" role="alert" className="text-right">
         {t('chat.message.notSent', { reason: describeError(message.refusal) })}
-      </Text>
+      </LiveText>
       <View className="flex-row flex-wrap justify-end gap-x-3">
         <TextButton
           label={t('common.tryAgain')}

@@ -10,9 +10,9 @@ import { t } from '@/i18n';
 import { markAnswered, toggleBlock, toggleMute } from '@/store/chat/threads';
 import { attempt } from '@/store/feedback';
 import { ReportSheet } from '../safety/ReportSheet';
+import { ActionSheet } from '../ui/ActionSheet';
 import { IconButton } from '../ui/IconButton';
 import type { RowProps } from '../ui/Row';
-import { ActionSheet } from '../ui/Sheet';
 
 export function ThreadMenu({ id }: { id: string }): ReactNode {
   const thread = useThread(id);

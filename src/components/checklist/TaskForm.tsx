@@ -42,7 +42,7 @@ export function TaskForm({ wedding, task }: { wedding: Wedding; task?: Task }): 
   });
 
   const remove = (id: string): void =>
-    form.finishWith(async () => {
+    void form.finishWith(async () => {
       await deleteRecords('task', [id], t('checklist.deleted'));
       goBack('/plan');
     });

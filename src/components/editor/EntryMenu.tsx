@@ -8,7 +8,7 @@ import { t } from '@/i18n';
 import { deleteWithPhotos, setPublished } from '@/store/editing';
 import { attempt, confirm, toast } from '@/store/feedback';
 import type { EditorKind, Entry } from '@/types/editor';
-import { ActionSheet } from '../ui/Sheet';
+import { ActionSheet } from '../ui/ActionSheet';
 import { EDITORS } from './kinds';
 
 export function mayDelete(kind: EditorKind, title: string): Promise<boolean> {

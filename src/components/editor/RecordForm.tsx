@@ -49,7 +49,7 @@ export function RecordForm({ kind, record }: { kind: EditorKind; record?: Column
 
   async function remove(): Promise<void> {
     if (await mayDelete(kind, String(record?.name ?? record?.title)))
-      form.finishWith(() => deleteWithPhotos(kind, id).then(() => leave('delete')));
+      await form.finishWith(() => deleteWithPhotos(kind, id).then(() => leave('delete')));
   }
 
   // These forms are long, so a field's own error may be out of sight.

@@ -4,6 +4,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { NO_FILTER, useGuestFilter } from '@/hooks/guests/useGuestFilter';
+import { useBackButton } from '@/hooks/useBackButton';
 import { usePlanRows } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
 import { attempt } from '@/store/feedback';
@@ -12,6 +13,7 @@ import type { Guest, Wedding } from '@/types/plan';
 import { Button, TextButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
+import { LiveText } from '../ui/LiveText';
 import { StickyBar } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { GuestFilters } from './GuestFilters';
@@ -27,9 +29,10 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
     (id: string, ticked: boolean) => setTicks((others) => ({ ...others, [id]: ticked })),
     [],
   );
-  if (guests.length === 0) return <NoGuests />;
-
   const selected = guests.filter(({ id }) => ticks[id]);
+useBackButton(selected.length > 0, () => setTicks({}));
+if (guests.length === 0) return <NoGuests />;
+
   const failed = guests.filter((guest) => guest.needs_retry);
   const invite = (invitees: Guest[]): void => {
     setTicks({});
@@ -69,9 +72,9 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
             )}
             <GuestFilters wedding={wedding} filter={filter} onChange={changeFilter} />
             <View className="-mt-4 flex-row items-center justify-between">
-              <Text variant="label" aria-live="polite">
+              <LiveText variant="label">
                 {t('guests.shown', { count: shown.length })}
-              </Text>
+              </LiveText>
               <TextButton
                 label={t(selected.length ? 'guests.clearSelection' : 'guests.selectAll')}
                 onPress={() =>
@@ -99,7 +102,7 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
       />
       {selected.length > 0 && (
         <StickyBar className="flex-row items-center justify-between py-2">
-          <Text variant="strong">{t('guests.selected', { count: selected.length })}</Text>
+          <Text variant="strong" maxFontSizeMultiplier={1.3}>{t('guests.selected', { count: selected.length })}</Text>
           <Button
             icon={Send}
             label={t('invitations.send')}

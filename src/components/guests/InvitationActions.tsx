@@ -10,9 +10,9 @@ import { attempt } from '@/store/feedback';
 import { copyLink, shareLink } from '@/store/guestLinks';
 import { sendInvitations } from '@/store/mailing';
 import type { Guest, Wedding } from '@/types/plan';
+import { ActionSheet } from '../ui/ActionSheet';
 import { RowGroup } from '../ui/Card';
 import { Row } from '../ui/Row';
-import { ActionSheet } from '../ui/Sheet';
 
 const HAS_SHARE_SHEET = Platform.OS !== 'web' || 'share' in navigator;
 

@@ -7,7 +7,7 @@ import type { Column } from '@/domain/lists/layout';
 import { t } from '@/i18n';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { OptionSheet } from '../ui/Sheet';
+import { OptionSheet } from '../ui/OptionSheet';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { TINTS } from '../ui/tints';

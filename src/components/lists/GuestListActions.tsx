@@ -8,8 +8,8 @@ import { t } from '@/i18n';
 import { attempt } from '@/store/feedback';
 import { exportGuests } from '@/store/lists';
 import type { Wedding } from '@/types/plan';
+import { ActionSheet } from '../ui/ActionSheet';
 import { IconButton } from '../ui/IconButton';
-import { ActionSheet } from '../ui/Sheet';
 
 export function GuestListActions({ wedding }: { wedding: Wedding }): ReactNode {
   const guests = usePlanRows('guests');

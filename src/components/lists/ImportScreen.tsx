@@ -6,10 +6,10 @@ import type { ListKind } from '@/domain/lists/kind';
 import { groupDigits } from '@/domain/money';
 import { useListImport } from '@/hooks/lists/useListImport';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useExitGuard } from '@/hooks/useExitGuard';
 import { t } from '@/i18n';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/form/FieldFrame';
-import { useDiscardGuard } from '../ui/form/FormScreen';
 import { CloseButton } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
@@ -44,7 +44,7 @@ export function ImportScreen<Row>({
   const { subject } = look;
   const [pasted, setPasted] = useState('');
   const { preview, ...list } = useListImport(kind);
-  useDiscardGuard(pasted !== '' || preview !== null, list.isFinishing);
+  useExitGuard(pasted !== '' || preview !== null, list.mayLeave);
   useBackButton(preview !== null, list.startOver);
 
   if (!preview) {
@@ -122,7 +122,7 @@ export function ImportScreen<Row>({
           }
           busy={list.busy}
           disabled={chosen.length === 0 || overflows}
-          onPress={() => list.finishWith(() => save(chosen))}
+          onPress={() => void list.finishWith(() => save(chosen))}
         />
       </StickyBar>
     </Screen>

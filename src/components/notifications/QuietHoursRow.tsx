@@ -4,8 +4,9 @@ import { formatTime } from '@/domain/dates';
 import { t } from '@/i18n';
 import type { Profile } from '@/types/plan';
 import { RowGroup } from '../ui/Card';
+import { OptionSheet } from '../ui/OptionSheet';
 import { Row } from '../ui/Row';
-import { OptionSheet, Sheet } from '../ui/Sheet';
+import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 

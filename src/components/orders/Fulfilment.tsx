@@ -8,10 +8,9 @@ import { attempt, confirm } from '@/store/feedback';
 import { cancelOrder, shipOrder } from '@/store/orders';
 import type { Order } from '@/types/shop';
 import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/form/FormSheet';
 import { TextField } from '../ui/form/TextFields';
-import { FailureNotice } from '../ui/Notice';
 import { StickyBar } from '../ui/Screen';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 function CancelSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactNode {
@@ -20,7 +19,13 @@ function CancelSheet({ order, onClose }: { order: Order; onClose: () => void }):
     onClose();
   });
   return (
-    <Sheet title={t('orders.cancel.title', { number: order.number })} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('orders.cancel.title', { number: order.number })}
+      submitLabel={t('orders.cancel.confirm', { amount: formatMoney(order.total_jmd) })}
+      submitLook="danger"
+      onClose={onClose}
+    >
       <Text tone="muted">{t('orders.cancel.message')}</Text>
       <TextField
         control={form.control}
@@ -30,14 +35,7 @@ function CancelSheet({ order, onClose }: { order: Order; onClose: () => void }):
         multiline
         optional
       />
-      <FailureNotice error={form.failure} />
-      <Button
-        look="danger"
-        label={t('orders.cancel.confirm', { amount: formatMoney(order.total_jmd) })}
-        busy={form.busy}
-        onPress={form.submit}
-      />
-    </Sheet>
+    </FormSheet>
   );
 }
 

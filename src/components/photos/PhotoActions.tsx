@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { t } from '@/i18n';
 import type { PhotoTray } from '@/store/photoTray';
-import { ActionSheet } from '../ui/Sheet';
+import { ActionSheet } from '../ui/ActionSheet';
 
 interface Props {
   tray: PhotoTray;

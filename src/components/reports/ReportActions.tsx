@@ -9,11 +9,11 @@ import { actionsOn, type FiledReport, type ReportAction } from '@/domain/moderat
 import { useReportAction } from '@/hooks/reports/useReports';
 import { t } from '@/i18n';
 import { confirm, toast } from '@/store/feedback';
+import { ActionSheet } from '../ui/ActionSheet';
 import { Button } from '../ui/Button';
 import type { Glyph } from '../ui/Icon';
 import { FailureNotice } from '../ui/Notice';
 import { StickyBar } from '../ui/Screen';
-import { ActionSheet } from '../ui/Sheet';
 
 const ICONS: Record<ReportAction, Glyph> = {
   dismiss: Check,

@@ -44,7 +44,7 @@ export function ReviewForm({ vendor, review, rating }: Props): ReactNode {
         destructive: true,
       })
     )
-      form.finishWith(() => withdrawReview(id).then(leave));
+      await form.finishWith(() => withdrawReview(id).then(leave));
   }
 
   return (

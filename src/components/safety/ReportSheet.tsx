@@ -2,12 +2,9 @@ import type { ReactNode } from 'react';
 import { REPORT_REASONS, type Report } from '@/domain/reports';
 import { useReportForm } from '@/hooks/safety/useReportForm';
 import { t } from '@/i18n';
-import { Button } from '../ui/Button';
 import { SegmentsField } from '../ui/form/ChoiceFields';
-import { mayDiscard } from '../ui/form/FormScreen';
+import { FormSheet } from '../ui/form/FormSheet';
 import { TextField } from '../ui/form/TextFields';
-import { FailureNotice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -20,12 +17,13 @@ interface Props {
 export function ReportSheet({ kind, targetId, onClose }: Props): ReactNode {
   const form = useReportForm({ kind, target: targetId }, onClose);
 
-  async function leave(): Promise<void> {
-    if (!form.getValues('note').trim() || (await mayDiscard())) onClose();
-  }
-
   return (
-    <Sheet title={t(`safety.report.title.${kind}`)} onClose={() => void leave()}>
+    <FormSheet
+      form={form}
+      title={t(`safety.report.title.${kind}`)}
+      submitLabel={t('safety.report.send')}
+      onClose={onClose}
+    >
       <Text tone="muted">{t('safety.report.privacy')}</Text>
       <SegmentsField
         control={form.control}
@@ -43,8 +41,6 @@ export function ReportSheet({ kind, targetId, onClose }: Props): ReactNode {
         optional
         multiline
       />
-      <FailureNotice error={form.failure} />
-      <Button label={t('safety.report.send')} busy={form.busy} onPress={form.submit} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,8 +2,8 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { Chip } from './Chip';
+import { OptionSheet } from './OptionSheet';
 import type { Option } from './Segments';
-import { OptionSheet } from './Sheet';
 
 interface Props<Value> {
   label: string;

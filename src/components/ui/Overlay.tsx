@@ -59,7 +59,7 @@ export function Overlay({ label, place, onClose, children }: Props): ReactNode {
           >
             <View
               className={twJoin(
-                'shrink border border-line bg-surface',
+                'shrink overflow-hidden border border-line bg-surface',
                 atBottom ? 'rounded-t-sheet border-b-0' : 'rounded-sheet',
               )}
             >

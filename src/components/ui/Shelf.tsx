@@ -1,9 +1,10 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Section } from './Section';
 
 const SHOWN = 6;
+const WIDEST_TILE = 280;
 
 interface Props<Item> {
   title: string;
@@ -22,6 +23,7 @@ export function Shelf<Item extends { id: string }>({
   tileWidth,
   renderTile,
 }: Props<Item>): ReactNode {
+  const { fontScale } = useWindowDimensions();
   if (!items?.length) return null;
   return (
     <Section title={title} onSeeAll={() => router.push(href)}>
@@ -32,7 +34,10 @@ export function Shelf<Item extends { id: string }>({
         contentContainerClassName="gap-3 px-4"
       >
         {items.slice(0, SHOWN).map((item) => (
-          <View key={item.id} style={{ width: tileWidth }}>
+          <View
+            key={item.id}
+            style={{ width: Math.min(tileWidth * Math.max(fontScale, 1), WIDEST_TILE) }}
+          >
             {renderTile(item)}
           </View>
         ))}

@@ -12,10 +12,8 @@ import { toast } from '@/store/feedback';
 import { gate } from '@/store/gate';
 import type { Vendor } from '@/types/catalogue';
 import { Button } from '../ui/Button';
+import { FormSheet } from '../ui/form/FormSheet';
 import { MoneyField } from '../ui/form/TextFields';
-import { FailureNotice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
-import { Tag } from '../ui/Tag';
 import { Text } from '../ui/Text';
 
 const hireForm = budgetItemForm.pick({ planned_jmd: true });
@@ -34,8 +32,22 @@ export function HireSheet({ vendor, onClose }: { vendor: Vendor; onClose: () => 
     },
   );
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={t(booked ? 'vendors.hire.bookedTitle' : 'vendors.hire.title', { name })}
+      submitLabel={t(booked ? 'common.save' : 'vendors.hire.confirm')}
+      footer={
+        booked && (
+          <Button
+            look="secondary"
+            label={t('vendors.hire.openBudget')}
+            onPress={() => {
+              onClose();
+              router.dismissTo('/plan?tool=budget');
+            }}
+          />
+        )
+      }
       onClose={onClose}
     >
       <Text tone="muted">{t(booked ? 'vendors.hire.undoing' : 'vendors.hire.explanation')}</Text>
@@ -45,23 +57,7 @@ export function HireSheet({ vendor, onClose }: { vendor: Vendor; onClose: () => 
         label={t('vendors.hire.amount')}
         onSubmitEditing={form.submit}
       />
-      <FailureNotice error={form.failure} />
-      <Button
-        label={t(booked ? 'common.save' : 'vendors.hire.confirm')}
-        busy={form.busy}
-        onPress={form.submit}
-      />
-      {booked && (
-        <Button
-          look="secondary"
-          label={t('vendors.hire.openBudget')}
-          onPress={() => {
-            onClose();
-            router.dismissTo('/plan?tool=budget');
-          }}
-        />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -84,8 +80,4 @@ export function HireButton({
       className="flex-1"
     />
   );
-}
-
-export function BookedTag({ vendorId }: { vendorId: string }): ReactNode {
-  return useHiredItem(vendorId) && <Tag tint="accent" label={t('vendors.hire.booked')} />;
 }

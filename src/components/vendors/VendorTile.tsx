@@ -10,7 +10,7 @@ import { Tag } from '../ui/Tag';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { SaveButton } from '../wishlist/SaveButton';
-import { BookedTag } from './Hire';
+import { BookedTag } from './BookedTag';
 import { categoryAndParish } from './labels';
 import { Rating } from './Rating';
 import { VendorPhoto } from './VendorPhoto';

@@ -18,7 +18,7 @@ import { GroupLabel } from '../ui/Section';
 import { Tag } from '../ui/Tag';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
-import { BookedTag } from '../vendors/Hire';
+import { BookedTag } from '../vendors/BookedTag';
 import { VENDOR_CATEGORIES } from '../vendors/labels';
 import { Rating } from '../vendors/Rating';
 import { VendorPhoto } from '../vendors/VendorPhoto';

@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ListField, ListKind } from '@/domain/lists/kind';
 import { layOut, withColumnAs, type Layout } from '@/domain/lists/layout';
 import { readRows, type Reading } from '@/domain/lists/reader';
 import { pickList } from '@/store/lists';
+import { useSaving, type Saving } from '../useSaving';
 
 export interface Preview<Row> extends Layout, Reading<Row> {
   unticked: Record<string, boolean>;
@@ -11,30 +12,20 @@ export interface Preview<Row> extends Layout, Reading<Row> {
   readColumnAs: (column: number, field: ListField | null) => void;
 }
 
-interface ListImport<Row> {
+interface ListImport<Row> extends Saving {
   /** Null until a list has been given. */
   preview: Preview<Row> | null;
   readPasted: (text: string) => void;
   readFile: () => void;
   startOver: () => void;
-  /** Saves once, however often it is tapped. */
-  finishWith: (save: () => Promise<void>) => void;
-  isFinishing: () => boolean;
-  busy: boolean;
-  failure: unknown;
 }
 
 export function useListImport<Row>(kind: ListKind<Row>): ListImport<Row> {
   const [layout, setLayout] = useState<Layout | null>(null);
   const [unticked, setUnticked] = useState<Record<string, boolean>>({});
   const reading = useMemo(() => layout && readRows(kind, layout), [kind, layout]);
-  const finishing = useRef(false);
-  const step = useMutation({
-    mutationFn: (work: () => Promise<void>) => work(),
-    onError: () => {
-      finishing.current = false;
-    },
-  });
+  const saving = useSaving();
+  const step = useMutation({ mutationFn: (work: () => Promise<void>) => work() });
 
   const read = (text: () => Promise<string | null> | string): void =>
     step.mutate(async () => {
@@ -45,6 +36,7 @@ export function useListImport<Row>(kind: ListKind<Row>): ListImport<Row> {
     });
 
   return {
+    ...saving,
     preview: layout &&
       reading && {
         ...layout,
@@ -56,17 +48,10 @@ export function useListImport<Row>(kind: ListKind<Row>): ListImport<Row> {
     readPasted: (text) => read(() => text),
     readFile: () => read(() => pickList(kind.maxMegabytes)),
     startOver: () => {
-      if (finishing.current) return;
-      step.reset();
-      setLayout(null);
+      if (saving.busy) return;
+saving.forgetFailure();
+setLayout(null);
     },
-    finishWith: (save) => {
-      if (finishing.current) return;
-      finishing.current = true;
-      step.mutate(save);
-    },
-    isFinishing: () => finishing.current,
-    busy: step.isPending && layout !== null,
-    failure: step.error,
+    failure: layout ? saving.failure : step.error,
   };
 }

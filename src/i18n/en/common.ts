@@ -32,6 +32,13 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
+  stillSaving: {
+    title: 'Still saving',
+    message: "If you leave now and it doesn't go through, what you typed will be lost.",
+    confirm: 'Leave anyway',
+    cancel: 'Wait',
+  },
+  checkFields: 'Please check the marked fields.',
   calendar: {
     choose: 'Choose a date',
     clear: 'No date',

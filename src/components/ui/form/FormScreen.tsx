@@ -1,16 +1,14 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { isProblem } from '@/domain/problem';
-import { useBrowserExitGuard } from '@/hooks/useBrowserExitGuard';
+import { useExitGuard } from '@/hooks/useExitGuard';
 import type { Submission } from '@/hooks/useZodForm';
 import { t } from '@/i18n';
-import { confirm } from '@/store/feedback';
 import { Button } from '../Button';
 import { CloseButton } from '../Header';
 import { FailureNotice } from '../Notice';
 import { Page, Screen, StickyBar, type ScreenProps } from '../Screen';
+import { Text } from '../Text';
 
 export interface FormScreenProps extends ScreenProps {
   form: Submission;
@@ -19,28 +17,6 @@ export interface FormScreenProps extends ScreenProps {
   leaveFreely?: boolean;
   /** Goes under the main action. */
   footer?: ReactNode;
-}
-
-export function mayDiscard(): Promise<boolean> {
-  return confirm({
-    title: t('common.discard.title'),
-    message: t('common.discard.message'),
-    confirmLabel: t('common.discard.confirm'),
-    cancelLabel: t('common.discard.cancel'),
-    destructive: true,
-  });
-}
-
-/** Leaving with unsaved work, by any route, asks first. */
-export function useDiscardGuard(unsaved: boolean, isFinishing: () => boolean): void {
-  const navigation = useNavigation();
-  usePreventRemove(unsaved, ({ data }) => {
-    // Named as the source, a screen in a nested stack is unknown to the stack that must act.
-    const leave = (): void => navigation.dispatch({ source: undefined, ...data.action });
-    if (isFinishing()) leave();
-    else void mayDiscard().then((yes) => yes && leave());
-  });
-  useBrowserExitGuard(unsaved, mayDiscard);
 }
 
 /** Fields over a sticky action. */
@@ -52,7 +28,7 @@ export function FormScreen({
   children,
   ...screen
 }: FormScreenProps): ReactNode {
-  useDiscardGuard(form.dirty && !leaveFreely, form.isFinishing);
+  useExitGuard(form.dirty && !leaveFreely, form.mayLeave);
 
   const label = isProblem(form.failure, 'timeout', 'unreachable')
     ? t('common.tryAgain')
@@ -64,6 +40,17 @@ export function FormScreen({
         <Page className="gap-4 md:p-6">{children}</Page>
         <StickyBar className="md:px-6">
           <FailureNotice error={form.failure} />
+          {/* The field's own error may be scrolled out of sight. */}
+          {form.faulty && !form.failure && (
+            <Text
+              variant="caption"
+              tone="danger"
+              maxFontSizeMultiplier={1.4}
+              className="text-center"
+            >
+              {t('common.checkFields')}
+            </Text>
+          )}
           <Button label={label} busy={form.busy} onPress={form.submit} />
           {footer}
         </StickyBar>

@@ -1,9 +1,8 @@
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useState, type ReactNode } from 'react';
-import { useOrdersOf, usePlacedOrders, useRefunds } from '@/hooks/orders/useOrders';
+import { usePlacedOrders, useRefunds } from '@/hooks/orders/useOrders';
 import { t } from '@/i18n';
 import type { PlacedStatus } from '@/services/orders';
-import { BackToShop } from '../shop/BackToShop';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedRows } from '../ui/PagedRows';
 import { Segments } from '../ui/Segments';
@@ -12,16 +11,6 @@ import { OrderRow, RefundRow } from './OrderRows';
 
 const PILES = ['paid', 'shipped', 'cancelled', 'refunds'] as const;
 type Pile = (typeof PILES)[number];
-
-export function MyOrders({ userId }: { userId: string }): ReactNode {
-  return (
-    <PagedRows
-      query={useOrdersOf(userId)}
-      renderRow={(order) => <OrderRow order={order} />}
-      empty={<BackToShop why="orders.none" />}
-    />
-  );
-}
 
 function EmptyPile({ pile }: { pile: Pile }): ReactNode {
   return (
