@@ -2,6 +2,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import type { ReactNode } from 'react';
 import { Linking, View } from 'react-native';
 import { RowGroup } from '@/components/ui/Card';
+import { Intro } from '@/components/ui/Intro';
 import { Row } from '@/components/ui/Row';
 import { Page, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -29,12 +30,7 @@ export default function PrivacyRoute(): ReactNode {
   return (
     <Screen title={t('privacy.title')}>
       <Page>
-        <View className="gap-1 py-2">
-          <Text variant="title" level={2}>
-            {t('privacy.heading')}
-          </Text>
-          <Text tone="muted">{t('privacy.summary')}</Text>
-        </View>
+        <Intro heading={t('privacy.heading')} message={t('privacy.summary')} />
         <RowGroup>
           <Row
             icon={LifeBuoy}

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { AuthForm } from '@/components/auth/AuthForm';
 import { CodeField } from '@/components/auth/CodeField';
-import { PasswordField } from '@/components/ui/form/TextFields';
+import { leadsTo, PasswordField } from '@/components/ui/form/TextFields';
 import { recoveryForm } from '@/domain/credentials';
 import { useZodForm } from '@/hooks/useZodForm';
 import { t } from '@/i18n';
@@ -29,7 +29,7 @@ export default function RecoverRoute(): ReactNode {
         name="code"
         email={email}
         purpose="recovery"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...leadsTo(form, 'password')}
       />
       <PasswordField
         control={form.control}

@@ -2,57 +2,22 @@ import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { AuthForm } from '@/components/auth/AuthForm';
+import { CredentialsForm } from '@/components/auth/CredentialsForm';
 import { Button, TextButton } from '@/components/ui/Button';
-import { EmailField, PasswordField } from '@/components/ui/form/TextFields';
 import { Text } from '@/components/ui/Text';
-import { signInForm } from '@/domain/credentials';
-import { useZodForm } from '@/hooks/useZodForm';
 import { t } from '@/i18n';
-import { signIn } from '@/store/signIn';
 
-export default function SignInRoute(): ReactNode {
-  const form = useZodForm(signInForm, { email: '', password: '' }, async (credentials) => {
-    const next = await signIn(credentials);
-    if (next === 'enterCode')
-      router.push({
-        pathname: '/enter-code',
-        params: { email: credentials.email, purpose: 'confirmation' },
-      });
-  });
+function OtherWaysIn({ typedEmail }: { typedEmail: () => string }): ReactNode {
   const open = (pathname: string, purpose?: string): void =>
-    router.push({ pathname, params: { email: form.getValues('email'), purpose } });
+    router.push({ pathname, params: { email: typedEmail(), purpose } });
 
   return (
-    <AuthForm
-      form={form}
-      title={t('auth.signIn.title')}
-      heading={t('auth.signIn.heading')}
-      message={t('auth.signIn.message')}
-      submitLabel={t('auth.signIn.title')}
-    >
-      <EmailField
-        control={form.control}
-        name="email"
-        label={t('auth.email')}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('password')}
+    <>
+      <TextButton
+        label={t('auth.signIn.forgot')}
+        onPress={() => open('/ask-code', 'recovery')}
+        className="-mt-4 self-end"
       />
-      <View>
-        <PasswordField
-          control={form.control}
-          name="password"
-          label={t('auth.password')}
-          autoComplete="current-password"
-          enterKeyHint="go"
-          onSubmitEditing={form.submit}
-        />
-        <TextButton
-          label={t('auth.signIn.forgot')}
-          onPress={() => open('/ask-code', 'recovery')}
-          className="self-end"
-        />
-      </View>
       <Button
         look="secondary"
         icon={Mail}
@@ -63,6 +28,14 @@ export default function SignInRoute(): ReactNode {
         <Text variant="caption">{t('auth.signIn.newHere')}</Text>
         <TextButton label={t('auth.signIn.createAccount')} onPress={() => open('/sign-up')} />
       </View>
-    </AuthForm>
+    </>
+  );
+}
+
+export default function SignInRoute(): ReactNode {
+  return (
+    <CredentialsForm purpose="signIn">
+      {(typedEmail) => <OtherWaysIn typedEmail={typedEmail} />}
+    </CredentialsForm>
   );
 }

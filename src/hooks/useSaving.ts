@@ -11,7 +11,7 @@ export interface Saving {
   mayLeave: () => Promise<boolean>;
   busy: boolean;
   failure: unknown;
-forgetFailure: () => void;
+  forgetFailure: () => void;
 }
 
 function ask(
@@ -75,7 +75,7 @@ export function useSaving(): Saving {
         .finally(() => startTransition(() => setBusy(false)))),
     mayLeave,
     busy,
-failure,
-forgetFailure: () => setFailure(null),
-};
+    failure,
+    forgetFailure: () => setFailure(null),
+  };
 }

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { isProblem } from '@/domain/problem';
 import { t } from '@/i18n';
 import { useDevice } from '@/store/device';
 import { Button } from '../ui/Button';
 import { FormScreen, type FormScreenProps } from '../ui/form/FormScreen';
-import { Text } from '../ui/Text';
+import { Intro } from '../ui/Intro';
 
 export function ContinueBrowsingButton(): ReactNode {
   const browse = (): void => {
@@ -25,12 +24,7 @@ export function AuthForm({
   const cannotSignIn = isProblem(screen.form.failure, 'unreachable', 'timeout');
   return (
     <FormScreen leaveFreely footer={cannotSignIn && <ContinueBrowsingButton />} {...screen}>
-      <View className="gap-1 py-2">
-        <Text variant="title" level={2}>
-          {heading}
-        </Text>
-        <Text tone="muted">{message}</Text>
-      </View>
+      <Intro heading={heading} message={message} />
       {children}
     </FormScreen>
   );

@@ -7,11 +7,14 @@ import { emailCode, type CodePurpose } from '@/store/signIn';
 import { TextButton } from '../ui/Button';
 import type { FieldProps } from '../ui/form/FieldFrame';
 import { TextField } from '../ui/form/TextFields';
+import type { InputProps } from '../ui/Input';
 
-type Props<Values extends FieldValues, Output> = Omit<FieldProps<Values, Output>, 'label'> & {
+type Props<Values extends FieldValues, Output> = Omit<
+  FieldProps<Values, Output> & InputProps,
+  'label'
+> & {
   email: string;
   purpose: CodePurpose;
-  onSubmitEditing: () => void;
 };
 
 export function CodeField<Values extends FieldValues, Output>({

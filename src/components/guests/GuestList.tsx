@@ -30,8 +30,8 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
     [],
   );
   const selected = guests.filter(({ id }) => ticks[id]);
-useBackButton(selected.length > 0, () => setTicks({}));
-if (guests.length === 0) return <NoGuests />;
+  useBackButton(selected.length > 0, () => setTicks({}));
+  if (guests.length === 0) return <NoGuests />;
 
   const failed = guests.filter((guest) => guest.needs_retry);
   const invite = (invitees: Guest[]): void => {
@@ -72,9 +72,7 @@ if (guests.length === 0) return <NoGuests />;
             )}
             <GuestFilters wedding={wedding} filter={filter} onChange={changeFilter} />
             <View className="-mt-4 flex-row items-center justify-between">
-              <LiveText variant="label">
-                {t('guests.shown', { count: shown.length })}
-              </LiveText>
+              <LiveText variant="label">{t('guests.shown', { count: shown.length })}</LiveText>
               <TextButton
                 label={t(selected.length ? 'guests.clearSelection' : 'guests.selectAll')}
                 onPress={() =>
@@ -102,7 +100,9 @@ if (guests.length === 0) return <NoGuests />;
       />
       {selected.length > 0 && (
         <StickyBar className="flex-row items-center justify-between py-2">
-          <Text variant="strong" maxFontSizeMultiplier={1.3}>{t('guests.selected', { count: selected.length })}</Text>
+          <Text variant="strong" maxFontSizeMultiplier={1.3}>
+            {t('guests.selected', { count: selected.length })}
+          </Text>
           <Button
             icon={Send}
             label={t('invitations.send')}

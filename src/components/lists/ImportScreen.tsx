@@ -1,7 +1,6 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import FileUp from 'lucide-react-native/icons/file-up';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import type { ListKind } from '@/domain/lists/kind';
 import { groupDigits } from '@/domain/money';
 import { useListImport } from '@/hooks/lists/useListImport';
@@ -13,6 +12,7 @@ import { FieldFrame } from '../ui/form/FieldFrame';
 import { CloseButton } from '../ui/Header';
 import { IconButton } from '../ui/IconButton';
 import { Input } from '../ui/Input';
+import { Intro } from '../ui/Intro';
 import { FailureNotice } from '../ui/Notice';
 import { Page, Screen, StickyBar } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -55,12 +55,7 @@ export function ImportScreen<Row>({
         offlineMessage={offlineMessage}
       >
         <Page className="gap-4">
-          <View className="gap-1">
-            <Text variant="heading" level={2}>
-              {t(`lists.${subject}.heading`)}
-            </Text>
-            <Text tone="muted">{t(`lists.${subject}.message`)}</Text>
-          </View>
+          <Intro heading={t(`lists.${subject}.heading`)} message={t(`lists.${subject}.message`)} />
           <Button
             look="secondary"
             icon={FileUp}

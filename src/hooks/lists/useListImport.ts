@@ -49,8 +49,8 @@ export function useListImport<Row>(kind: ListKind<Row>): ListImport<Row> {
     readFile: () => read(() => pickList(kind.maxMegabytes)),
     startOver: () => {
       if (saving.busy) return;
-saving.forgetFailure();
-setLayout(null);
+      saving.forgetFailure();
+      setLayout(null);
     },
     failure: layout ? saving.failure : step.error,
   };
