@@ -179,34 +179,49 @@ test('a review stays text, and its author can edit and delete it', async ({ page
   await expect(tab(page, 'Budget')).toHaveAttribute('aria-selected', 'true');
 });
 
-for (const [outcome, answer, said] of [
-  ['is saved', (route) => route.continue(), 'Kind from the first call.'],
-  [
-    'fails',
-    (route) => route.fulfill({ status: 500, json: { code: 'XX000' } }),
-    /^That wasn't saved\. \w/,
-  ],
-])
-  test(`a review closed on its way stays on the vendor, and shows that it ${outcome}`, async ({
-    page,
-  }) => {
-    const [couple, vendor] = await Promise.all([newCouple(), addVendor()]);
-    await hire(couple, vendor);
-    await openAs(page, couple, '/vendors');
-    await openVendor(page, vendor.name);
-    await page.getByRole('radio', { name: '4 stars' }).click();
-    await field(page, 'Your review').fill('Kind from the first call.');
+test('a review closed on its way asks first, and is kept if it fails', async ({ page }) => {
+  const [couple, vendor] = await Promise.all([newCouple(), addVendor()]);
+  await hire(couple, vendor);
+  await openAs(page, couple, '/vendors');
+  await openVendor(page, vendor.name);
+  await page.getByRole('radio', { name: '4 stars' }).click();
+  await field(page, 'Your review').fill('Kind from the first call.');
+  async function postAndClose() {
     let hold;
     const held = new Promise((resolve) => (hold = resolve));
     await page.route(`${API_URL}/rest/v1/rpc/save_review`, hold);
-    await button(page, 'Post review').click();
-    const slow = await held;
+    await button(page, /^(Post review|Save)$/).click();
+    const request = await held;
     await button(page, 'Close').click();
-    await expect(field(page, 'Your review')).toBeHidden();
-    await answer(slow);
-    await expect(text(page, said)).toBeVisible();
-    await expect(page).toHaveURL(`/vendor/${vendor.id}`);
-  });
+    await expect(text(page, 'Still saving')).toBeVisible();
+    return request;
+  }
+
+  await (await postAndClose()).fulfill({ status: 500, json: { code: 'XX000' } });
+  await expect(page.getByRole('alert')).toContainText('Something went wrong');
+  await expect(field(page, 'Your review')).toHaveValue('Kind from the first call.');
+
+  const slow = await postAndClose();
+  await button(page, 'Leave anyway').click();
+  await expect(field(page, 'Your review')).toBeHidden();
+  await slow.continue();
+  await expect(text(page, 'Kind from the first call.')).toBeVisible();
+  await expect(page).toHaveURL(`/vendor/${vendor.id}`);
+
+  await button(page, 'Edit your review').click();
+  await field(page, 'Your review').fill('Kind to the last dance.');
+  await (await postAndClose()).continue();
+  await expect(button(page, 'Edit your review')).toBeVisible();
+  await expect(page).toHaveURL(`/vendor/${vendor.id}`);
+
+  await button(page, 'Edit your review').click();
+  await field(page, 'Your review').fill('Kind, and always on time.');
+  const doomed = await postAndClose();
+  await button(page, 'Leave anyway').click();
+  await expect(button(page, 'Edit your review')).toBeVisible();
+  await doomed.fulfill({ status: 500, json: { code: 'XX000' } });
+  await expect(text(page, /^That wasn't saved\. \w/)).toBeVisible();
+});
 
 test('Hire is in sight on a wide window, however long the page', async ({ page }) => {
   const vendor = await addVendor({ description: 'A lawn by the sea.\n'.repeat(60) });

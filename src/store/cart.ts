@@ -118,6 +118,7 @@ export async function checkOut(
   shown: CartLine[],
   deliveryJmd: number,
   address: Address,
+  isStillWanted: () => boolean,
 ): Promise<void> {
   const newId = randomUUID();
   const cart = await edit(({ orderId }) => ({ address, orderId: orderId ?? newId }));
@@ -138,6 +139,7 @@ export async function checkOut(
   }
   await edit(() => ({ changes: [] }));
   void refreshOrders();
+  if (!isStillWanted()) return;
   const goOn = answer.state === 'reserved' ? beginPayment : showPayment;
   goOn({ purpose: 'order', id: orderId }, 'replace');
 }

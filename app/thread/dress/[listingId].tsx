@@ -1,7 +1,8 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import Shirt from 'lucide-react-native/icons/shirt';
 import type { ReactNode } from 'react';
 import { WithAccount } from '@/components/shell/WithAccount';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Page, Screen } from '@/components/ui/Screen';
@@ -17,7 +18,13 @@ function ToThread({ listingId }: { listingId: string }): ReactNode {
         picture={Shirt}
         title={t('chat.dress.nobody')}
         message={describeError(query.error)}
-      />
+      >
+        <Button
+          look="secondary"
+          label={t('chat.ended.action')}
+          onPress={() => router.dismissTo('/messages')}
+        />
+      </EmptyState>
     );
   return <QueryView query={query}>{(id) => <Redirect href={`/thread/${id}`} />}</QueryView>;
 }

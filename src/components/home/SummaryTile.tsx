@@ -25,7 +25,7 @@ export function SummaryTile({ label, figure, unit, meter, caption, onPress }: Pr
         <Icon glyph={ChevronRight} tone="muted" size={16} />
       </View>
       <Text variant="caption" maxFontSizeMultiplier={1.2} className="leading-[34px]">
-        <Text variant="figure" maxFontSizeMultiplier={1.2}>
+        <Text variant="figure" maxFontSizeMultiplier={1.2} className="max-[350px]:text-[22px]">
           {figure}
         </Text>{' '}
         {unit}

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { useNavigation } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { useShopSettings } from '@/hooks/shop/useShop';
@@ -13,6 +14,7 @@ import { ListingForm } from './ListingForm';
 
 export function NewListing({ sellerId }: { sellerId: string }): ReactNode {
   const [id] = useState(randomUUID);
+  const navigation = useNavigation();
   const settings = useShopSettings();
   if (!settings.data)
     return (
@@ -36,7 +38,7 @@ export function NewListing({ sellerId }: { sellerId: string }): ReactNode {
       }
       onSave={async (details) => {
         await saveListing(id, details);
-        beginPayment({ purpose: 'listing', id, feeJmd }, 'replace');
+        if (navigation.isFocused()) beginPayment({ purpose: 'listing', id, feeJmd }, 'replace');
       }}
     />
   );

@@ -1,10 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { usePlanRow } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
 import { checkForChanges } from '@/store/heartbeat';
 import type { PlanRows, TableName, Wedding } from '@/types/plan';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
 import { StandIn } from './StandIn';
@@ -15,7 +16,13 @@ function MissingRecord(): ReactNode {
   const [checked, setChecked] = useState(false);
   useEffect(() => void checkForChanges().then(() => setChecked(true)), []);
   return checked ? (
-    <EmptyState picture={SearchX} title={t('shell.gone.title')} message={t('shell.gone.message')} />
+    <EmptyState picture={SearchX} title={t('shell.gone.title')} message={t('shell.gone.message')}>
+      <Button
+        look="secondary"
+        label={t('shell.gone.action')}
+        onPress={() => router.dismissTo('/plan')}
+      />
+    </EmptyState>
   ) : (
     <Skeleton />
   );

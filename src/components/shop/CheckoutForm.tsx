@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { subtotalOf } from '@/domain/cart';
@@ -20,6 +21,7 @@ import { NewCartChanges } from './CartChanges';
 
 export function CheckoutForm({ settings }: { settings: ShopSettings }): ReactNode {
   const { lines, address } = useCart();
+  const navigation = useNavigation();
   const form = useZodForm(
     addressForm,
     {
@@ -31,7 +33,7 @@ export function CheckoutForm({ settings }: { settings: ShopSettings }): ReactNod
       phone: formatPhone(address?.phone ?? ''),
       directions: address?.directions ?? '',
     },
-    (typed) => checkOut(lines, settings.delivery_jmd, typed),
+    (typed) => checkOut(lines, settings.delivery_jmd, typed, () => navigation.isFocused()),
   );
   const { control } = form;
   const amount = formatMoney(subtotalOf(lines) + settings.delivery_jmd);

@@ -22,7 +22,11 @@ export const shell = {
     setUp: 'Set up your wedding',
     staff: 'Staff accounts have no wedding to plan. Your console is in Profile.',
   },
-  gone: { title: 'This is no longer here', message: 'It may have been deleted on another phone.' },
+  gone: {
+    title: 'This is no longer here',
+    message: 'It may have been deleted on another phone.',
+    action: 'Go to your plan',
+  },
   crash: {
     title: 'Something went wrong',
     message: 'Your plans are safe. Try again, and reopen the app if it keeps happening.',
