@@ -83,6 +83,10 @@ test('an RSVP page that takes no reply', async ({ page }) => {
   await page.goto('/rsvp/unknown/link');
   await expect(text(page, 'Invitation not found')).toBeVisible();
   await photograph(page, 'rsvp-not-found');
+  await page.route(`${API_URL}/**`, () => undefined);
+  await page.reload();
+  await expect(text(page, 'Opening your invitation')).toBeVisible();
+  await photograph(page, 'rsvp-loading');
 });
 
 test('a build with no settings', async ({ page }) => {

@@ -49,7 +49,13 @@ test('guests', async ({ page }) => {
 
 test('a first guest list and its invitations', async ({ page }) => {
   const couple = await newCouple();
+  const tables = '**/rest/v1/**';
+  await page.route(tables, (route) => route.fulfill({ status: 500, json: { code: 'XX000' } }));
   await openAs(page, couple, '/plan?tool=guests');
+  await expect(text(page, "That didn't load")).toBeVisible();
+  await photograph(page, 'plan-failed');
+  await page.unroute(tables);
+  await page.reload();
   await expect(text(page, "Who's coming?")).toBeVisible();
   await photograph(page, 'guests-empty');
 

@@ -31,13 +31,19 @@ async function refreshChangedTopics(): Promise<void> {
   if (plan.failure || revisions.get('plan') !== plan.revision) await syncPlan();
 }
 
+function noteFailure(failure: unknown): void {
+  // A device with no plan yet has nothing else to show.
+  if (seen && usePlan.getState().revision === 0) usePlan.setState({ failure });
+  recheckConnection();
+}
+
 /** Sends what is waiting and asks, in one tiny call, what changed elsewhere. Never throws. */
 export const checkForChanges = serialised(async () => {
   clearTimeout(timer);
   const { online, foreground } = useConnection.getState();
   if (!seen || !online || !foreground) return;
   void flushLanes();
-  await refreshChangedTopics().catch(recheckConnection);
+  await refreshChangedTopics().catch(noteFailure);
   const interval = isPushWorking() ? INTERVAL_WITH_PUSH_MS : INTERVAL_MS;
   if (seen) timer = setTimeout(() => void checkForChanges(), interval);
 });

@@ -39,7 +39,7 @@ export function MyThreads(): ReactNode {
       groupOf={() => t('chat.list.dresses')}
       onOpen={openThread}
       header={
-        <Card>
+        <Card className="mb-3">
           <AssistantRow thread={query.data?.find(({ id }) => id === ownId)} />
         </Card>
       }

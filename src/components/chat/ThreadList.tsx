@@ -43,7 +43,7 @@ export function ThreadList({
         return (
           <>
             {first && (
-              <View className={index > 0 || header ? 'py-3' : 'pb-3'}>
+              <View className={index > 0 ? 'py-3' : 'pb-3'}>
                 <GroupLabel label={group} />
               </View>
             )}

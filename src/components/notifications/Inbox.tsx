@@ -94,6 +94,7 @@ export function Inbox({ filter }: { filter: InboxFilter }): ReactNode {
           </>
         );
       }}
+      ListFooterComponentStyle={{ paddingTop: 12 }}
       ListFooterComponent={
         <QueryView query={query}>{() => <MoreToLoad query={pages} />}</QueryView>
       }

@@ -11,14 +11,14 @@ import { EmptyState } from '../ui/EmptyState';
 import { OfflineBanner } from '../ui/OfflineBanner';
 import { QueryView } from '../ui/QueryView';
 import { Bone } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
 import { InvitationCard } from './InvitationCard';
 
 const OUTLINE = (
-  <View className="items-center gap-3 px-5 pt-7">
-    <Bone className="h-3 w-1/2" />
+  <View className="items-center gap-3 px-5 pt-3">
     <Bone className="h-9 w-3/4" />
     <Bone className="h-4 w-2/3" />
-    <Bone className="mt-4 h-16 w-full rounded-card" />
+    <Bone className="mt-4 h-16 w-full rounded-2xl" />
   </View>
 );
 
@@ -37,6 +37,11 @@ export function RsvpScreen({ link, exit }: { link: RsvpLink; exit?: ReactNode })
           <View className="w-full max-w-[520px] grow self-center overflow-hidden border-line md:min-h-[600px] md:max-w-[960px] md:grow-0 md:flex-row md:rounded-sheet md:border">
             <Art scene="beach" className="min-h-[228px] md:w-1/2" />
             <View className="-mt-7 grow rounded-t-sheet bg-surface pb-5 md:mt-0 md:w-1/2 md:rounded-t-none md:px-3 md:pt-4">
+              {query.isLoading && (
+                <Text variant="label" level={1} className="pt-6 text-center text-[12px]">
+                  {t('rsvp.opening')}
+                </Text>
+              )}
               {isProblem(query.error, 'invitation_not_found', 'invalid_input') ? (
                 <EmptyState
                   level={1}

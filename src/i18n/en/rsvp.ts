@@ -1,4 +1,5 @@
 export const rsvp = {
+  opening: 'Opening your invitation',
   invited: "{{name}}, you're invited",
   dateToCome: 'Date to be announced',
   question: 'Will you be there?',
