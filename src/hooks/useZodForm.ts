@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useSaving, type Saving } from './useSaving';
@@ -25,11 +26,23 @@ export function useZodForm<Values extends FieldValues, Output>(
   });
   const saving = useSaving();
 
+  // Reading `formState.errors` would redraw the whole form twice on each save.
+  const [faulty, setFaulty] = useState(false);
+  const { subscribe } = form;
+  useEffect(
+    () =>
+      subscribe({
+        formState: { errors: true },
+        callback: ({ errors = {} }) => setFaulty(Object.keys(errors).length > 0),
+      }),
+    [subscribe],
+  );
+
   return {
     ...form,
     ...saving,
     submit: () => void form.handleSubmit((output) => saving.finishWith(() => save(output)))(),
     dirty: form.formState.isDirty,
-    faulty: Object.keys(form.formState.errors).length > 0,
+    faulty,
   };
 }

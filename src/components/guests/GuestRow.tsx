@@ -23,11 +23,13 @@ const STATUS_TINTS: Record<GuestStatus, Tint> = {
 
 export function GuestTags({ guest }: { guest: Guest }): ReactNode {
   const status = statusOf(guest);
+  const statusTag = <Tag tint={STATUS_TINTS[status]} label={t(`guests.statuses.${status}`)} />;
+  if (!guest.needs_retry) return statusTag;
   return (
-    <>
-      <Tag tint={STATUS_TINTS[status]} label={t(`guests.statuses.${status}`)} />
-      {guest.needs_retry && <Tag tint="danger" label={t('guests.retry')} />}
-    </>
+    <View className="items-center gap-1">
+      {statusTag}
+      <Tag tint="danger" label={t('guests.retry')} />
+    </View>
   );
 }
 
@@ -69,11 +71,7 @@ export const GuestRow = memo(function GuestRow({
         title={guest.name}
         caption={dotted(sideLabel(guest.side, wedding), detailOf(guest))}
         captionLines={2}
-        trailing={
-          <View className="items-end gap-1">
-            <GuestTags guest={guest} />
-          </View>
-        }
+        trailing={<GuestTags guest={guest} />}
         onPress={() => router.push(`/guest/${guest.id}`)}
       />
     </CardSlice>

@@ -15,24 +15,21 @@ export const Avatar = memo(function Avatar({
   ...face
 }: Props): ReactNode {
   const tone = tint === 'neutral' ? 'ink' : TINTS[tint].tone;
-  return (
-    <View
-      aria-hidden
-      className={twJoin('items-center justify-center rounded-full', TINTS[tint].ground)}
-      style={{ width: size, height: size }}
-    >
-      {'icon' in face ? (
-        <Icon glyph={face.icon} tone={tone} size={size * 0.48} />
-      ) : (
-        <Text
-          tone={tone}
-          allowFontScaling={false}
-          className="font-bold"
-          style={{ fontSize: Math.max(10, size * 0.34), lineHeight: size * 0.6 }}
-        >
-          {initials(face.name)}
-        </Text>
-      )}
+  const disc = twJoin('shrink-0 overflow-hidden rounded-full', TINTS[tint].ground);
+  const box = { width: size, height: size };
+  return 'icon' in face ? (
+    <View aria-hidden className={twJoin(disc, 'items-center justify-center')} style={box}>
+      <Icon glyph={face.icon} tone={tone} size={size * 0.48} />
     </View>
+  ) : (
+    <Text
+      aria-hidden
+      tone={tone}
+      allowFontScaling={false}
+      className={twJoin(disc, 'text-center font-bold')}
+      style={{ ...box, fontSize: Math.max(10, size * 0.34), lineHeight: size }}
+    >
+      {initials(face.name)}
+    </Text>
   );
 });

@@ -8,7 +8,7 @@ const FROM_THE_TOP = { disabled: true };
 // The default fills the first screenful two rows at a time, and lays it out after each pair.
 const IN_ONE_GO = { initialDrawBatchSize: 12 };
 // Left to itself in a browser, a list draws three rows out of sight for each one in view.
-const DRAW_DISTANCE = Platform.select({ web: 150 });
+const DRAW_DISTANCE = Platform.select({ web: 100 });
 
 /** A long list with the margins of a `Page`. */
 export function List<Item>({
