@@ -49,7 +49,11 @@ const Chips = memo(function Chips({
   );
 });
 
-export function GuestFilters({ wedding, filter, onChange }: Props): ReactNode {
+export const GuestFilters = memo(function GuestFilters({
+  wedding,
+  filter,
+  onChange,
+}: Props): ReactNode {
   return (
     <View className="gap-1.5">
       <View className="flex-row items-center gap-1.5">
@@ -65,4 +69,4 @@ export function GuestFilters({ wedding, filter, onChange }: Props): ReactNode {
       <Chips wedding={wedding} status={filter.status} side={filter.side} onChange={onChange} />
     </View>
   );
-}
+});

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { usePlanRows } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
 import { attempt } from '@/store/feedback';
@@ -11,7 +11,11 @@ import type { Wedding } from '@/types/plan';
 import { ActionSheet } from '../ui/ActionSheet';
 import { IconButton } from '../ui/IconButton';
 
-export function GuestListActions({ wedding }: { wedding: Wedding }): ReactNode {
+export const GuestListActions = memo(function GuestListActions({
+  wedding,
+}: {
+  wedding: Wedding;
+}): ReactNode {
   const guests = usePlanRows('guests');
   const [open, setOpen] = useState(false);
   return (
@@ -39,4 +43,4 @@ export function GuestListActions({ wedding }: { wedding: Wedding }): ReactNode {
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { memo, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { twJoin, twMerge } from 'tailwind-merge';
 import { usePalette, useScheme } from '@/theme/ThemeScope';
@@ -31,7 +31,7 @@ export function inputBox({
   );
 }
 
-export function Input({
+export const Input = memo(function Input({
   label,
   filled,
   round,
@@ -74,4 +74,4 @@ export function Input({
       {trailing}
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { t } from '@/i18n';
 import { IconButton } from './IconButton';
@@ -17,7 +17,7 @@ export interface StepperProps {
   onChange: (value: number) => void;
 }
 
-export function Stepper({
+export const Stepper = memo(function Stepper({
   label,
   hint,
   value,
@@ -57,4 +57,4 @@ export function Stepper({
       />
     </View>
   );
-}
+});
