@@ -21,6 +21,30 @@ test('double taps open a guest once and delete them once, so Undo works', async 
   await expect(button(page, /^Aunt Pearl/)).toBeVisible();
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('the second tap of two presses nothing that the first brought up', async ({ page }) => {
+    await openAs(page, await newCouple(), '/guest/import');
+    await page.getByRole('textbox').fill('Aunt Pearl');
+    const { x, y } = await button(page, /^Preview/).boundingBox();
+    const devTools = await page.context().newCDPSession(page);
+    const tapAt = async (timestamp) => {
+      const touch = (type, touchPoints) =>
+        devTools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+      await touch('touchStart', [{ x: x + 150, y: y + 25 }]);
+      await touch('touchEnd', []);
+    };
+
+    const seconds = Date.now() / 1000;
+    await tapAt(seconds);
+    await expect(button(page, 'Add 1 guest')).toBeVisible();
+    await tapAt(seconds + 0.2);
+    await button(page, 'Back').click();
+    await expect(page.getByRole('textbox')).toHaveValue('Aunt Pearl');
+  });
+});
+
 test("the browser's Back and reload ask before dropping what was typed", async ({ page }) => {
   await openAs(page, await newCouple(), '/plan');
   await button(page, 'Add a task').click();

@@ -94,6 +94,8 @@ export function ImportScreen<Row>({
   const overflows = chosen.length > room;
   return (
     <Screen
+      // Makes its button a new control, which a double tap on the last one can't press.
+      key="preview"
       title={t('lists.previewTitle')}
       left={<IconButton icon={ArrowLeft} label={t('common.back')} onPress={list.startOver} />}
       offlineMessage={offlineMessage}
