@@ -108,6 +108,19 @@ test('a deal is published once, though the first answer is lost', async ({ page,
   ).toHaveCount(1);
 });
 
+test("a last day's error goes when the first day is corrected", async ({ page }) => {
+  const dayOfMonth = (day) => daysFromNow(35).slice(0, 8) + day;
+  await openEditor(page, 'deals/new');
+  await pickVendor(page, 'Choose a vendor', await addVendor());
+  await field(page, 'Title').fill('A free hour of steel pan');
+  await pickDate(page, 'Last day', dayOfMonth(15));
+  await pickDate(page, 'First day', dayOfMonth(20));
+  await button(page, 'Publish').click();
+  await expect(text(page, 'Please check: Last day.')).toBeVisible();
+  await pickDate(page, 'First day', dayOfMonth(10));
+  await expect(text(page, /^Please check/)).toBeHidden();
+});
+
 test('a real wedding credits vendors, and a visitor sees the published ones', async ({
   page,
   newWindow,

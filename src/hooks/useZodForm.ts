@@ -28,7 +28,7 @@ export function useZodForm<Values extends FieldValues, Output>(
 
   // Reading `formState.errors` would redraw the whole form twice on each save.
   const [faulty, setFaulty] = useState(false);
-  const { subscribe } = form;
+  const { subscribe, trigger } = form;
   useEffect(
     () =>
       subscribe({
@@ -37,6 +37,10 @@ export function useZodForm<Values extends FieldValues, Output>(
       }),
     [subscribe],
   );
+  // Correcting one field can put another right, as with a first and a last day.
+  useEffect(() => {
+    if (faulty) return subscribe({ formState: { values: true }, callback: () => void trigger() });
+  }, [faulty, subscribe, trigger]);
 
   return {
     ...form,
