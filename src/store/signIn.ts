@@ -30,6 +30,7 @@ export async function createAccount(credentials: Credentials): Promise<Next> {
 }
 
 export async function signIn(credentials: Credentials): Promise<Next> {
+  unconfirmed = null;
   try {
     await enter(await auth.signInWithPassword(credentials));
     return 'signedIn';
@@ -44,6 +45,7 @@ export async function signIn(credentials: Credentials): Promise<Next> {
 }
 
 export function emailCode(email: string, purpose: CodePurpose): Promise<void> {
+  if (purpose !== 'confirmation') unconfirmed = null;
   return CODE_SENDERS[purpose](email);
 }
 
