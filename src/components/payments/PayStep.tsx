@@ -80,12 +80,14 @@ function Result({ payable, failure, onPay }: ResultProps): ReactNode {
     }, [state, paid]),
   );
   const leaveLabel = t(`payments.leave.${payable.purpose}`);
-  const leave = (
-    <Button look="secondary" label={leaveLabel} onPress={() => router.dismissTo(later)} />
-  );
+  const leave = (): void => router.dismissTo(later);
 
   if (isProblem(error, `${payable.purpose}_not_found`, 'invalid_input'))
-    return <Stage name="missing">{leave}</Stage>;
+    return (
+      <Stage name="missing">
+        <Button look="secondary" label={t('common.close')} onPress={leave} />
+      </Stage>
+    );
   if (!state && (error || isPaused))
     return (
       <Stage name="unknown">
@@ -127,7 +129,7 @@ function Result({ payable, failure, onPay }: ResultProps): ReactNode {
         label={t(state === 'declined' ? 'payments.anotherCard' : 'payments.startAgain')}
         onPress={() => router.dismissTo(again)}
       />
-      {leave}
+      <Button look="secondary" label={leaveLabel} onPress={leave} />
     </Stage>
   );
 }

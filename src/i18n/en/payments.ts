@@ -15,7 +15,8 @@ export const payments = {
     },
     missing: {
       title: 'Nothing to pay for here',
-      message: 'It has been deleted, or belongs to another account.',
+      message:
+        'It has been deleted, or belongs to another account. A payment for something deleted goes back to the card.',
     },
     unpaid: {
       title: "You haven't paid yet",
