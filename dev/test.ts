@@ -88,10 +88,14 @@ const PARTS: Record<string, (args: string[]) => Promise<Tally>> = {
   },
 };
 
-runScript(async () => {
-  const [names = Object.keys(PARTS).join(), ...args] = process.argv.slice(2);
-  const results: Record<string, Tally & { seconds: number }> = {};
-  for (const name of names.split(',')) {
+/** These only read the source, and say little, so they run beside the other parts. */
+const IN_THE_BACKGROUND = ['format', 'lint', 'types', 'unused'];
+
+type Results = Record<string, Tally & { seconds: number }>;
+
+async function runInTurn(names: string[], args: string[]): Promise<Results> {
+  const results: Results = {};
+  for (const name of names) {
     const part = PARTS[name];
     if (!part)
       throw new Error(`There is no part "${name}". Choose from: ${Object.keys(PARTS).join(', ')}.`);
@@ -103,6 +107,23 @@ runScript(async () => {
     });
     results[name] = { ...tally, seconds: Math.round((Date.now() - start) / 1000) };
   }
+  return results;
+}
+
+runScript(async () => {
+  const [chosen, ...args] = process.argv.slice(2);
+  const names = chosen?.split(',') ?? Object.keys(PARTS);
+  const [checks, tests] = await Promise.all([
+    runInTurn(
+      names.filter((name) => IN_THE_BACKGROUND.includes(name)),
+      args,
+    ),
+    runInTurn(
+      names.filter((name) => !IN_THE_BACKGROUND.includes(name)),
+      args,
+    ),
+  ]);
+  const results = { ...checks, ...tests };
 
   const { passed, failed } = sum(Object.values(results));
   console.table(results);
