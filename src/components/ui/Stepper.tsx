@@ -44,7 +44,6 @@ export const Stepper = memo(function Stepper({
       />
       <LiveText
         variant="figure"
-
         className="min-w-8 text-center text-[22px] leading-[30px]"
       >
         {value}
