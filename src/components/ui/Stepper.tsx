@@ -42,10 +42,7 @@ export const Stepper = memo(function Stepper({
         disabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <LiveText
-        variant="figure"
-        className="min-w-8 text-center text-[22px] leading-[30px]"
-      >
+      <LiveText variant="figure" className="min-w-8 text-center text-[22px] leading-[30px]">
         {value}
       </LiveText>
       <IconButton
