@@ -13,6 +13,10 @@ async function restartWithConfirmation(required) {
 test.beforeAll(() => restartWithConfirmation(true));
 test.afterAll(() => restartWithConfirmation(false));
 
+// Auth sends no code too soon after the last.
+const moveLastMail = (email, by) =>
+  sql`update auth.users set confirmation_sent_at = now() + ${by}::interval where email = ${email}`;
+
 async function signUp(page, email) {
   await page.goto(`/sign-up?email=${email}`);
   await field(page, 'Password').fill(PASSWORD);
@@ -47,6 +51,7 @@ test('a sign-up is confirmed by code, and its address is then taken', async ({
 test('of two sign-ups, the password of the one that is confirmed holds', async ({ page }) => {
   const email = newEmail();
   await visitor().auth.signUp({ email, password: 'an earlier password' });
+  await moveLastMail(email, '-1 hour');
   await signUp(page, email);
   await confirmAndKeepPassword(page, email);
 });
@@ -56,14 +61,11 @@ test('a sign-up left unconfirmed is finished at sign-in, with a new code', async
   const requested = [];
   page.on('request', (request) => requested.push(new URL(request.url()).pathname));
   await visitor().auth.signUp({ email, password: PASSWORD });
-  // Auth sends no code too soon after the last.
-  const moveLastMail = (by) =>
-    sql`update auth.users set confirmation_sent_at = now() + ${by}::interval where email = ${email}`;
-  await moveLastMail('1 hour');
+  await moveLastMail(email, '1 hour');
   await page.goto('/sign-in');
   await signIn(page, email);
   await expect(text(page, 'Check your email')).toBeVisible();
-  await moveLastMail('-1 hour');
+  await moveLastMail(email, '-1 hour');
   await button(page, 'Send a new code').click();
   await expect(text(page, 'A new code is on its way.')).toBeVisible();
   await confirmAndKeepPassword(page, email);
