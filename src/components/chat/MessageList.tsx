@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Line } from '@/domain/chat';
 import { useOlderMessages } from '@/hooks/chat/useConversation';
 import { useToday } from '@/hooks/useToday';
+import { ListCell } from '../ui/ListCell';
 import { MoreToLoad } from '../ui/MoreToLoad';
 import { Bubble } from './Bubble';
 
@@ -34,6 +35,7 @@ export function MessageList({ threadId, lines }: { threadId: string; lines: Line
         keyExtractor={({ message }) => message.id}
         getItemType={({ message }) => (message.vendorId ? 'card' : 'text')}
         renderItem={({ item }) => <Bubble {...item} today={today} />}
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={FROM_THE_BOTTOM}
         onStartReached={older.loadMore}
         onStartReachedThreshold={0.5}

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactNode, RefAttributes } from 'react';
 import { Platform, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+import { ListCell } from './ListCell';
 
 const PADDING = { padding: 16 };
 const FROM_THE_TOP = { disabled: true };
@@ -18,6 +19,7 @@ export function List<Item>({
   return (
     <View className={twMerge('w-full max-w-page flex-1 self-center', className)}>
       <FlashList
+        CellRendererComponent={ListCell}
         contentContainerStyle={PADDING}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FROM_THE_TOP}

@@ -1,0 +1,25 @@
+import { newCouple, sql } from '../../tests/support/backend';
+import { button, expect, field, openAs, test } from '../support/app';
+
+test('Tab goes down a long list in order, from a row that was just added', async ({ page }) => {
+  const couple = await newCouple();
+  const names = Array.from({ length: 30 }, (_, index) => `Guest ${10 + index}`);
+  await sql`insert into guests ${sql(names.map((name) => ({ wedding_id: couple.wedding.id, name })))}`;
+  await openAs(page, couple, '/plan?tool=guests');
+  await expect(button(page, /^Guest 10/)).toBeVisible();
+  await button(page, 'Add a guest').click();
+  await field(page, 'Name').fill('Aunt Pearl');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Aunt Pearl/)).toBeVisible();
+
+  const rows = page.getByRole('checkbox', { name: /^Select / });
+  await expect(rows.first()).toHaveAccessibleName('Select Aunt Pearl');
+  await button(page, /^Aunt Pearl/).focus();
+  for (const name of names) {
+    const below = page.locator(':focus').locator('xpath=following::*[@role="checkbox"][1]');
+    await expect(below).toHaveAccessibleName(`Select ${name}`);
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(button(page, new RegExp(`^${name}`))).toBeFocused();
+  }
+});
