@@ -12,9 +12,7 @@ export function usePlanRow<Name extends TableName>(
   table: Name,
   id: string,
 ): PlanRows[Name] | undefined {
-  const row = usePlan(({ tables }) => tables[table]?.[currentId(tables, id)]);
-  // The id can come from a link, and every object has a "constructor".
-  return row?.id ? row : undefined;
+  return usePlan(({ tables }) => tables[table]?.[currentId(tables, id)]);
 }
 
 export function useWedding(): Wedding | undefined {

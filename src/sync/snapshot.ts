@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { UserDisk } from '@/lib/userDisk';
 import type { PlanTables } from '@/types/plan';
-import { rowsIn, type Row } from './tables';
+import { emptyRows, rowsIn, type Row } from './tables';
 
 /** A change that the server would not take, kept until the user has seen why. */
 export interface Refusal {
@@ -60,7 +60,7 @@ async function loadTables(disk: UserDisk): Promise<Shard> {
   for (const [, json] of shards) {
     for (const [name, rows] of Object.entries(JSON.parse(json) as Shard)) {
       if (Object.entries(rows).some(([id, row]) => row.id !== id)) throw new Error('Not rows.');
-      Object.assign((tables[name] ??= {}), rows);
+      Object.assign((tables[name] ??= emptyRows()), rows);
     }
   }
   return tables;
@@ -102,7 +102,7 @@ export async function saveSnapshot(
   for (const table of Object.keys(next.tables)) {
     for (const [id, row] of Object.entries(rowsIn(next.tables, table))) {
       const shard = shards.get(id.charAt(0));
-      if (shard) (shard[table] ??= {})[id] = row;
+      if (shard) (shard[table] ??= emptyRows())[id] = row;
     }
   }
   await disk.setItems(
