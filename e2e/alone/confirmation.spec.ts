@@ -23,11 +23,15 @@ async function signUp(page, email) {
   await button(page, 'Create account').click();
 }
 
-async function confirmAndKeepPassword(page, email) {
+async function enterCode(page, email) {
   await expect(text(page, 'Check your email')).toBeVisible();
   await field(page, 'Code').fill((await outside(`/codes/to/${email}`)).at(-1));
   await button(page, 'Continue').click();
   await expect(button(page, 'Start planning')).toBeVisible();
+}
+
+async function confirmAndKeepPassword(page, email) {
+  await enterCode(page, email);
   await expect
     .poll(
       async () => (await visitor().auth.signInWithPassword({ email, password: PASSWORD })).error,
@@ -71,4 +75,26 @@ test('a sign-up left unconfirmed is finished at sign-in, with a new code', async
   await confirmAndKeepPassword(page, email);
   // Hosted Auth erases an unconfirmed account's password on this call. The light emulator does not.
   expect(requested).not.toContain('/auth/v1/otp');
+});
+
+test('the password of an abandoned sign-up is not set by a later code', async ({ page }) => {
+  const email = newEmail();
+  const methods = [];
+  page.on('request', (request) => {
+    if (request.url().endsWith('/auth/v1/user')) methods.push(request.method());
+  });
+  await page.goto(`/sign-in?email=${email}`);
+  await button(page, 'Create an account').click();
+  await field(page, 'Password').fill("a stranger's password");
+  await button(page, 'Create account').click();
+  await expect(text(page, 'Check your email')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Create account')).toBeVisible();
+  await button(page, 'Back').click();
+
+  await moveLastMail(email, '-1 hour');
+  await button(page, 'Email me a code instead').click();
+  await button(page, 'Email me a code').click();
+  await enterCode(page, email);
+  expect(methods).not.toContain('PUT');
 });

@@ -1,4 +1,11 @@
-import { API_URL, newCouple, newStaff, newUser, outside } from '../../tests/support/backend';
+import {
+  addGuest,
+  API_URL,
+  newCouple,
+  newStaff,
+  newUser,
+  outside,
+} from '../../tests/support/backend';
 import { signIn } from '../support/accounts';
 import {
   button,
@@ -136,4 +143,24 @@ test('a lost sign-in returns to Welcome, and unsent work goes when the user is b
   await expect
     .poll(async () => (await couple.api.from('tasks').select('title').eq('done', true)).data)
     .toEqual([{ title: 'Book your marriage officer' }]);
+});
+
+test('a send of invitations that outlasts the sign-in shows nobody its report', async ({
+  page,
+}) => {
+  const couple = await newCouple();
+  const guest = await addGuest(couple);
+  await openAs(page, couple, `/guest/${guest.id}`);
+  const otherTab = await page.context().newPage();
+  await otherTab.goto('/profile');
+  const held = new Promise((hold) => page.route('**/send-invitations', hold, { times: 1 }));
+  await button(page, /^Send invitation/).click();
+  const request = await held;
+  await button(otherTab, 'Sign out').click();
+  await expect(text(page, 'Sending invitations')).toBeHidden();
+
+  await Promise.all([page.waitForResponse('**/send-invitations'), request.continue()]);
+  await button(page, /^Sign in/).click();
+  await expect(field(page, 'Email')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

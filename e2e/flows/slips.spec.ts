@@ -1,5 +1,7 @@
 import { addGuest, newCouple } from '../../tests/support/backend';
 import { button, expect, field, openAs, test, text } from '../support/app';
+import { reachFee } from '../support/selling';
+import { payButton, reachCheckout } from '../support/shop';
 
 /** Both taps land on the same control, as they do on a phone that is slow to draw. */
 const tapTwice = (control) =>
@@ -67,4 +69,34 @@ test("the browser's Back and reload ask before dropping what was typed", async (
   await button(page, 'Discard').click();
   await expect(text(page, '0 of 40 done')).toBeVisible();
   await expect(page).toHaveURL('/plan');
+});
+
+for (const [form, reach, call, lastCall, behind] of [
+  ['checkout', reachCheckout, '**/reserve-stock', '**/reserve-stock', '/cart'],
+  ['dress form', reachFee, '**/save_listing', '**/dress_listings?*', '/dresses'],
+]) {
+  test(`a ${form} that is left while it saves opens no card page`, async ({ page }) => {
+    const { statuses } = await reach(page);
+    const held = new Promise((hold) => page.route(call, hold, { times: 1 }));
+    await payButton(page).click();
+    const request = await held;
+    await button(page, 'Close').click();
+    await button(page, 'Leave anyway').click();
+    await expect(page).toHaveURL(behind);
+
+    await Promise.all([page.waitForResponse(lastCall), request.continue()]);
+    // Nothing marks a page that does not open.
+    await page.waitForTimeout(1000);
+    expect(new URL(page.url()).pathname).toBe(behind);
+    expect(await statuses()).toHaveLength(1);
+  });
+}
+
+test('a link to a guest called "constructor" finds nobody', async ({ page }) => {
+  const couple = await newCouple();
+  await addGuest(couple);
+  await openAs(page, couple, '/guest/constructor');
+  await expect(text(page, 'This is no longer here')).toBeVisible();
+  await page.reload();
+  await expect(text(page, 'This is no longer here')).toBeVisible();
 });
