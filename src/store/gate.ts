@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { t } from '@/i18n';
 import { useDevice } from './device';
 import { toast } from './feedback';
-import { usePlan } from './plan';
+import { isStaff, planRows } from './plan';
 
 type Need = 'account' | 'wedding';
 
@@ -10,11 +10,7 @@ let postponed: { need: Need; action: () => void } | null = null;
 
 function isMet(need: Need): boolean {
   if (need === 'account') return useDevice.getState().identity !== null;
-  return Object.keys(usePlan.getState().tables.weddings ?? {}).length > 0;
-}
-
-function isStaff(): boolean {
-  return Object.values(usePlan.getState().tables.users ?? {})[0]?.role === 'staff';
+  return planRows('weddings').length > 0;
 }
 
 /** Does `action` now, or back on this screen once the user has signed in or set up a wedding. */

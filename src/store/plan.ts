@@ -25,6 +25,10 @@ export function planRows<Name extends TableName>(table: Name): PlanRows[Name][] 
   return Object.values<PlanRows[Name]>(usePlan.getState().tables[table] ?? {});
 }
 
+export function isStaff(): boolean {
+  return planRows('users')[0]?.role === 'staff';
+}
+
 let replica: Replica | null = null;
 
 function currentReplica(): Replica {

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useDevice } from '../device';
 import { gate } from '../gate';
-import { usePlan } from '../plan';
+import { isStaff } from '../plan';
 
 /** Opens the assistant thread, with a vendor's card ready to send. Staff get their inbox. */
 export function messageAssistant(vendorId?: string): void {
   gate('account', () => {
     const id = useDevice.getState().identity?.id ?? '';
-    if (usePlan.getState().tables.users?.[id]?.role === 'staff') router.push('/staff/chats');
+    if (isStaff()) router.push('/staff/chats');
     else router.push(vendorId ? `/thread/${id}?vendor=${vendorId}` : `/thread/${id}`);
   });
 }
