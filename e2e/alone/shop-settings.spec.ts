@@ -22,7 +22,7 @@ test('staff change the charges, and a buyer at checkout is told', async ({ page,
     await payButton(page).click();
     await expect(text(page, /^Delivery is now J\$850/)).toBeVisible();
     await expect(button(page, 'Pay J$9,850')).toBeVisible();
-    await expect(text(page, 'Arrives by Friday')).toBeVisible();
+    await expect(text(page, /Jamaica. Arrives by Friday/)).toBeVisible();
     expect(await statuses()).toEqual([]);
   } finally {
     await sql`update shop_settings set ${sql(before)}`;

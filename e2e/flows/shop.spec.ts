@@ -4,6 +4,7 @@ import {
   answerLate,
   cartOf,
   chargeAt,
+  lapse,
   lineOf,
   paidOrder,
   payAt,
@@ -223,4 +224,35 @@ test('staff ship one order and cancel another, which is refunded', async ({ page
   await expect(text(page, /The last one was damaged/).first()).toBeVisible();
   await expect(text(page, 'Refunded')).toBeVisible();
   expect((await chargeAt(second.payment_ref)).refunded).toBe(true);
+});
+
+test('an order that sold out and was refunded stays as it was after the next purchase', async ({
+  page,
+}) => {
+  const { buyer, product } = await reachCheckout(page);
+  const orders = () =>
+    sql`select id, status, lines -> 0 ->> 'productId' as product from orders where user_id = ${buyer.id} order by number`;
+  await payButton(page).click();
+  await cardPage(page);
+  const [refunded] = await orders();
+  await lapse(refunded);
+  await sql`update products set stock = 0 where id = ${product.id}`;
+  await payByCard(page, 'approved');
+  await expect(text(page, "We're refunding your payment")).toBeVisible();
+
+  const other = await addProduct();
+  await page.goto(`/product/${other.id}`);
+  await button(page, 'Add to cart').click();
+  await button(page, /^Cart, 3 items/).click();
+  await expect(text(page, /sold out/)).toBeVisible();
+  await button(page, 'Go to checkout').click();
+  await payButton(page).click();
+  await payByCard(page, 'approved');
+  await expect(text(page, THANKS)).toBeVisible();
+  expect(await orders()).toMatchObject([
+    { status: 'failed', product: product.id },
+    { status: 'paid', product: other.id },
+  ]);
+  await page.goto(`/order/${refunded.id}`);
+  await expect(text(page, /^This order couldn't be filled/)).toBeVisible();
 });

@@ -129,6 +129,10 @@ export async function checkOut(
 
   requireOnline();
   const answer = await reserveStock({ orderId, lines, deliveryJmd, address });
+  if (answer.state === 'refunded') {
+    await edit((kept) => (kept.orderId === orderId ? { orderId: null } : {}));
+    return checkOut(shown, deliveryJmd, address, isStillWanted);
+  }
   if (answer.state === 'changed') {
     await Promise.all([refreshCart(), queryClient.invalidateQueries({ queryKey: SHOP_SETTINGS })]);
     throw new Problem(

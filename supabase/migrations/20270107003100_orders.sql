@@ -121,6 +121,10 @@ begin
     return jsonb_build_object('state', 'changed', 'changes', changes, 'deliveryJmd', delivery);
   end if;
   select * into bill from private.priced_lines(cart);
+  -- It stays as the record of what was refunded.
+  if placed.status = 'failed' and placed.lines <> bill.priced and exists (
+    select from public.payment_attempts where order_id = target and refund_reason is not null)
+  then return '{"state": "refunded"}'; end if;
 
   if placed.status = 'pending' and placed.reserved_until > clock_timestamp()
     and (placed.lines, placed.delivery_jmd) = (bill.priced, delivery)

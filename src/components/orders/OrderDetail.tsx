@@ -42,7 +42,12 @@ function Progress({ order }: { order: OrderWithRefunds }): ReactNode {
         <Row icon={Hourglass} tint="warning" title={title} caption={t('orders.held')} />
       )}
       {status === 'failed' && (
-        <Row icon={CircleX} tint="danger" title={title} caption={t('orders.notPlaced')} />
+        <Row
+          icon={CircleX}
+          tint="danger"
+          title={title}
+          caption={t(order.refunds.length > 0 ? 'orders.notFilled' : 'orders.notPlaced')}
+        />
       )}
       {paid && (
         <Row

@@ -46,7 +46,9 @@ export function CheckoutForm({ settings }: { settings: ShopSettings }): ReactNod
     >
       <NewCartChanges />
       <Section title={t('shop.checkout.deliverTo')}>
-        <Text tone="muted">{settings.delivery_note ?? t('shop.checkout.islandWide')}</Text>
+        <Text tone="muted">
+          {t('shop.checkout.islandWide')} {settings.delivery_note}
+        </Text>
       </Section>
       <TextField
         control={control}

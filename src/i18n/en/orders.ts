@@ -13,6 +13,7 @@ export const orders = {
     cancelled: 'Cancelled',
   },
   held: 'Items are held for 30 minutes from checkout.',
+  notFilled: "This order couldn't be filled, so nothing will be sent.",
   notPlaced: "The payment didn't go through, so nothing will be sent.",
   packing: 'Being packed',
   reference: 'Payment reference {{reference}}',
