@@ -12,6 +12,7 @@ import {
   leaveAndReturn,
   openRegistered,
   receiveLatest,
+  rsvpFrom,
   token,
   trayTitles,
 } from './support';
@@ -72,6 +73,16 @@ test('after a first invitation, a phone that blocks them is offered Settings', a
   centre.permission = 'granted';
   await leaveAndReturn();
   await expectTokens(couple, [token()]);
+});
+
+test('with notifications blocked, an RSVP still reaches the inbox', async () => {
+  centre.permission = 'denied';
+  const couple = await newCouple({ date: null });
+  await rsvpFrom(couple);
+  await rememberSignIn(couple);
+  await openApp('/notifications');
+  expect(await screen.findByText(/^Aunt Pearl is attending/)).toBeOnTheScreen();
+  await expectTokens(couple, []);
 });
 
 describe('"Send a test"', () => {

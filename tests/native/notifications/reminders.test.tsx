@@ -8,6 +8,7 @@ import {
   centre,
   events,
   fireNextReminder,
+  isAndroid,
   killApp,
   leaveAndReturn,
   openRegistered,
@@ -194,6 +195,8 @@ test('quiet hours make a reminder silent, not late, and its switch removes it', 
     ]),
   );
   await expectSchedule([['2025-03-28T14:00', 'Cake']]);
+  const silentChannels = [...centre.channels].filter(([, { sound }]) => sound === null);
+  expect(silentChannels.map(([id]) => id)).toEqual(isAndroid ? ['quiet'] : []);
 
   await press(/^Task reminders/, 'switch');
   await expectSchedule([]);

@@ -41,17 +41,18 @@ test.each([
   [
     'on another phone',
     ({ couple, thread }) =>
-      couple.api.rpc('read_thread', { thread, through: 2 }).throwOnError().then(catchUp),
+      couple.api.rpc('read_thread', { thread, through: 3 }).throwOnError().then(catchUp),
   ],
 ])(
-  "a thread read %s leaves the tray and the badge, and another's entry stays",
+  "a thread's one tray entry goes once it is read %s, and another's stays",
   async (_where, read) => {
     const scene = await coupleInTwoThreads();
     await setForeground(false);
     await scene.staffWrites().then(receiveLatest);
     await scene.sellerWrites().then(receiveLatest);
+    await scene.sellerWrites().then(receiveLatest);
     await setForeground(true);
-    await screen.findByLabelText('Notifications, 2 unread');
+    await screen.findByLabelText('Notifications, 3 unread');
     expect(trayTitles()).toHaveLength(2);
 
     await read(scene);
