@@ -62,7 +62,10 @@ export const EDITORS: { [Kind in EditorKind]: Editor<Kind> } = {
     scene: 'cake',
     page: () => '/deals',
     caption: ({ vendor, starts_at, ends_at }) =>
-      dotted(vendor, `${formatDay(starts_at, 'short')} – ${formatDay(ends_at, 'shortWithYear')}`),
+      dotted(
+        vendor,
+        [starts_at, ends_at].map((day) => formatDay(day, 'shortWithYear')).join(' – '),
+      ),
     obstacle: ({ vendor_published, starts_at, ends_at }) => {
       const today = jamaicaDayOf(Date.now());
       if (ends_at < today) return t('editor.status.ended');
