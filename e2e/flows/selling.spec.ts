@@ -13,7 +13,14 @@ import {
   text,
 } from '../support/app';
 import { addPhotos } from '../support/photos';
-import { feeButton, filterBy, openFromQueue, reachFee, searchBox } from '../support/selling';
+import {
+  feeButton,
+  filterBy,
+  moveToHeadOfQueue,
+  openFromQueue,
+  reachFee,
+  searchBox,
+} from '../support/selling';
 import { payByCard } from '../support/shop';
 
 test('the form outlasts being offline, and the listing a declined card', async ({ page }) => {
@@ -60,8 +67,10 @@ test('a rejected listing is given a new photo and sent again, for free', async (
   await expect.poll(() => filesOf(seller)).not.toContain(listing.photo_urls[0]);
   expect(await sql`select from payment_attempts where listing_id = ${listing.id}`).toHaveLength(0);
 
-  await openFromQueue(desk, staff, listing.title);
+  await moveToHeadOfQueue(listing.title);
+  await button(desk, new RegExp(`^${listing.title}`)).click();
   await expect(text(desk, 'Rejected before: The photo is too dark.')).toBeVisible();
+  await expect(button(desk, 'Approve')).toBeVisible();
 });
 
 test('an edit made while staff are reading is put to them before they can approve', async ({

@@ -61,7 +61,7 @@ test("a seller's own listing, and a link that leads to none", async ({ page }) =
   await expect(button(page, 'Message seller')).toBeHidden();
   await photograph(page, 'dress-own');
   await page.goto(`/dress/${id.slice(0, 20)}`);
-  await expect(text(page, 'This dress is no longer for sale')).toBeVisible();
+  await expect(text(page, "This dress isn't for sale")).toBeVisible();
 });
 
 test('vendors', async ({ page }) => {

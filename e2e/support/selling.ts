@@ -38,10 +38,14 @@ export async function expectOnSale(page, title, onSale) {
   await expect(text(page, onSale ? title : 'No dresses match')).toBeVisible();
 }
 
-/** The queue is oldest first and every test shares it, so this listing is moved to its head. */
-export async function openFromQueue(page, staff, title) {
+/** The queue is oldest first and every test shares it. */
+export async function moveToHeadOfQueue(title) {
   await sql`update dress_listings set submitted_at = (select min(submitted_at) - interval '1 hour' from dress_listings)
     where title = ${title}`;
+}
+
+export async function openFromQueue(page, staff, title) {
+  await moveToHeadOfQueue(title);
   await openAs(page, staff, '/staff/moderation');
   await text(page, title).click();
 }

@@ -20,7 +20,8 @@ export interface Thread {
   dress: {
     id: string;
     title: string;
-    sold: boolean;
+    standing: 'listed' | 'sold' | 'gone';
+    /** Also null while a listed dress is back in review. */
     onSale: { size: string; priceJmd: number; photo: string } | null;
   } | null;
   wedding: { date: Day | null; parish: string; budgetJmd: number } | null;

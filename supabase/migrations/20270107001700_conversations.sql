@@ -41,8 +41,9 @@ language sql stable set search_path = '' as $$
         'sentAt', sent_at, 'mine', private.is_from_my_side(messages, thread))
       from public.messages where thread_id = thread.id and number = thread.last_number),
     'dress', (
-      select jsonb_build_object('id', id, 'title', title, 'sold', status = 'sold', 'onSale',
-        case when status = 'live' then
+      select jsonb_build_object('id', id, 'title', title,
+        'standing', case status when 'sold' then 'sold' when 'removed' then 'gone' else 'listed' end,
+        'onSale', case when status = 'live' then
           jsonb_build_object('size', size, 'priceJmd', price_jmd, 'photo', photo_urls[1]) end)
       from public.dress_listings where id = thread.dress_id),
     'wedding', (

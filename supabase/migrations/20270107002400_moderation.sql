@@ -72,6 +72,8 @@ begin
   if action = 'dismiss' then
     update public.reports set status = 'dismissed' where id = report and status = 'open';
   elsif action = 'stopAuthor' then
+    -- They could answer no buyer.
+    update public.dress_listings set status = 'pendingReview' where seller_id = filed.author_id and status = 'live';
     update public.reports set status = 'upheld' where id = report;
   elsif action in ('hideReview', 'removeListing') then
     -- Taking a thing down answers everyone who reported it.

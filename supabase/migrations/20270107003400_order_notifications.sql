@@ -46,11 +46,15 @@ begin
   elsif new.status = 'rejected' then
     perform private.notify(array[new.seller_id], 'listing', new.id, 'Your listing needs a change',
       concat_ws(' · ', new.title, new.rejection_reason), discreet_body => new.title);
+  elsif new.status = 'removed' and not new.deleted then
+    perform private.notify(array[new.seller_id], 'listing', new.id, 'Your listing was removed',
+      format('Our team took down “%s”.', new.title));
   end if;
   return null;
 end $$;
 create trigger notify_listing after update on public.dress_listings
-  for each row when (new.status <> old.status and 'pendingReview' in (old.status, new.status))
+  for each row when (new.status <> old.status
+    and ('pendingReview' in (old.status, new.status) or new.status = 'removed' and new.seller_id is not null))
   execute function private.notify_listing();
 
 -- A payer whose approval could not be honoured has usually left the app by then.

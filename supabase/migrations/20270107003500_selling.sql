@@ -148,6 +148,9 @@ begin
   if listing.version is distinct from seen_version then raise exception 'listing_changed'; end if;
   if listing.status = verdict then return; end if;
   if listing.status <> 'pendingReview' then raise exception 'listing_not_in_review'; end if;
+  if verdict = 'live' and (select suspended from public.users where id = listing.seller_id) then
+    raise exception 'seller_stopped';
+  end if;
   update public.dress_listings set status = verdict, rejection_reason = reason where id = target;
 end $$;
 

@@ -199,13 +199,18 @@ test('a sold dress keeps its title in its threads, and starts no new one', async
   const open = ({ api }) => api.rpc('open_dress_thread', { listing: listing.id });
   expect(await listOf(seller)).toEqual([]);
   expect(await refusalOf(open(seller))).toBe('own_listing');
+  await sql`update dress_listings set status = 'pendingReview' where id = ${listing.id}`;
+  expect((await read(buyer, thread)).thread.dress).toMatchObject({
+    standing: 'listed',
+    onSale: null,
+  });
   await sql`update dress_listings set status = 'sold' where id = ${listing.id}`;
 
   expect((await open(buyer)).data).toBe(thread);
   expect((await read(buyer, thread)).thread.dress).toEqual({
     id: listing.id,
     title: listing.title,
-    sold: true,
+    standing: 'sold',
     onSale: null,
   });
   expect(await refusalOf(open(late))).toBe('listing_gone');

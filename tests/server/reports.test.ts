@@ -50,6 +50,23 @@ test('a dismissal changes nothing else, and only staff see or decide a report', 
   expect(await onSale()).toHaveLength(1);
   await act(report, 'removeListing').throwOnError();
   expect(await onSale()).toEqual([]);
+  expect((await seller.api.from('notifications').select('title')).data).toEqual([
+    { title: 'Your listing was removed' },
+  ]);
+});
+
+test("a stopped seller's dresses leave the marketplace, and can be approved once they are let again", async () => {
+  const [seller, reporter] = await Promise.all([newUser(), newUser()]);
+  const [reported, other] = [await addListing(seller), await addListing(seller)];
+  const report = await fileReport(reporter, 'listing', reported.id);
+  const onSale = async () =>
+    (await visitor().from('dress_listings').select('id').eq('seller_id', seller.id)).data;
+  const approve = () => call(staff, 'review_listing', { target: other.id, seen_version: 1 });
+
+  await act(report, 'stopAuthor').throwOnError();
+  expect([await approve(), await onSale()]).toEqual(['seller_stopped', []]);
+  await act(report, 'restoreAuthor').throwOnError();
+  expect([await approve(), await onSale()]).toEqual(['done', [{ id: other.id }]]);
 });
 
 test('a stopped user can message once let again, and the copy outlasts their account', async () => {

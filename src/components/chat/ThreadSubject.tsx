@@ -24,14 +24,14 @@ export function DressThumbnail({ dress }: DressProps): ReactNode {
 }
 
 function Listing({ dress }: DressProps): ReactNode {
-  const { id, title, sold, onSale } = dress;
+  const { id, title, standing, onSale } = dress;
   return (
     <Row
       title={title}
       caption={
         onSale
           ? dotted(formatMoney(onSale.priceJmd), t('chat.dress.size', { size: onSale.size }))
-          : t(sold ? 'chat.dress.sold' : 'chat.dress.gone')
+          : t(`chat.dress.offSale.${standing}`)
       }
       leading={<DressThumbnail dress={dress} />}
       onPress={onSale ? () => router.push(`/dress/${id}`) : undefined}

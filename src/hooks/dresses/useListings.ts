@@ -39,6 +39,15 @@ export function useListing(id: string): UseQueryResult<Listing | null> {
   });
 }
 
+/** Never a kept copy, which the review would hold on to. */
+export function useListingToReview(id: string): UseQueryResult<Listing | null> {
+  return useQuery({
+    queryKey: ['dresses', 'toReview', id],
+    queryFn: () => fetchListing(id),
+    gcTime: 0,
+  });
+}
+
 export function useListingsOf(sellerId: string): PagedQuery<TrackedListing> {
   return usePagedQuery<TrackedListing>(['dresses', 'of', sellerId], (page) =>
     fetchListingsOf(sellerId, page),

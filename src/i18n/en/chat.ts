@@ -55,8 +55,7 @@ export const chat = {
   },
   dress: {
     size: 'Size {{size}}',
-    sold: 'Sold',
-    gone: 'No longer for sale',
+    offSale: { listed: 'Not for sale just now', sold: 'Sold', gone: 'No longer for sale' },
     nobody: 'No seller to message',
   },
   menu: {
@@ -78,7 +77,7 @@ export const chat = {
     message_empty: 'Write a message first.',
     vendor_gone: 'That vendor is no longer listed.',
     sending_too_fast: "That's a lot of messages at once. The rest will go in a minute.",
-    listing_gone: 'This dress is no longer for sale.',
+    listing_gone: "This dress isn't for sale.",
     own_listing: "This is your own dress. Buyers' questions show in Messages.",
   },
 } as const;

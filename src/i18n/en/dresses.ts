@@ -41,8 +41,8 @@ export const dresses = {
     message: 'Brides list theirs here after the big day, so look again soon.',
   },
   gone: {
-    title: 'This dress is no longer for sale',
-    message: 'It has been sold or taken down.',
+    title: "This dress isn't for sale",
+    message: 'It has been sold or taken down, or its listing is being checked.',
     action: 'See other dresses',
   },
 } as const;

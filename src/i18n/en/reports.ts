@@ -68,7 +68,7 @@ export const reports = {
     stopAuthor: {
       title: 'Stop {{name}}',
       effect:
-        "They can't list, review or message until you let them again. Their planning tools still work.",
+        "They can't list, review or message until you let them again, and their dresses go back to review. Their planning tools still work.",
       question: 'Stop {{name}}?',
       confirm: 'Stop',
       done: '{{name}} can no longer post or message',

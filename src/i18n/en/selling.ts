@@ -106,6 +106,8 @@ export const selling = {
     listing_unchanged: 'Make the change that our team asked for, then send it again.',
     listing_changed:
       'The seller has changed this listing since you opened it. Please check it again.',
+    seller_stopped:
+      'This seller has been stopped. Reject the listing, or first let them post again under Reports.',
     listing_not_in_review: "This listing isn't waiting for review any more.",
     rejection_reason_required: 'Tell the seller what to change.',
   },
