@@ -75,6 +75,19 @@ test('tasks are ticked, edited and deleted, with Undo', async ({ page }) => {
   await expect.poll(async () => (await couple.api.from('tasks').select()).data).toEqual([]);
 });
 
+test('a date chosen months after starting leaves tasks to catch up on, and none late', async ({
+  page,
+}) => {
+  const couple = await newCouple({ date: null });
+  await sql`update weddings set started_on = ${daysFromNow(-130)} where id = ${couple.wedding.id}`;
+  await openAs(page, couple);
+  await text(page, 'Set your date').click();
+  await pickDate(page, 'Wedding date', daysFromNow(100));
+  await button(page, 'Save').click();
+  await expect(button(page, /Book your marriage officer/)).toContainText('Today');
+  await expect(text(page, /late$/)).toHaveCount(0);
+});
+
 test('a refused write rolls back with its reason', async ({ page }) => {
   const couple = await newCouple();
   const guest = await addGuest(couple);
@@ -139,6 +152,7 @@ test('a new venue offers to send the invitations again, and points out guests wi
   await text(page, '100 days').click();
   await field(page, 'Venue').fill('Pimento Hill');
   await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('1 invited guest has no email');
   await button(page, 'Send again').click();
   await expect(text(page, '1 invitation sent')).toBeVisible();
   await expect(text(page, 'Miss Ivy')).toBeVisible();
@@ -162,4 +176,38 @@ test('more than 200 invitations go in parts, and a lost reply mails nobody twice
   await button(page, 'Try again').click();
   await expect(text(page, '205 invitations sent')).toBeVisible();
   expect(await mailTo(couple.email)).toHaveLength(205);
+});
+
+test('a selection that takes in invited guests can go to the new ones alone', async ({ page }) => {
+  const couple = await newCouple();
+  const invited = await addGuest(couple, { invited_at: new Date() });
+  const fresh = await addGuest(couple, { name: 'Uncle Bunny' });
+  await openAs(page, couple, '/plan?tool=guests');
+  await button(page, 'Select all').click();
+  await page.getByRole('checkbox', { name: 'Not invited' }).click();
+  await button(page, 'Send invitations').click();
+  await button(page, 'Cancel').click();
+  await expect(text(page, '2 selected')).toBeVisible();
+
+  await button(page, 'Send invitations').click();
+  await button(page, 'Send only to the new guest').click();
+  await button(page, 'Done').click();
+  await expect(button(page, 'Select all')).toBeVisible();
+  expect([await mailTo(invited.email), await mailTo(fresh.email)]).toMatchObject([[], [{}]]);
+});
+
+test('sharing or copying a link in the last week says that replies have closed', async ({
+  page,
+}) => {
+  const couple = await newCouple({ date: daysFromNow(6) });
+  await openAs(page, couple, `/guest/${(await addGuest(couple)).id}`);
+  await button(page, 'Copy link').click();
+  await expect(text(page, /^Link copied. Replies have closed/)).toBeVisible();
+
+  await page.evaluate(() => (window.open = (url) => void (window.opened = url)));
+  await button(page, /^Share/).click();
+  await button(page, 'WhatsApp').click();
+  await button(page, 'Send anyway').click();
+  await expect(button(page, 'Mark invited')).toBeVisible();
+  expect(decodeURIComponent(await page.evaluate('opened'))).toContain('See your invitation here');
 });

@@ -42,6 +42,11 @@ export function daysBetween(from: Day, to: Day): number {
   return differenceInCalendarDays(parseISO(to), parseISO(from));
 }
 
+/** Guests may answer through the 7th day before the wedding, by the date in Jamaica. */
+export function haveRepliesClosed(weddingDate: Day | null, moment: Date | number): boolean {
+  return weddingDate !== null && daysBetween(jamaicaDayOf(moment), weddingDate) < 7;
+}
+
 /** Monday to Sunday. */
 export function weekOf(day: Day): Day[] {
   const monday = engineDayOf(startOfISOWeek(parseISO(day)));

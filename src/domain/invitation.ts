@@ -1,8 +1,6 @@
 export const MAX_INVITATIONS_PER_SEND = 200;
 export const MAX_DIETARY_LENGTH = 300;
 export const MAX_ALLOWANCE = 10;
-/** Guests may answer through this many days before the wedding. */
-export const LAST_REPLY_DAYS_BEFORE = 7;
 
 export interface RsvpLink {
   token: string;

@@ -6,6 +6,8 @@ export interface Question {
   message?: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** A third way out, which declines the question and does this instead. */
+  alternative?: { label: string; onPress: () => void } | false;
   destructive?: boolean;
   /** Once this ends, the question is withdrawn as if declined. */
   until?: Promise<unknown>;

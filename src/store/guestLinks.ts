@@ -1,6 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
 import { createURL } from 'expo-linking';
 import { Linking, Share } from 'react-native';
+import { haveRepliesClosed } from '@/domain/dates';
 import { statusOf } from '@/domain/guests';
 import { coupleName, rsvpUrl } from '@/domain/invitation';
 import { whatsAppUrl } from '@/domain/phone';
@@ -10,6 +11,7 @@ import { settings } from '@/lib/settings';
 import type { Guest, Wedding } from '@/types/plan';
 import { offerNotifications } from './attention';
 import { confirm, toast } from './feedback';
+import { mayInvite } from './mailing';
 import { syncPlan, updateRecord, usePlan } from './plan';
 
 /** The server makes each guest's key, so a new guest has no link until they have synced. */
@@ -24,9 +26,13 @@ async function linkFor(wedding: Wedding, guest: Guest): Promise<string> {
   return rsvpUrl(settings.siteUrl || createURL('/'), { token: wedding.rsvp_token, key });
 }
 
+function wordsFor({ date }: Wedding): 'invitations' | 'invitations.closed' {
+  return haveRepliesClosed(date, Date.now()) ? 'invitations.closed' : 'invitations';
+}
+
 export async function copyLink(wedding: Wedding, guest: Guest): Promise<void> {
   await setStringAsync(await linkFor(wedding, guest));
-  toast(t('invitations.copied'));
+  toast(t(`${wordsFor(wedding)}.copied`));
 }
 
 async function openShareSheet(message: string): Promise<boolean> {
@@ -42,8 +48,9 @@ export async function shareLink(
   guest: Guest,
   by: 'whatsApp' | 'shareSheet',
 ): Promise<void> {
+  if (!(await mayInvite(wedding.date))) return;
   const link = await linkFor(wedding, guest);
-  const message = t('invitations.shareText', {
+  const message = t(`${wordsFor(wedding)}.shareText`, {
     guest: guest.name,
     couple: coupleName(wedding.partner_names),
     link,

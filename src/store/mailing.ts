@@ -1,12 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { daysBetween, jamaicaDayOf, type Day } from '@/domain/dates';
-import { LAST_REPLY_DAYS_BEFORE, MAX_INVITATIONS_PER_SEND } from '@/domain/invitation';
+import { haveRepliesClosed, type Day } from '@/domain/dates';
+import { statusOf } from '@/domain/guests';
+import { MAX_INVITATIONS_PER_SEND } from '@/domain/invitation';
 import { t } from '@/i18n';
 import { mailInvitations, type MailResult } from '@/services/invitations';
+import type { Guest } from '@/types/plan';
 import { offerNotifications } from './attention';
 import { useDevice } from './device';
-import { confirm } from './feedback';
+import { attempt, confirm } from './feedback';
 import { checkForChanges } from './heartbeat';
 import { syncPlan } from './plan';
 
@@ -63,19 +65,43 @@ export async function runMailing({
   await checkForChanges();
 }
 
-export async function sendInvitations(guestIds: string[], weddingDate: Day | null): Promise<void> {
-  const repliesClosed =
-    weddingDate !== null &&
-    daysBetween(jamaicaDayOf(Date.now()), weddingDate) < LAST_REPLY_DAYS_BEFORE;
-  const agreed =
-    !repliesClosed ||
-    (await confirm({
+/** Asks first if guests could no longer reply. */
+export async function mayInvite(weddingDate: Day | null): Promise<boolean> {
+  return (
+    !haveRepliesClosed(weddingDate, Date.now()) ||
+    confirm({
       title: t('invitations.closed.title'),
       message: t('invitations.closed.message'),
       confirmLabel: t('invitations.closed.confirm'),
-    }));
-  if (agreed && !useMailing.getState().mailing?.running)
+    })
+  );
+}
+
+export async function sendInvitations(guestIds: string[], weddingDate: Day | null): Promise<void> {
+  if ((await mayInvite(weddingDate)) && !useMailing.getState().mailing?.running)
     await runMailing({ sendId: randomUUID(), guestIds });
+}
+
+/** A selection can take in guests who were invited before, and whom a filter now hides. */
+export async function inviteSelected(selected: Guest[], weddingDate: Day | null): Promise<void> {
+  const mail = (guests: Guest[]): Promise<void> =>
+    sendInvitations(
+      guests.map(({ id }) => id),
+      weddingDate,
+    );
+  const uninvited = selected.filter((guest) => statusOf(guest) === 'notInvited');
+  const toAll =
+    uninvited.length === selected.length ||
+    (await confirm({
+      title: t('invitations.repeat.title'),
+      message: t('invitations.repeat.message', { count: selected.length - uninvited.length }),
+      confirmLabel: t(uninvited.length > 0 ? 'invitations.repeat.all' : 'invitations.sendAgain'),
+      alternative: uninvited.length > 0 && {
+        label: t('invitations.repeat.onlyNew', { count: uninvited.length }),
+        onPress: () => attempt(mail(uninvited)),
+      },
+    }));
+  if (toAll) await mail(selected);
 }
 
 export function closeMailing(): void {

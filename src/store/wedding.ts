@@ -26,11 +26,12 @@ async function offerToMailInvited(date: Day | null, why: (count: number) => stri
   const told = planRows('guests').filter((guest) => statusOf(guest) !== 'notInvited');
   if (told.length === 0) return;
   const withEmail = told.filter(({ email }) => email).length;
-  if (withEmail === 0) return toast(t('invitations.changed.shareAgain', { count: told.length }));
+  const shareAgain = t('invitations.changed.shareAgain', { count: told.length - withEmail });
+  if (withEmail === 0) return toast(shareAgain);
 
   const agreed = await confirm({
     title: t('invitations.changed.title'),
-    message: why(withEmail),
+    message: withEmail < told.length ? `${why(withEmail)} ${shareAgain}` : why(withEmail),
     confirmLabel: t('invitations.sendAgain'),
     cancelLabel: t('common.notNow'),
   });

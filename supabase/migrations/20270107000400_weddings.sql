@@ -33,6 +33,17 @@ call private.add_plan_table('weddings', 'owner_id');
 insert into private.change_kinds (name, table_name, columns)
 values ('wedding', 'weddings', '{partner_names,date,time,parish,venue_text,guest_note,est_budget_jmd}');
 
+-- No preset was due while there was no date, so none can be late on the day that one is chosen.
+create function private.start_countdown() returns trigger
+language plpgsql security definer set search_path = '' as $$
+begin
+  new.started_on := greatest(new.started_on, private.jamaica_date());
+  return new;
+end $$;
+
+create trigger start_countdown before update of date on public.weddings
+  for each row when (old.date is null and new.date is not null) execute function private.start_countdown();
+
 -- A display name made from the partners' names follows them, so a corrected name is right everywhere.
 create function private.rename_couple() returns trigger
 language plpgsql set search_path = '' as $$

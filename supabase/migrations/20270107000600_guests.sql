@@ -61,8 +61,11 @@ begin
   end if;
   if new.shared_ms <> old.shared_ms then
     new.invited_at := to_timestamp(new.shared_ms / 1000.0);
-    new.needs_retry := false;
   end if;
+  -- They have been reached another way, or can't be mailed.
+  if new.shared_ms <> old.shared_ms or new.email is null
+    or new.answer_edited_ms <> old.answer_edited_ms and new.attending is not null
+  then new.needs_retry := false; end if;
   return new;
 end $$;
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addGuest, invoke, mailTo, newCouple, outside, sql } from '../support/backend';
+import { addGuest, daysFromNow, invoke, mailTo, newCouple, outside, sql } from '../support/backend';
 
 async function send(couple, guests, sendId = randomUUID()) {
   const { status, body } = await invoke(
@@ -86,3 +86,50 @@ test('a wedding sends 1,000 mails a day', async () => {
   expect(await send(couple, [guest])).toEqual(['sent']);
   expect(await send(couple, [guest])).toBe('daily_mail_limit');
 });
+
+test('"retry" ends when the guest answers, or has no address left to try', async () => {
+  const couple = await newCouple();
+  const failed = () => addGuest(couple, { needs_retry: true });
+  const guests = [await failed(), await failed(), await failed()];
+  const edit = ({ id }, columns) =>
+    couple.api.from('guests').update(columns).eq('id', id).throwOnError();
+  await invoke('rsvp-submit', { ...guests[0].link, attending: true, partyCount: 1 });
+  await edit(guests[1], { email: null });
+  await edit(guests[2], { email: 'mended@example.com' });
+  expect((await Promise.all(guests.map(stored))).map((guest) => guest.needs_retry)).toEqual([
+    false,
+    false,
+    true,
+  ]);
+});
+
+test('a second mail says that it replaces the first', async () => {
+  const couple = await newCouple();
+  const guest = await addGuest(couple);
+  await send(couple, [guest]);
+  await send(couple, [guest]);
+  const replaces = 'This replaces your earlier invitation';
+  expect(await mailTo(guest.email)).toMatchObject([
+    {
+      subject: "You're invited to the wedding of Tanya & Andre",
+      text: expect.not.stringContaining(replaces),
+    },
+    {
+      subject: 'Your latest invitation to the wedding of Tanya & Andre',
+      text: expect.stringContaining(replaces),
+      html: expect.stringContaining(replaces),
+    },
+  ]);
+});
+
+test.each([7, 6])(
+  '%i days before, a mail asks for a reply only if its page takes one',
+  async (days) => {
+    const couple = await newCouple({ date: daysFromNow(days) });
+    const guest = await addGuest(couple);
+    await send(couple, [guest]);
+    const [{ text }] = await mailTo(guest.email);
+    const { body } = await invoke('rsvp-get', guest.link);
+    expect([text.includes('Please reply'), body.open]).toEqual([days === 7, days === 7]);
+  },
+);

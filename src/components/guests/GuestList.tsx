@@ -1,15 +1,16 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Send from 'lucide-react-native/icons/send';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { statusOf } from '@/domain/guests';
 import { NO_FILTER, useGuestFilter } from '@/hooks/guests/useGuestFilter';
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePlanRows } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
 import { attempt } from '@/store/feedback';
-import { sendInvitations } from '@/store/mailing';
-import type { Guest, Wedding } from '@/types/plan';
+import { inviteSelected, sendInvitations, useMailing } from '@/store/mailing';
+import type { Wedding } from '@/types/plan';
 import { Button, TextButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
@@ -31,18 +32,11 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
   );
   const selected = guests.filter(({ id }) => ticks[id]);
   useBackButton(selected.length > 0, () => setTicks({}));
+  // Only once a send has begun, so that cancelling a question about it keeps the selection.
+  useEffect(() => useMailing.subscribe(() => setTicks({})), []);
   if (guests.length === 0) return <NoGuests />;
 
-  const failed = guests.filter((guest) => guest.needs_retry);
-  const invite = (invitees: Guest[]): void => {
-    setTicks({});
-    attempt(
-      sendInvitations(
-        invitees.map(({ id }) => id),
-        wedding.date,
-      ),
-    );
-  };
+  const failedIds = guests.filter((guest) => guest.needs_retry).map(({ id }) => id);
 
   return (
     <>
@@ -62,12 +56,12 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
         ListHeaderComponent={
           <View className="-mt-1 gap-3">
             <GuestTotals guests={guests} />
-            {failed.length > 0 && (
+            {failedIds.length > 0 && (
               <Button
                 look="danger"
                 icon={RotateCw}
                 label={t('invitations.retryFailed')}
-                onPress={() => invite(failed)}
+                onPress={() => attempt(sendInvitations(failedIds, wedding.date))}
               />
             )}
             <GuestFilters wedding={wedding} filter={filter} onChange={changeFilter} />
@@ -82,6 +76,11 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
                 }
               />
             </View>
+            {guests.every((guest) => statusOf(guest) === 'notInvited') && (
+              <Text variant="caption" className="-mt-4 pb-3">
+                {t('guests.selectHint')}
+              </Text>
+            )}
           </View>
         }
         ListEmptyComponent={
@@ -106,7 +105,7 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
           <Button
             icon={Send}
             label={t('invitations.send')}
-            onPress={() => invite(selected)}
+            onPress={() => attempt(inviteSelected(selected, wedding.date))}
             className="min-h-11 shrink"
           />
         </StickyBar>

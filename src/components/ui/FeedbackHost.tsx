@@ -17,6 +17,7 @@ const ABOVE_BARS = 76;
 /** Draws whatever `confirm`, `offer` and `toast` ask for. */
 export function FeedbackHost(): ReactNode {
   const { question, toast } = useFeedback();
+  const alternative = question?.alternative;
   const palette = usePalette();
   const keyboardHeight = useKeyboardHeight();
   useAnnouncement(toast?.message);
@@ -33,6 +34,16 @@ export function FeedbackHost(): ReactNode {
             label={question.confirmLabel}
             onPress={() => question.answer(true)}
           />
+          {alternative && (
+            <Button
+              look="secondary"
+              label={alternative.label}
+              onPress={() => {
+                question.answer(false);
+                alternative.onPress();
+              }}
+            />
+          )}
           <Button
             look="secondary"
             label={question.cancelLabel ?? t('common.cancel')}

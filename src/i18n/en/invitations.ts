@@ -21,11 +21,22 @@ export const invitations = {
     message:
       "Guests can reply until 7 days before the wedding. They'll see the details, and be asked to contact you.",
     confirm: 'Send anyway',
+    copied: 'Link copied. Replies have closed, so it only shows the details.',
+    shareText:
+      "{{guest}}, you're invited to the wedding of {{couple}}! See your invitation here: {{link}}",
+  },
+  repeat: {
+    title: 'Already invited',
+    message_one: '1 selected guest has been invited already, or has replied.',
+    message_other: '{{count}} selected guests have been invited already, or have replied.',
+    all: 'Send to everyone selected',
+    onlyNew_one: 'Send only to the new guest',
+    onlyNew_other: 'Send only to the {{count}} new guests',
   },
   changed: {
     title: 'Tell your guests?',
-    message_one: 'The date, time or place has changed since you invited 1 guest.',
-    message_other: 'The date, time or place has changed since you invited {{count}} guests.',
+    message_one: 'The date, time or place has changed. We can email 1 invited guest.',
+    message_other: 'The date, time or place has changed. We can email {{count}} invited guests.',
     shareAgain_one: '1 invited guest has no email. Share their link again to tell them.',
     shareAgain_other:
       '{{count}} invited guests have no email. Share their links again to tell them.',

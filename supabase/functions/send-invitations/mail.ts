@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
 import type { SendMailOptions } from 'nodemailer';
 import type { Tables } from '../_shared/database.ts';
-import { formatOccasion } from '../_shared/dates.ts';
+import { formatOccasion, haveRepliesClosed } from '../_shared/dates.ts';
 import { coupleName, placeName, rsvpUrl } from '../_shared/invitation.ts';
 import { setting } from '../_shared/settings.ts';
 
@@ -14,6 +14,10 @@ export function composeInvitation(
   const when = wedding.date ? formatOccasion(wedding.date, wedding.time) : 'Date to be announced';
   const where = placeName(wedding.venue_text, wedding.parish);
   const seats = `We have saved ${guest.allowance === 1 ? 'a seat' : `${guest.allowance} seats`} for you.`;
+  const again =
+    guest.invited_at &&
+    'This replaces your earlier invitation. Please check the date and place, and use the link below.';
+  const repliesClosed = haveRepliesClosed(wedding.date, Date.now());
   const footer = 'This link is yours alone. You need no app or account.';
 
   // The template escapes every value placed in it.
@@ -49,6 +53,7 @@ export function composeInvitation(
             <td
               style="background:#FFFFFF;border:1px solid #E2E7E5;border-radius:0 0 24px 24px;padding:32px 24px"
             >
+              ${again && html`<p style="margin:0 0 24px;color:#59636E;font-size:15px">${again}</p>`}
               <p style="margin:0;font-size:19px;font-weight:700">${when}</p>
               <p style="margin:0;color:#59636E">${where}</p>
               ${wedding.guest_note && html`<p style="margin:24px 0 0;padding:16px;border-radius:14px;background:#E2F4EB">${wedding.guest_note.split('\n').map((line) => html`${line}<br />`)}</p>`}
@@ -56,7 +61,7 @@ export function composeInvitation(
               <a
                 href="${link}"
                 style="display:inline-block;padding:14px 36px;border-radius:999px;background:#047857;color:#FFFFFF;font-weight:700;text-decoration:none"
-                >Reply to the invitation</a
+                >${repliesClosed ? 'See your invitation' : 'Reply to the invitation'}</a
               >
               <p style="margin:24px 0 0;color:#59636E;font-size:13px;word-break:break-all">
                 ${link}
@@ -75,14 +80,15 @@ export function composeInvitation(
   return {
     from: { name: `${couple} via Irie Do`, address: setting('MAIL_FROM') },
     to: { name: guest.name, address: guest.email ?? '' },
-    subject: `You're invited to the wedding of ${couple}`,
+    subject: `${again ? 'Your latest invitation' : "You're invited"} to the wedding of ${couple}`,
     html: page.toString(),
     text: [
       `Dear ${guest.name},`,
       `You're invited to the wedding of ${couple}.`,
+      again,
       `${when}\n${where}`,
       wedding.guest_note,
-      `${seats} Please reply here:\n${link}`,
+      `${seats} ${repliesClosed ? 'See your invitation' : 'Please reply'} here:\n${link}`,
       footer,
     ]
       .filter(Boolean)
