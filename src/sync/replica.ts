@@ -37,6 +37,8 @@ interface Surroundings {
 /** One device's copy of a plan: edited at once, and reconciled whenever `sync` gets through. */
 export class Replica {
   private snapshot = EMPTY_SNAPSHOT;
+  /** The revision that the disk is known to hold whole, or zero. */
+  private savedRevision = 0;
   private shown: PlanTables = {};
   private readonly outbox: Outbox<Change>;
   private readonly held = new Set<string>();
@@ -55,6 +57,7 @@ export class Replica {
       this.outbox.load(),
     ]);
     this.snapshot = snapshot;
+    this.savedRevision = snapshot.revision;
     if (unreadChanges > 0) {
       const lost = { id: this.world.newId(), label: null, reason: 'storage_damaged' };
       const warned = { ...snapshot, refusals: [...snapshot.refusals, lost] };
@@ -227,9 +230,13 @@ export class Replica {
   }
 
   private replaceSnapshot(next: Snapshot, changedIds: string[]): Promise<void> {
-    const previous = this.snapshot;
     this.snapshot = next;
-    return this.afterEarlierSaves(() => saveSnapshot(this.world.disk, previous, next, changedIds));
+    return this.afterEarlierSaves(async () => {
+      const { savedRevision } = this;
+      this.savedRevision = 0;
+      await saveSnapshot(this.world.disk, savedRevision, next, changedIds);
+      this.savedRevision = next.revision;
+    });
   }
 
   private publish(): void {

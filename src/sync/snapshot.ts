@@ -84,15 +84,16 @@ function headOf({ revision, serverMs, clockOffsetMs, refusals }: Snapshot): stri
   return JSON.stringify({ revision, serverMs, clockOffsetMs, refusals } satisfies Head);
 }
 
+/** `changedIds` are the rows that differ from those saved at `savedRevision`. */
 export async function saveSnapshot(
   disk: UserDisk,
-  previous: Snapshot,
+  savedRevision: number,
   next: Snapshot,
   changedIds: string[],
 ): Promise<void> {
   const stored = await loadHead(disk).catch(() => null);
-  // After a failed write, or one by another tab, the disk no longer holds `previous`.
-  const inStep = previous.revision > 0 && stored?.revision === previous.revision;
+  // Another tab may have written since.
+  const inStep = savedRevision > 0 && stored?.revision === savedRevision;
   // Rows may be newer than their head, which a pull mends, but never older.
   if (!stored || stored.revision > next.revision)
     await disk.setItem(HEAD_KEY, headOf({ ...next, revision: 0 }));

@@ -56,6 +56,18 @@ test('a full disk refuses a new edit, and keeps the plan and the edits that it h
   expect(restarted.rows('tasks')).toHaveLength(40);
 });
 
+test('a damaged plan that is pulled onto a full disk is stored once there is room', async () => {
+  const couple = await newCouple();
+  const { storage } = await syncedDevice(couple);
+  storage.items.set(keyIn(storage, 'rows'), '{"guests":{"');
+  const { replica } = await startDevice(couple, { storage });
+  storage.writesUntilFull = 0;
+  await expect(replica.sync()).rejects.toThrow('storage_full');
+  storage.writesUntilFull = Infinity;
+  await replica.sync();
+  expect((await startDevice(couple, { storage })).rows('tasks')).toHaveLength(40);
+});
+
 describe.each(['{"id":"', '', 'null', '{"id":"1","kind":"seating"}'])('stored as %j', (damage) => {
   test('a waiting change is reported until the user has seen it, and the others are sent', async () => {
     const couple = await newCouple();
