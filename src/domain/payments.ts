@@ -50,7 +50,7 @@ export interface LineChange extends Omit<RequestedLine, 'qty'> {
 export type ReserveAnswer =
   | { state: 'reserved'; totalJmd: number; reservedUntil: string }
   | { state: 'changed'; changes: LineChange[]; deliveryJmd: number }
-  /** The order is the record of a refund, so another cart needs another id. */
+  /** The order is the record of a refund, so the cart needs a new id. */
   | { state: 'refunded' }
   | { state: 'paid' }
   | { state: 'pending' };

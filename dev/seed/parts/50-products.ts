@@ -78,5 +78,5 @@ export async function seed({ staff, sql }: Demo): Promise<void> {
     ),
   );
   await sql`insert into products ${sql(products)}`;
-  await sql`update shop_settings set delivery_note = 'Arrives in 3 to 5 working days, island-wide.'`;
+  await sql`update shop_settings set delivery_note = 'Arrives in 3 to 5 working days.'`;
 }

@@ -8,7 +8,7 @@ export const orders = {
   statuses: {
     pending: 'Awaiting payment',
     paid: 'Paid',
-    failed: 'Not paid',
+    failed: 'Not placed',
     shipped: 'Shipped',
     cancelled: 'Cancelled',
   },
