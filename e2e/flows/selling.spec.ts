@@ -146,3 +146,12 @@ test('a seller with no room for another photo is told the limit', async ({ page 
   await addPhotos(page, ['dress']);
   await expect(text(page, /^You can keep up to 300 dress photos/)).toBeVisible();
 });
+
+test('a stopped seller is told why their dress is off sale', async ({ page }) => {
+  const seller = await newUser();
+  await addListing(seller, { status: 'pendingReview' });
+  await sql`update users set suspended = true where id = ${seller.id}`;
+  await openAs(page, seller, '/listings');
+  await expect(text(page, /^Our team has stopped this account/)).toBeVisible();
+  await expect(text(page, /^Our team checks each listing/)).toBeHidden();
+});

@@ -72,7 +72,8 @@ begin
   if action = 'dismiss' then
     update public.reports set status = 'dismissed' where id = report and status = 'open';
   elsif action = 'stopAuthor' then
-    -- They could answer no buyer.
+    -- They could answer no buyer. The lock waits for an approval that is under way.
+    perform from public.dress_listings where seller_id = filed.author_id order by id for no key update;
     update public.dress_listings set status = 'pendingReview' where seller_id = filed.author_id and status = 'live';
     update public.reports set status = 'upheld' where id = report;
   elsif action in ('hideReview', 'removeListing') then

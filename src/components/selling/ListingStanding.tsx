@@ -9,11 +9,12 @@ import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Page, Screen, StickyBar } from '../ui/Screen';
 import { leaveForMyListings, SellerActions } from './SellerActions';
-import { RejectionReason, StatusTag } from './StatusParts';
+import { RejectionReason, StatusTag, useNextStep } from './StatusParts';
 
 /** Where paying leads: how a listing stands and what comes next. */
 export function ListingStanding({ listing }: { listing: Listing }): ReactNode {
   const { id, status } = listing;
+  const nextStep = useNextStep(status);
   useEffect(() => {
     if (status === 'pendingReview') offerNotifications();
   }, [status]);
@@ -24,7 +25,7 @@ export function ListingStanding({ listing }: { listing: Listing }): ReactNode {
         <EmptyState
           picture="dress"
           title={t(`selling.statuses.${status}.title`)}
-          message={t(`selling.statuses.${status}.message`)}
+          message={nextStep}
         />
         <RejectionReason listing={listing} />
         <Card>

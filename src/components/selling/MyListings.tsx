@@ -12,9 +12,10 @@ import { PagedGrid } from '../ui/PagedGrid';
 import { Bone } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
 import { SellerActions } from './SellerActions';
-import { RejectionReason, StatusTag } from './StatusParts';
+import { RejectionReason, StatusTag, useNextStep } from './StatusParts';
 
 function ListingCard({ listing }: { listing: TrackedListing }): ReactNode {
+  const nextStep = useNextStep(listing.status);
   return (
     <Card role="group" aria-label={listing.title}>
       <View className="flex-row px-3.5 pt-3.5">
@@ -23,7 +24,7 @@ function ListingCard({ listing }: { listing: TrackedListing }): ReactNode {
       <ListingRow listing={listing} onPress={() => router.push(`/dress/${listing.id}`)} />
       <View className="gap-3 px-3.5 pb-3.5">
         <RejectionReason listing={listing} />
-        <Text variant="caption">{t(`selling.statuses.${listing.status}.message`)}</Text>
+        <Text variant="caption">{nextStep}</Text>
         <SellerActions listing={listing} />
       </View>
     </Card>

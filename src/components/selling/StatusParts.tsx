@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useProfile } from '@/hooks/usePlanRows';
 import { t } from '@/i18n';
 import type { ListingStatus, TrackedListing } from '@/types/dresses';
 import { Notice } from '../ui/Notice';
@@ -16,6 +17,12 @@ const STATUS_TINTS: Record<ListingStatus, Tint> = {
 
 export function StatusTag({ status }: { status: ListingStatus }): ReactNode {
   return <Tag tint={STATUS_TINTS[status]} label={t(`selling.statuses.${status}.label`)} />;
+}
+
+/** What comes next for a listing, which is nothing while its seller is stopped. */
+export function useNextStep(status: ListingStatus): string {
+  const isHeldUp = useProfile()?.suspended && status !== 'sold';
+  return t(isHeldUp ? 'selling.stopped' : `selling.statuses.${status}.message`);
 }
 
 export function RejectionReason({ listing }: { listing: TrackedListing }): ReactNode {

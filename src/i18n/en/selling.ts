@@ -16,6 +16,7 @@ export const selling = {
   saved: 'Listing saved',
   sent: 'Sent for review',
   reason: 'Our team said: {{reason}}',
+  stopped: "Our team has stopped this account from posting, so buyers can't see this listing.",
   statuses: {
     awaitingFee: {
       label: 'Fee not paid',
