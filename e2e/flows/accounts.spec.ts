@@ -156,6 +156,7 @@ test('a send of invitations that outlasts the sign-in shows nobody its report', 
   const held = new Promise((hold) => page.route('**/send-invitations', hold, { times: 1 }));
   await button(page, /^Send invitation/).click();
   const request = await held;
+  await expect(text(page, 'Sending invitations')).toBeVisible();
   await button(otherTab, 'Sign out').click();
   await expect(text(page, 'Sending invitations')).toBeHidden();
 

@@ -90,18 +90,21 @@ export async function inviteSelected(selected: Guest[], weddingDate: Day | null)
       weddingDate,
     );
   const uninvited = selected.filter((guest) => statusOf(guest) === 'notInvited');
-  const toAll =
-    uninvited.length === selected.length ||
-    (await confirm({
-      title: t('invitations.repeat.title'),
-      message: t('invitations.repeat.message', { count: selected.length - uninvited.length }),
-      confirmLabel: t(uninvited.length > 0 ? 'invitations.repeat.all' : 'invitations.sendAgain'),
-      alternative: uninvited.length > 0 && {
-        label: t('invitations.repeat.onlyNew', { count: uninvited.length }),
-        onPress: () => attempt(mail(uninvited)),
-      },
-    }));
-  if (toAll) await mail(selected);
+  if (uninvited.length === selected.length) return mail(selected);
+
+  const isMixed = uninvited.length > 0;
+  const agreed = await confirm({
+    title: t('invitations.repeat.title'),
+    message: t('invitations.repeat.message', { count: selected.length - uninvited.length }),
+    confirmLabel: isMixed
+      ? t('invitations.repeat.onlyNew', { count: uninvited.length })
+      : t('invitations.sendAgain'),
+    alternative: isMixed && {
+      label: t('invitations.repeat.all'),
+      onPress: () => attempt(mail(selected)),
+    },
+  });
+  if (agreed) await mail(isMixed ? uninvited : selected);
 }
 
 export function closeMailing(): void {

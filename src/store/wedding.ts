@@ -10,7 +10,7 @@ import { dayOf } from './clock';
 import { requireOnline } from './connection';
 import { confirm, toast } from './feedback';
 import { sendInvitations } from './mailing';
-import { planRows, syncPlan } from './plan';
+import { planRows, syncPlan, updateRecord } from './plan';
 
 const ON_THE_INVITATION = ['date', 'time', 'venue_text', 'parish'] as const;
 
@@ -19,6 +19,12 @@ export async function startWedding(details: WeddingDetails): Promise<void> {
   await createWedding(details, dayOf(Date.now()));
   await syncPlan();
   offerNotifications();
+}
+
+export function saveWedding(before: Wedding, after: WeddingDetails): Promise<void> {
+  // No preset was due while there was no date, so none can be late on the day that one is chosen.
+  const started_on = before.date ? before.started_on : dayOf(Date.now());
+  return updateRecord('wedding', before.id, { ...after, started_on });
 }
 
 /** Offers to mail those who have had an invitation. The send's report names any with no email. */

@@ -51,6 +51,7 @@ export const KINDS = {
       'venue_text',
       'guest_note',
       'est_budget_jmd',
+      'started_on',
     ],
     stamp: 'edited_ms',
   },

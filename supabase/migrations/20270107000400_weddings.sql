@@ -19,30 +19,19 @@ create table public.weddings (
   guest_note text check (length(guest_note) <= 1000),
   est_budget_jmd integer not null check (est_budget_jmd between 0 and 2000000000),
   rsvp_token text not null unique default private.link_secret(),
-  -- The couple's own date when they began. Presets due before it are to catch up on, not late.
+  -- The couple's own date when they began, or first chose a day. Presets due before it are to catch up on, not late.
   started_on date not null,
   edited_ms bigint not null default 0,
   revision bigint not null default 0
 );
 alter table public.weddings enable row level security;
-grant select, update (partner_names, date, time, parish, venue_text, guest_note, est_budget_jmd, edited_ms)
+grant select, update (partner_names, date, time, parish, venue_text, guest_note, est_budget_jmd, started_on, edited_ms)
   on public.weddings to authenticated;
 create policy "Owners keep" on public.weddings to authenticated using (owner_id = (select auth.uid()));
 
 call private.add_plan_table('weddings', 'owner_id');
 insert into private.change_kinds (name, table_name, columns)
-values ('wedding', 'weddings', '{partner_names,date,time,parish,venue_text,guest_note,est_budget_jmd}');
-
--- No preset was due while there was no date, so none can be late on the day that one is chosen.
-create function private.start_countdown() returns trigger
-language plpgsql security definer set search_path = '' as $$
-begin
-  new.started_on := greatest(new.started_on, private.jamaica_date());
-  return new;
-end $$;
-
-create trigger start_countdown before update of date on public.weddings
-  for each row when (old.date is null and new.date is not null) execute function private.start_countdown();
+values ('wedding', 'weddings', '{partner_names,date,time,parish,venue_text,guest_note,est_budget_jmd,started_on}');
 
 -- A display name made from the partners' names follows them, so a corrected name is right everywhere.
 create function private.rename_couple() returns trigger

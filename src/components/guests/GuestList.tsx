@@ -77,7 +77,7 @@ export function GuestList({ wedding }: { wedding: Wedding }): ReactNode {
               />
             </View>
             {guests.every((guest) => statusOf(guest) === 'notInvited') && (
-              <Text variant="caption" className="-mt-4 pb-3">
+              <Text variant="caption" className="-mt-3 pb-3">
                 {t('guests.selectHint')}
               </Text>
             )}

@@ -4,15 +4,14 @@ import { useZodForm } from '@/hooks/useZodForm';
 import { t } from '@/i18n';
 import { goBack } from '@/lib/navigation';
 import { attempt } from '@/store/feedback';
-import { updateRecord } from '@/store/plan';
-import { offerToSendAgain } from '@/store/wedding';
+import { offerToSendAgain, saveWedding } from '@/store/wedding';
 import type { Wedding } from '@/types/plan';
 import { FormScreen } from '../ui/form/FormScreen';
 import { InvitationFields, WeddingBasics, weddingInputOf } from './WeddingFields';
 
 export function WeddingForm({ wedding }: { wedding: Wedding }): ReactNode {
   const form = useZodForm(weddingForm, weddingInputOf(wedding), async (details) => {
-    await updateRecord('wedding', wedding.id, details);
+    await saveWedding(wedding, details);
     goBack();
     attempt(offerToSendAgain(wedding, details));
   });

@@ -19,7 +19,7 @@ export const guests = {
   mailFailed: "Mail didn't send",
   search: 'Search guests',
   select: 'Select {{name}}',
-  selectHint: "Tap guests' initials to send their invitations.",
+  selectHint: "Tap guests' initials to choose who to invite.",
   selectAll: 'Select all',
   clearSelection: 'Clear selection',
   selected: '{{count}} selected',

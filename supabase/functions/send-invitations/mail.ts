@@ -15,7 +15,7 @@ export function composeInvitation(
   const where = placeName(wedding.venue_text, wedding.parish);
   const seats = `We have saved ${guest.allowance === 1 ? 'a seat' : `${guest.allowance} seats`} for you.`;
   const again =
-    guest.invited_at &&
+    (guest.invited_at !== null || guest.attending !== null) &&
     'This replaces your earlier invitation. Please check the date and place, and use the link below.';
   const repliesClosed = haveRepliesClosed(wedding.date, Date.now());
   const footer = 'This link is yours alone. You need no app or account.';
