@@ -114,10 +114,7 @@ begin
   select * into placed from public.orders where id = target;
   if found and placed.user_id is distinct from buyer then raise exception 'order_not_found'; end if;
   if placed.status not in ('pending', 'failed') then return '{"state": "paid"}'; end if;
-  -- It stays as the record of what was refunded.
-  if placed.status = 'failed' and exists (
-    select from public.payment_attempts where order_id = target and refund_reason is not null)
-  then return '{"state": "refunded"}'; end if;
+  if private.ended_in_refund(placed) then return '{"state": "refunded"}'; end if;
 
   perform private.lock_products(cart);
   changes := private.changed_lines(cart, buyer);

@@ -50,6 +50,13 @@ create trigger abandon_order_attempt after update on public.orders
   for each row when (old.status = 'pending' and new.status <> 'pending')
   execute function private.abandon_order_attempt();
 
+-- Such an order stays as the record of its refund, and its cart goes on under a new id.
+create function private.ended_in_refund(placed public.orders) returns boolean
+language sql stable set search_path = '' as $$
+  select placed.status = 'failed'
+    and exists (select from public.payment_attempts where order_id = placed.id and refund_reason is not null)
+$$;
+
 -- How paying for the payer's own order or listing stands, and the attempts that could yet change that.
 create function public.payment_standing(payer uuid, kind public.payment_purpose, target uuid) returns jsonb
 language plpgsql stable security definer set search_path = '' as $$

@@ -9,7 +9,9 @@ declare
 begin
   if placed.status not in ('pending', 'failed') then return 'duplicate'; end if;
   if placed.user_id is null then return 'deleted'; end if;
-  if (placed.lines, placed.total_jmd) <> (attempt.lines, attempt.amount_jmd) then return 'changed'; end if;
+  if (placed.lines, placed.total_jmd) <> (attempt.lines, attempt.amount_jmd) or private.ended_in_refund(placed) then
+    return 'changed';
+  end if;
   if not private.take_stock(placed) then return 'soldOut'; end if;
   update public.orders set status = 'paid', payment_ref = attempt.processor_ref, paid_at = now() where id = placed.id;
   return null;

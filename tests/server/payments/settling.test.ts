@@ -6,6 +6,7 @@ import {
   chargeAt,
   lapse,
   lineOf,
+  paidOrder,
   payAt,
   RETURN_URL,
   steerGateway,
@@ -118,6 +119,25 @@ test("a small cart's card page can't pay for a bigger one, nor can part of the t
   await answerLate(dear, { status: 'approved', amountJmd: 100 });
   expect(await cart.check()).toEqual({ state: 'refunded' });
   expect(await stockOf(product)).toEqual({ stock: 3, available: 3 });
+});
+
+test('an order that ended in a refund is not reopened, and its last page charges nobody twice', async () => {
+  const { buyer, cart, product } = await shopper({ stock: 9, qty: 1 });
+  const lines = [lineOf(product, 2)];
+  const outdated = await cart.open();
+  const bigger = cartOf(buyer, lines, cart.id);
+  const leftOpen = await bigger.open();
+  await payAt(outdated);
+  await bigger.release();
+  await attemptOnce('refunded', outdated);
+  expect(await bigger.reserve()).toEqual({ state: 'refunded' });
+
+  await paidOrder(buyer, lines);
+  await payAt(leftOpen);
+  await sweepFor(cart);
+  await attemptOnce('refunded', leftOpen);
+  expect((await cart.order()).status).toBe('failed');
+  expect(await stockOf(product)).toEqual({ stock: 7, available: 7 });
 });
 
 test('a processor timeout leaves the order pending, and opens no second page', async () => {
