@@ -22,8 +22,9 @@ export async function startWedding(details: WeddingDetails): Promise<void> {
 }
 
 export function saveWedding(before: Wedding, after: WeddingDetails): Promise<void> {
+  const today = dayOf(Date.now());
   // No preset was due while there was no date, so none can be late on the day that one is chosen.
-  const started_on = before.date ? before.started_on : dayOf(Date.now());
+  const started_on = !before.date && today > before.started_on ? today : before.started_on;
   return updateRecord('wedding', before.id, { ...after, started_on });
 }
 

@@ -21,7 +21,7 @@ export function StatusTag({ status }: { status: ListingStatus }): ReactNode {
 
 /** What comes next for a listing, which is nothing while its seller is stopped. */
 export function useNextStep(status: ListingStatus): string {
-  const isHeldUp = useProfile()?.suspended && status !== 'sold';
+  const isHeldUp = useProfile()?.suspended && status !== 'sold' && status !== 'removed';
   return t(isHeldUp ? 'selling.stopped' : `selling.statuses.${status}.message`);
 }
 
