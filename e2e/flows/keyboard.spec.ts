@@ -23,3 +23,16 @@ test('Tab goes down a long list in order, from a row that was just added', async
     await expect(button(page, new RegExp(`^${name}`))).toBeFocused();
   }
 });
+
+test('a refused form puts the cursor in its first faulty field, and drops each error once mended', async ({
+  page,
+}) => {
+  await openAs(page, await newCouple(), '/guest/new');
+  await field(page, 'Email').fill('pearl@');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveCount(2);
+  await expect(field(page, 'Name')).toBeFocused();
+  await page.keyboard.type('Aunt Pearl');
+  await expect(page.getByRole('alert')).toHaveCount(1);
+  await expect(field(page, 'Name')).toHaveValue('Aunt Pearl');
+});

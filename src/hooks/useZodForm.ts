@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { useSaving, type Saving } from './useSaving';
@@ -26,26 +26,24 @@ export function useZodForm<Values extends FieldValues, Output>(
   });
   const saving = useSaving();
 
-  // Reading `formState.errors` would redraw the whole form twice on each save.
-  const [faulty, setFaulty] = useState(false);
   const { subscribe, trigger } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { errors: true },
-        callback: ({ errors = {} }) => setFaulty(Object.keys(errors).length > 0),
-      }),
-    [subscribe],
-  );
+  const faulty = Object.keys(form.formState.errors).length > 0;
   // Correcting one field can put another right, as with a first and a last day.
   useEffect(() => {
     if (faulty) return subscribe({ formState: { values: true }, callback: () => void trigger() });
   }, [faulty, subscribe, trigger]);
 
+  // `handleSubmit` would redraw every field twice, in a form that is about to close.
+  function submit(): void {
+    const checked = schema.safeParse(form.getValues());
+    if (checked.success) void saving.finishWith(() => save(checked.data));
+    else void trigger(undefined, { shouldFocus: true });
+  }
+
   return {
     ...form,
     ...saving,
-    submit: () => void form.handleSubmit((output) => saving.finishWith(() => save(output)))(),
+    submit,
     dirty: form.formState.isDirty,
     faulty,
   };

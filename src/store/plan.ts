@@ -75,9 +75,10 @@ export async function flushPlan(): Promise<void> {
   if (usePlan.getState().waiting > 0) await syncPlan();
 }
 
+/** Starts once the edit has been drawn. */
 function syncInBackground(): void {
   // The failure is in the store, and the heartbeat tries again.
-  syncPlan().catch(() => undefined);
+  setTimeout(() => void syncPlan().catch(() => undefined));
 }
 
 export async function createRecords<Name extends KindName>(

@@ -1,6 +1,6 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { Linking, useWindowDimensions, View } from 'react-native';
 import type { FormPhoto } from '@/domain/photos';
@@ -11,6 +11,7 @@ import { attempt } from '@/store/feedback';
 import type { TrayRules } from '@/store/photoTray';
 import { Button } from '../ui/Button';
 import { FieldFrame, type FieldProps } from '../ui/form/FieldFrame';
+import { FormIsSaving } from '../ui/form/FormScreen';
 import { Icon } from '../ui/Icon';
 import { FailureNotice } from '../ui/Notice';
 import { Tap } from '../ui/Tap';
@@ -37,10 +38,10 @@ export function PhotoField<Values extends FieldValues, Output>({
   onChange,
   ...rules
 }: Omit<FieldProps<Values, Output>, 'optional'> & Props): ReactNode {
-  const { field, fieldState, formState } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name });
   const tray = usePhotoTray(rules, {
     value: field.value,
-    saving: formState.isSubmitting,
+    saving: use(FormIsSaving),
     onChange: (photos) => {
       onChange?.(photos);
       field.onChange(photos);

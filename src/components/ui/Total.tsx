@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { twJoin } from 'tailwind-merge';
 import { Card } from './Card';
 import { Text } from './Text';
 
 /** One of a row of counts. The `leading` one is on the dark tile. */
-export function Total({
+export const Total = memo(function Total({
   label,
   count,
   unit,
@@ -37,4 +37,4 @@ export function Total({
       </Text>
     </Card>
   );
-}
+});

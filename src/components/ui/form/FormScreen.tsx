@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { isProblem } from '@/domain/problem';
 import { useExitGuard } from '@/hooks/useExitGuard';
@@ -9,6 +9,9 @@ import { CloseButton } from '../Header';
 import { FailureNotice } from '../Notice';
 import { Page, Screen, StickyBar, type ScreenProps } from '../Screen';
 import { Text } from '../Text';
+
+/** Tells fields that their form's save is on the way. */
+export const FormIsSaving = createContext(false);
 
 export interface FormScreenProps extends ScreenProps {
   form: Submission;
@@ -37,7 +40,9 @@ export function FormScreen({
     <Screen left={leaveFreely ? undefined : <CloseButton />} {...screen}>
       {/* On a wide window it is a card, which keeps the action close to the fields. */}
       <View className="shrink grow overflow-hidden border-line md:my-6 md:w-[600px] md:grow-0 md:self-center md:rounded-card md:border md:bg-surface">
-        <Page className="gap-4 md:p-6">{children}</Page>
+        <Page className="gap-4 md:p-6">
+          <FormIsSaving value={form.busy}>{children}</FormIsSaving>
+        </Page>
         <StickyBar className="md:px-6">
           <FailureNotice error={form.failure} />
           {/* The field's own error may be scrolled out of sight. */}
