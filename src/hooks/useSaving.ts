@@ -48,11 +48,13 @@ export function useSaving(): Saving {
     // Not urgent: a save to the device closes the form before a spinner could be drawn.
     startTransition(() => setBusy(true));
     await work();
+    startTransition(() => setBusy(false));
     return true;
   }
 
   function fail(error: unknown): boolean {
     saved.current = null;
+    setBusy(false);
     setFailure(error);
     // A form that was closed meanwhile can't show it.
     if (!inFront.current) toast(t('common.notSaved', { reason: describeError(error) }));
@@ -69,10 +71,7 @@ export function useSaving(): Saving {
   }, []);
 
   return {
-    finishWith: (work) =>
-      (saved.current ??= run(work)
-        .catch(fail)
-        .finally(() => startTransition(() => setBusy(false)))),
+    finishWith: (work) => (saved.current ??= run(work).catch(fail)),
     mayLeave,
     busy,
     failure,
