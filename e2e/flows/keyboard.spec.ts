@@ -36,3 +36,13 @@ test('a refused form puts the cursor in its first faulty field, and drops each e
   await expect(page.getByRole('alert')).toHaveCount(1);
   await expect(field(page, 'Name')).toHaveValue('Aunt Pearl');
 });
+
+test('Enter in a faulty field leaves the cursor there', async ({ page }) => {
+  await page.goto('/ask-code');
+  await field(page, 'Email').fill('pearl@');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toBeVisible();
+  // Enter takes the focus away on a timer, and the form brings it back on another.
+  await page.evaluate(() => new Promise((resume) => setTimeout(resume)));
+  await expect(field(page, 'Email')).toBeFocused();
+});

@@ -33,11 +33,11 @@ export function useZodForm<Values extends FieldValues, Output>(
     if (faulty) return subscribe({ formState: { values: true }, callback: () => void trigger() });
   }, [faulty, subscribe, trigger]);
 
-  // `handleSubmit` would redraw every field twice, in a form that is about to close.
   function submit(): void {
+    const store = (output: Output): Promise<unknown> => saving.finishWith(() => save(output));
     const checked = schema.safeParse(form.getValues());
-    if (checked.success) void saving.finishWith(() => save(checked.data));
-    else void trigger(undefined, { shouldFocus: true });
+    // `handleSubmit` redraws every field twice, which is wasted on a form that is about to close.
+    void (checked.success ? store(checked.data) : form.handleSubmit(store)());
   }
 
   return {
