@@ -53,6 +53,8 @@ export function startHeartbeat(): () => void {
   seen = new Map();
   void checkForChanges();
   const unsubscribe = useConnection.subscribe((now, before) => {
+    // Android stops timers in the background, so an edit just made would wait for the return.
+    if (before.foreground && !now.foreground) void flushLanes();
     if (now.online !== before.online || now.foreground !== before.foreground)
       void checkForChanges();
   });
